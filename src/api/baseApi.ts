@@ -1,0 +1,13 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+
+import { baseQuery } from './baseQuery';
+
+/** The endpoints are injected by `generated.ts`. */
+export const baseApi = createApi({
+  baseQuery,
+  // Cached reads outlive their screens and the process, so each is shown and then revalidated.
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});
