@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import type { PressableProps, Role, StyleProp, ViewStyle } from 'react-native';
+
+import { PRESSED_OPACITY } from '../theme';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'role'> {
+  role?: Role;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of every pressable control: it has a role and shows its pressed state. */
+export function Touchable({
+  role = 'button',
+  style,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: PRESSED_OPACITY },
+});

@@ -1,0 +1,4 @@
+export * from './Button';
+export * from './Icon';
+export * from './Text';
+export * from './Touchable';

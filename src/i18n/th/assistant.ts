@@ -1,0 +1,5 @@
+import type { assistant as en } from '../en/assistant';
+
+export const assistant: typeof en = {
+  errors: {},
+};

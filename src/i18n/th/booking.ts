@@ -1,0 +1,5 @@
+import type { booking as en } from '../en/booking';
+
+export const booking: typeof en = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { carer as en } from '../en/carer';
+
+export const carer: typeof en = {
+  errors: {},
+};

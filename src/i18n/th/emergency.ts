@@ -1,0 +1,5 @@
+import type { emergency as en } from '../en/emergency';
+
+export const emergency: typeof en = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { family as en } from '../en/family';
+
+export const family: typeof en = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { medication as en } from '../en/medication';
+
+export const medication: typeof en = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { payment as en } from '../en/payment';
+
+export const payment: typeof en = {
+  errors: {},
+};

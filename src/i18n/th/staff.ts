@@ -1,0 +1,5 @@
+import type { staff as en } from '../en/staff';
+
+export const staff: typeof en = {
+  errors: {},
+};

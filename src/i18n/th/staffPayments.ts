@@ -1,0 +1,5 @@
+import type { staffPayments as en } from '../en/staffPayments';
+
+export const staffPayments: typeof en = {
+  errors: {},
+};

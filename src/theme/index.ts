@@ -1,0 +1,4 @@
+export * from './ThemeProvider';
+export * from './tokens';
+export { MAX_TEXT_SCALE, useAppFonts } from './typography';
+export type { FontWeight, TextVariant } from './typography';
