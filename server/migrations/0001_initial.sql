@@ -1,0 +1,276 @@
+CREATE TABLE "audit_log" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"actor_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"elder_id" uuid,
+	"booking_id" uuid,
+	"carer_id" uuid,
+	"hospital_id" uuid,
+	"details" jsonb,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text NOT NULL,
+	"phone" text NOT NULL,
+	"user_id" uuid,
+	"push_token" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"phone" text PRIMARY KEY NOT NULL,
+	"code_hash" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"resend_at" timestamp (3) with time zone NOT NULL,
+	"failed_attempt_count" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "booking_history" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "booking_history_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"booking_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"by_user_id" uuid,
+	"note" "encrypted_text",
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"reference" text NOT NULL,
+	"elder_id" uuid NOT NULL,
+	"booked_by" uuid NOT NULL,
+	"status" text NOT NULL,
+	"service" text NOT NULL,
+	"date" date NOT NULL,
+	"slot" text,
+	"appointment_time" text,
+	"hospital_id" uuid,
+	"department" text,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"carer_kind" text NOT NULL,
+	"traits" text[] NOT NULL,
+	"languages" text[] NOT NULL,
+	"carer_id" uuid,
+	"price" integer NOT NULL,
+	"deposit" integer NOT NULL,
+	"adjustment" integer DEFAULT 0 NOT NULL,
+	"current_step" text,
+	"cancel_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "bookings_reference_unique" UNIQUE("reference")
+);
+--> statement-breakpoint
+CREATE TABLE "status_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "status_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"booking_id" uuid NOT NULL,
+	"step" text NOT NULL,
+	"outcome" text DEFAULT 'done' NOT NULL,
+	"note" "encrypted_text",
+	"by_user_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "status_events_step_unique" UNIQUE("booking_id","step")
+);
+--> statement-breakpoint
+CREATE TABLE "carer_time_off" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"carer_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "carers" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"status_reason" text,
+	"photo_file_id" uuid,
+	"years_experience" integer NOT NULL,
+	"specialties" text[] NOT NULL,
+	"traits" text[] NOT NULL,
+	"languages" text[] NOT NULL,
+	"province" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"radius_km" integer NOT NULL,
+	"working_weekdays" smallint[] DEFAULT '{0,1,2,3,4,5,6}' NOT NULL,
+	"rating_average" double precision DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"identity_checked_at" timestamp (3) with time zone,
+	"background_checked_at" timestamp (3) with time zone,
+	"license_number" text,
+	"license_expires_on" date,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "elder_links" (
+	"elder_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"dose_reminders_enabled" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "elder_links_user_id_elder_id_pk" PRIMARY KEY("user_id","elder_id")
+);
+--> statement-breakpoint
+CREATE TABLE "elders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_user_id" uuid,
+	"elder_user_id" uuid,
+	"name" text NOT NULL,
+	"birth_date" date NOT NULL,
+	"sex" text NOT NULL,
+	"address" "encrypted_text" NOT NULL,
+	"province" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"health" "encrypted_text",
+	"version" integer DEFAULT 1 NOT NULL,
+	"updated_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "elders_elder_user_unique" UNIQUE("elder_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"elder_id" uuid,
+	"key_id" text NOT NULL,
+	"content" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "hospitals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"code" text,
+	"name_th" text NOT NULL,
+	"name_en" text,
+	"province" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "hospitals_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"elder_id" uuid,
+	"type" text NOT NULL,
+	"category" text NOT NULL,
+	"text" "encrypted_text" NOT NULL,
+	"target" jsonb NOT NULL,
+	"deduplication_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"part" text NOT NULL,
+	"amount" integer NOT NULL,
+	"status" text NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"approved_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"amount" integer,
+	"transfer_reference" text,
+	"note" "encrypted_text",
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"settled_by" uuid,
+	"settled_at" timestamp (3) with time zone,
+	CONSTRAINT "refunds_booking_unique" UNIQUE("booking_id")
+);
+--> statement-breakpoint
+CREATE TABLE "slips" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"file_id" uuid,
+	"status" text NOT NULL,
+	"reject_reason" text,
+	"reject_note" "encrypted_text",
+	"uploaded_by" uuid NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL,
+	"decided_by" uuid,
+	"decided_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"phone" text,
+	"role" text NOT NULL,
+	"display_name" text NOT NULL,
+	"language" text NOT NULL,
+	"muted_categories" text[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "users_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_history" ADD CONSTRAINT "booking_history_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_history" ADD CONSTRAINT "booking_history_by_user_id_users_id_fk" FOREIGN KEY ("by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_booked_by_users_id_fk" FOREIGN KEY ("booked_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_hospital_id_hospitals_id_fk" FOREIGN KEY ("hospital_id") REFERENCES "public"."hospitals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_carer_id_carers_user_id_fk" FOREIGN KEY ("carer_id") REFERENCES "public"."carers"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "status_events" ADD CONSTRAINT "status_events_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "status_events" ADD CONSTRAINT "status_events_by_user_id_users_id_fk" FOREIGN KEY ("by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "carer_time_off" ADD CONSTRAINT "carer_time_off_carer_id_carers_user_id_fk" FOREIGN KEY ("carer_id") REFERENCES "public"."carers"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "carers" ADD CONSTRAINT "carers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "carers" ADD CONSTRAINT "carers_photo_file_id_files_id_fk" FOREIGN KEY ("photo_file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "elder_links" ADD CONSTRAINT "elder_links_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "elder_links" ADD CONSTRAINT "elder_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "elders" ADD CONSTRAINT "elders_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "elders" ADD CONSTRAINT "elders_elder_user_id_users_id_fk" FOREIGN KEY ("elder_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "elders" ADD CONSTRAINT "elders_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_settled_by_users_id_fk" FOREIGN KEY ("settled_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slips" ADD CONSTRAINT "slips_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slips" ADD CONSTRAINT "slips_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slips" ADD CONSTRAINT "slips_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slips" ADD CONSTRAINT "slips_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_log_elder_index" ON "audit_log" USING btree ("elder_id","id");--> statement-breakpoint
+CREATE INDEX "audit_log_actor_index" ON "audit_log" USING btree ("actor_id","id");--> statement-breakpoint
+CREATE INDEX "audit_log_action_index" ON "audit_log" USING btree ("action","id");--> statement-breakpoint
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "sessions_push_token_index" ON "sessions" USING btree ("push_token") WHERE "sessions"."push_token" IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "booking_history_booking_index" ON "booking_history" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "bookings_elder_index" ON "bookings" USING btree ("elder_id","starts_at");--> statement-breakpoint
+CREATE INDEX "bookings_carer_index" ON "bookings" USING btree ("carer_id","starts_at");--> statement-breakpoint
+CREATE INDEX "carer_time_off_carer_index" ON "carer_time_off" USING btree ("carer_id","end_date");--> statement-breakpoint
+CREATE INDEX "elder_links_elder_index" ON "elder_links" USING btree ("elder_id");--> statement-breakpoint
+CREATE INDEX "files_elder_index" ON "files" USING btree ("elder_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" IS NULL;--> statement-breakpoint
+CREATE INDEX "notifications_elder_index" ON "notifications" USING btree ("elder_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_deduplication_unique" ON "notifications" USING btree ("user_id","deduplication_key") WHERE "notifications"."deduplication_key" IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "payments_booking_index" ON "payments" USING btree ("booking_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_current_unique" ON "payments" USING btree ("booking_id","part") WHERE "payments"."status" <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "slips_payment_index" ON "slips" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "slips_file_index" ON "slips" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "users_staff_index" ON "users" USING btree ("id") WHERE "users"."role" = 'staff';

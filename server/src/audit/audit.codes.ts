@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+export const auditActionSchema = z
+  .enum([
+    'health_profile_viewed',
+    'slip_approved',
+    'slip_rejected',
+    'refund_settled',
+    'payments_exported',
+    'booking_directed',
+    'booking_cancelled',
+    'booking_ended',
+    'incident_resolved',
+    'carer_created',
+    'carer_updated',
+    'carer_verified',
+    'carer_rejected',
+    'carer_suspended',
+    'hospital_created',
+    'hospital_updated',
+    'hospitals_imported',
+  ])
+  .meta({ id: 'AuditAction' });
+
+export type AuditAction = z.output<typeof auditActionSchema>;

@@ -1,0 +1,1 @@
+export const bookingErrors = { booking_state_changed: 409 } as const;

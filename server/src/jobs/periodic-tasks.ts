@@ -1,0 +1,9 @@
+import { deleteExpiredCodes } from '../auth/auth.service.js';
+import { endExpiredSessions } from '../auth/sessions.service.js';
+import type { Context } from '../context.js';
+
+/** Every process runs these in order on each tick, so each must be idempotent and lock its rows. */
+export const periodicTasks: ((context: Context) => Promise<void>)[] = [
+  deleteExpiredCodes,
+  endExpiredSessions,
+];

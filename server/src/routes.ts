@@ -1,0 +1,13 @@
+import { authRoutes } from './auth/auth.routes.js';
+import { fileRoutes } from './files/files.routes.js';
+import { healthRoutes } from './health/health.routes.js';
+import type { Route } from './http/route.js';
+import { userRoutes } from './users/users.routes.js';
+
+export const routes: Route[] = [
+  ...healthRoutes,
+  ...authRoutes,
+  ...userRoutes,
+  ...fileRoutes,
+  // Express matches in order: list a literal path before a parameterised one that also matches it.
+];
