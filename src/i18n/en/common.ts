@@ -30,7 +30,6 @@ export const common = {
   progress: 'Step {{current}} of {{total}}',
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
-  rating: 'Rated {{rating}} out of 5',
   unsavedChanges: {
     title: 'Leave without saving?',
     message: 'What you entered here will be lost.',
@@ -42,12 +41,9 @@ export const common = {
     nextMonth: 'Next month',
     chooseDate: 'Choose a date',
     chooseTime: 'Choose a time',
-    hour: 'Hour',
-    minute: 'Minute',
     day: 'Day',
     month: 'Month',
     year: 'Year',
-    yearExample: 'e.g. 1948',
   },
   time: {
     today: 'Today',

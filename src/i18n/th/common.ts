@@ -32,7 +32,6 @@ export const common: typeof en = {
   progress: 'ขั้นตอน {{current}} จาก {{total}}',
   stars_one: '{{count}} ดาว',
   stars_other: '{{count}} ดาว',
-  rating: 'คะแนน {{rating}} จาก 5',
   unsavedChanges: {
     title: 'ออกโดยไม่บันทึกใช่ไหม',
     message: 'ข้อมูลที่กรอกไว้ในหน้านี้จะหายไป',
@@ -44,12 +43,9 @@ export const common: typeof en = {
     nextMonth: 'เดือนถัดไป',
     chooseDate: 'เลือกวันที่',
     chooseTime: 'เลือกเวลา',
-    hour: 'ชั่วโมง',
-    minute: 'นาที',
     day: 'วันที่',
     month: 'เดือน',
     year: 'ปี พ.ศ.',
-    yearExample: 'เช่น 2491',
   },
   time: {
     today: 'วันนี้',

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { spacing } from '../theme';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { ErrorNotice } from './Notice';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface ConfirmDialogProps {
+  isVisible: boolean;
+  title: string;
+  /** States the consequence of confirming. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  icon?: IconName;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  requiresConnection?: boolean;
+  /** The failure of the confirmed request. */
+  error?: unknown;
+  onConfirm: () => void;
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  icon = isDestructive ? 'alert-triangle' : 'help-circle',
+  isLoading,
+  requiresConnection,
+  error,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (!isVisible) {
+    return null;
+  }
+
+  return (
+    <Dialog label={title} position="center" onClose={onCancel}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={52} />
+        <Stack gap="xs">
+          <Text variant="header" role="heading">
+            {title}
+          </Text>
+          <Text color="secondary">{message}</Text>
+        </Stack>
+        {children}
+        <ErrorNotice error={error} />
+        <Stack gap="sm">
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isLoading}
+            requiresConnection={requiresConnection}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel ?? t('common.cancel')} variant="neutral" onPress={onCancel} />
+        </Stack>
+      </ScrollView>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, padding: spacing.xl },
+});

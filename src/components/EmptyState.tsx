@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SpotIllustration } from '../assets/SpotIllustration';
+import type { SpotName } from '../assets/SpotIllustration';
+import { spacing } from '../theme';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  illustration: SpotName;
+  title: string;
+  /** Says what to do next. */
+  message?: string;
+  /** The buttons that do it. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <SpotIllustration name={illustration} />
+      <Text variant="header" role="heading" color="primary" align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="secondary" align="center">
+          {message}
+        </Text>
+      ) : null}
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 420,
+    gap: spacing.xs,
+    paddingVertical: spacing.xl,
+  },
+  actions: { alignSelf: 'stretch', gap: spacing.md, marginTop: spacing.lg },
+});

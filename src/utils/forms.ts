@@ -1,0 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { FieldValues, Path, Resolver, UseFormSetError } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { getApiError } from '../api/errors';
+
+/** Maps a zod issue to the field error code that the server uses for the same fault. */
+function getIssueCode(issue: z.core.$ZodRawIssue): string {
+  if (issue.input === undefined || issue.input === null || issue.input === '') {
+    return 'required';
+  }
+  if (issue.code === 'too_small') {
+    if (issue.origin === 'number') {
+      return 'too_small';
+    }
+    return issue.minimum === 1 ? 'required' : 'too_short';
+  }
+  if (issue.code === 'too_big') {
+    return issue.origin === 'number' ? 'too_large' : 'too_long';
+  }
+  return 'invalid';
+}
+
+/** Returns a react-hook-form resolver whose messages are error codes, which fields translate. */
+export function createResolver<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+): Resolver<Input, unknown, Output> {
+  return zodResolver(schema, { error: getIssueCode });
+}
+
+/** Shows a rejected request's `fields` beside the form's fields. Returns false if it has none. */
+export function applyFieldErrors<Values extends FieldValues>(
+  error: unknown,
+  setError: UseFormSetError<Values>,
+): boolean {
+  const fieldErrors = Object.entries(getApiError(error)?.fields ?? {});
+  fieldErrors.forEach(([path, code], index) =>
+    setError(path as Path<Values>, { message: code }, { shouldFocus: index === 0 }),
+  );
+  return fieldErrors.length > 0;
+}
