@@ -203,7 +203,7 @@ describe('sessions', () => {
 
     await server.request(relative).post('/auth/signout');
 
-    await expect.poll(() => socket.connected, ).toBe(false);
+    await expect.poll(() => socket.connected).toBe(false);
   });
 
   it('expires a staff session after 12 hours', async () => {

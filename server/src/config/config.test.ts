@@ -5,12 +5,16 @@ import { productionSettingsSchema } from './production-settings.js';
 import { readSettings } from './settings.js';
 
 describe('loadConfig', () => {
-  it.each(['DATABASE_URL', 'ENCRYPTION_KEYS', 'PROMPTPAY_PAYEE', 'PROMPTPAY_PAYEE_NAME', 'SUPPORT_PHONE', 'TRUSTED_PROXY_COUNT'])(
-    'names %s when it is missing',
-    name => {
-      expect(() => loadConfig({ ...DEV_DEFAULTS, [name]: '' })).toThrow(`${name} is required`);
-    },
-  );
+  it.each([
+    'DATABASE_URL',
+    'ENCRYPTION_KEYS',
+    'PROMPTPAY_PAYEE',
+    'PROMPTPAY_PAYEE_NAME',
+    'SUPPORT_PHONE',
+    'TRUSTED_PROXY_COUNT',
+  ])('names %s when it is missing', name => {
+    expect(() => loadConfig({ ...DEV_DEFAULTS, [name]: '' })).toThrow(`${name} is required`);
+  });
 
   it.each([
     ['DATABASE_URL', 'mysql://localhost/klaijai'],
@@ -34,10 +38,14 @@ describe('production settings', () => {
   };
 
   it.each(Object.keys(environment))('names %s when it is missing', name => {
-    expect(() => readSettings(productionSettingsSchema, { ...environment, [name]: undefined })).toThrow(`${name} is required`);
+    expect(() =>
+      readSettings(productionSettingsSchema, { ...environment, [name]: undefined }),
+    ).toThrow(`${name} is required`);
   });
 
   it.each(['http://gateway.example/sms', 'gateway'])('refuses the gateway URL %s', url => {
-    expect(() => readSettings(productionSettingsSchema, { ...environment, SMS_GATEWAY_URL: url })).toThrow('SMS_GATEWAY_URL is invalid');
+    expect(() =>
+      readSettings(productionSettingsSchema, { ...environment, SMS_GATEWAY_URL: url }),
+    ).toThrow('SMS_GATEWAY_URL is invalid');
   });
 });

@@ -16,7 +16,9 @@ describe('Cipher', () => {
   it('decrypts a value that an older key encrypted', () => {
     const encrypted = createCipher(OLD_KEY).encrypt({ allergy: 'เพนิซิลลิน' });
 
-    expect(createCipher(`${NEW_KEY},${OLD_KEY}`).decrypt(encrypted)).toEqual({ allergy: 'เพนิซิลลิน' });
+    expect(createCipher(`${NEW_KEY},${OLD_KEY}`).decrypt(encrypted)).toEqual({
+      allergy: 'เพนิซิลลิน',
+    });
   });
 
   it('encrypts equal values differently', () => {
@@ -42,7 +44,8 @@ describe('Cipher', () => {
 
 describe('key rotation', () => {
   const server = useTestServer({ ENCRYPTION_KEYS: OLD_KEY });
-  const rotateKey = () => rotateEncryptionKey(server.database, createCipher(`${NEW_KEY},${OLD_KEY}`));
+  const rotateKey = () =>
+    rotateEncryptionKey(server.database, createCipher(`${NEW_KEY},${OLD_KEY}`));
 
   it('makes encrypted columns readable without the old key', async () => {
     await createFamily(server);

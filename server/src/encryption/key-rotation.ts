@@ -57,9 +57,15 @@ async function rotateFiles(database: Queryable, cipher: Cipher): Promise<number>
   const isStale = ne(files.keyId, cipher.activeKeyId);
   const staleFiles = await database.select({ id: files.id }).from(files).where(isStale);
   for (const { id } of staleFiles) {
-    const [file] = await database.select().from(files).where(and(eq(files.id, id), isStale));
+    const [file] = await database
+      .select()
+      .from(files)
+      .where(and(eq(files.id, id), isStale));
     if (!file) continue;
-    await database.update(files).set(cipher.encryptBytes(cipher.decryptBytes(file))).where(eq(files.id, id));
+    await database
+      .update(files)
+      .set(cipher.encryptBytes(cipher.decryptBytes(file)))
+      .where(eq(files.id, id));
   }
   return staleFiles.length;
 }

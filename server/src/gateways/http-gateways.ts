@@ -13,7 +13,9 @@ interface WebhookOptions {
 async function postSignedJson(options: WebhookOptions, payload: object): Promise<void> {
   const body = JSON.stringify(payload);
   const timestamp = String(Math.floor(options.clock.now().getTime() / 1000));
-  const signature = createHmac('sha256', options.secret).update(`${timestamp}.${body}`).digest('hex');
+  const signature = createHmac('sha256', options.secret)
+    .update(`${timestamp}.${body}`)
+    .digest('hex');
 
   const response = await fetch(options.url, {
     method: 'POST',

@@ -12,7 +12,10 @@ const server = useTestServer(environment);
 
 async function postUser(values) {
   const body = { role: 'relative', displayName: 'Ploy', language: 'th', ...values };
-  return server.request(await createRelative(server)).post('/me').send(body);
+  return server
+    .request(await createRelative(server))
+    .post('/me')
+    .send(body);
 }
 
 describe('input errors', () => {
@@ -24,7 +27,10 @@ describe('input errors', () => {
     [{ language: 'fr' }, { language: 'invalid' }],
     [{ isAdmin: true }, { isAdmin: 'unknown_field' }],
   ])('reports %j as %j', async (values, expectedFields) => {
-    expect(await postUser(values)).toMatchObject({ status: 400, body: { code: 'invalid_input', fields: expectedFields } });
+    expect(await postUser(values)).toMatchObject({
+      status: 400,
+      body: { code: 'invalid_input', fields: expectedFields },
+    });
   });
 
   it('counts a Thai letter with its marks as one character', async () => {
@@ -32,7 +38,10 @@ describe('input errors', () => {
   });
 
   it('answers an unknown path with a JSON 404', async () => {
-    expect(await server.request().get('/dev/sms')).toMatchObject({ status: 404, body: { code: 'not_found' } });
+    expect(await server.request().get('/dev/sms')).toMatchObject({
+      status: 404,
+      body: { code: 'not_found' },
+    });
   });
 });
 
@@ -54,7 +63,11 @@ describe('responses', () => {
 
 describe('rate limits', () => {
   const requestCode = (target, address, index) =>
-    target.request().post('/auth/code').set('X-Forwarded-For', address).send({ phone: `081234567${index}` });
+    target
+      .request()
+      .post('/auth/code')
+      .set('X-Forwarded-For', address)
+      .send({ phone: `081234567${index}` });
 
   it('hold across processes', async () => {
     const secondServer = new TestServer();
@@ -79,9 +92,16 @@ describe('rate limits', () => {
 describe('logs', () => {
   it('omit the parameters of a failed query', () => {
     const lines = [];
-    const error = new DrizzleQueryError('SELECT $1', ['Penicillin'], new Error('Connection terminated'));
+    const error = new DrizzleQueryError(
+      'SELECT $1',
+      ['Penicillin'],
+      new Error('Connection terminated'),
+    );
 
-    createLogger('info', { write: line => lines.push(line) }).error({ err: error }, 'Request failed');
+    createLogger('info', { write: line => lines.push(line) }).error(
+      { err: error },
+      'Request failed',
+    );
 
     expect(lines).toEqual([expect.not.stringContaining('Penicillin')]);
   });
@@ -99,6 +119,8 @@ describe('metrics', () => {
 
     const { text } = await request.get('/metrics').auth('token', { type: 'bearer' });
 
-    expect(text).toContain('http_request_duration_seconds_count{operationId="getHealth",status="200"}');
+    expect(text).toContain(
+      'http_request_duration_seconds_count{operationId="getHealth",status="200"}',
+    );
   });
 });

@@ -6,7 +6,12 @@ import { notifyUsers } from '../notifications/notify.service.js';
 
 const server = useTestServer();
 const text = { title: 'Title', body: 'Body' };
-const message = { type: 'test', category: 'bookings', text: { th: text, en: text }, target: { screen: 'home' } };
+const message = {
+  type: 'test',
+  category: 'bookings',
+  text: { th: text, en: text },
+  target: { screen: 'home' },
+};
 
 const runSql = text => server.database.$client.query(text);
 
@@ -34,13 +39,17 @@ it('delays the retry of a failed push', async () => {
 
   await server.runDueJobs();
 
-  const { rows } = await runSql('SELECT attempts, run_at > created_at AS delayed FROM graphile_worker.jobs');
+  const { rows } = await runSql(
+    'SELECT attempts, run_at > created_at AS delayed FROM graphile_worker.jobs',
+  );
   expect(rows).toEqual([{ attempts: 1, delayed: true }]);
 });
 
 it('delivers a push that a killed worker had locked', async () => {
   const user = await createNotifiedUser();
-  await runSql(`UPDATE graphile_worker._private_jobs SET locked_by = 'killed', locked_at = now() - interval '2 minutes'`);
+  await runSql(
+    `UPDATE graphile_worker._private_jobs SET locked_by = 'killed', locked_at = now() - interval '2 minutes'`,
+  );
 
   await server.runDueJobs();
 

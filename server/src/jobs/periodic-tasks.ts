@@ -1,9 +1,11 @@
 import { deleteExpiredCodes } from '../auth/auth.service.js';
 import { endExpiredSessions } from '../auth/sessions.service.js';
 import type { Context } from '../context.js';
+import { releaseAbandonedJobs } from './job-queue.js';
 
 /** Every process runs these in order on each tick, so each must be idempotent and lock its rows. */
 export const periodicTasks: ((context: Context) => Promise<void>)[] = [
   deleteExpiredCodes,
   endExpiredSessions,
+  releaseAbandonedJobs,
 ];

@@ -1,8 +1,21 @@
 import { describe, expect, it } from 'vitest';
-import { createElder, createFamily, createRelative, createStaff, createUser, createVerifiedCarer, insertBooking } from '../../testing/factories.js';
+import {
+  createElder,
+  createFamily,
+  createRelative,
+  createStaff,
+  createUser,
+  createVerifiedCarer,
+  insertBooking,
+} from '../../testing/factories.js';
 import { TestServer, useTestServer } from '../../testing/test-server.js';
 import { runTransaction } from '../database/transaction.js';
-import { evictFromBooking, publishAccessEnded, publishChange, publishStatus } from './realtime.service.js';
+import {
+  evictFromBooking,
+  publishAccessEnded,
+  publishChange,
+  publishStatus,
+} from './realtime.service.js';
 
 const server = useTestServer();
 
@@ -20,7 +33,12 @@ async function joinBooking(user, booking, target = server) {
 }
 
 const publishArrival = (context, { booking, carer }) =>
-  publishStatus(context, { bookingId: booking.id, step: 'arrived', at: server.clock.now(), byUserId: carer.id });
+  publishStatus(context, {
+    bookingId: booking.id,
+    step: 'arrived',
+    at: server.clock.now(),
+    byUserId: carer.id,
+  });
 
 /** Events arrive in order, so the names before a final marker event are all that were sent. */
 async function listEventNames(socket, user) {
@@ -30,9 +48,12 @@ async function listEventNames(socket, user) {
 }
 
 describe('connecting', () => {
-  it.each([undefined, { token: 'unknown' }, { token: { nested: true } }])('refuses %j', async user => {
-    await expect(server.connectSocket(user)).rejects.toThrow('unauthenticated');
-  });
+  it.each([undefined, { token: 'unknown' }, { token: { nested: true } }])(
+    'refuses %j',
+    async user => {
+      await expect(server.connectSocket(user)).rejects.toThrow('unauthenticated');
+    },
+  );
 });
 
 describe('booking rooms', () => {
@@ -62,7 +83,9 @@ describe('booking rooms', () => {
   });
 
   it('refuses a malformed booking ID', async () => {
-    expect((await joinBooking(await createRelative(server), { id: "1' OR true" })).joined).toBe(false);
+    expect((await joinBooking(await createRelative(server), { id: "1' OR true" })).joined).toBe(
+      false,
+    );
   });
 
   it('delivers a status to a socket on another process', async () => {
