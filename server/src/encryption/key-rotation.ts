@@ -1,9 +1,10 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/connection.js';
+import { getOnlyRow } from '../database/rows.js';
 import { files } from '../files/files.tables.js';
 import type { Cipher, Encrypted } from './cipher.js';
 
-const BATCH_SIZE = 500;
+const BATCH_PAGE_COUNT = 16;
 
 type EncryptedColumn = { tableName: string; columnName: string };
 
@@ -25,32 +26,42 @@ export async function rotateEncryptionKey(database: Queryable, cipher: Cipher): 
 async function rotateColumn(
   database: Queryable,
   cipher: Cipher,
+  column: EncryptedColumn,
+): Promise<number> {
+  const { rows } = await database.execute<{ pageCount: number }>(sql`
+    SELECT (pg_relation_size(${column.tableName}::regclass) / current_setting('block_size')::int)::int
+      AS "pageCount"`);
+
+  let valueCount = 0;
+  for (let firstPage = 0; firstPage < getOnlyRow(rows).pageCount; firstPage += BATCH_PAGE_COUNT) {
+    valueCount += await rotatePages(database, cipher, column, firstPage);
+  }
+  // A concurrent update can move a row to a page that was already visited, so check again.
+  return valueCount === 0 ? 0 : valueCount + (await rotateColumn(database, cipher, column));
+}
+
+/** Selects by physical page, which needs no knowledge of the table's primary key. */
+function rotatePages(
+  database: Queryable,
+  cipher: Cipher,
   { tableName, columnName }: EncryptedColumn,
+  firstPage: number,
 ): Promise<number> {
   const table = sql.identifier(tableName);
   const column = sql.identifier(columnName);
-
-  // The rows stay locked from the read to the write, so a concurrent edit is never overwritten.
-  function rotateBatch(): Promise<number> {
-    return database.transaction(async transaction => {
-      const { rows } = await transaction.execute<{ ctid: string; value: Encrypted<unknown> }>(sql`
-        SELECT ctid, ${column} AS value FROM ${table}
-        WHERE NOT starts_with(${column}, ${`${cipher.activeKeyId}:`})
-        LIMIT ${BATCH_SIZE} FOR NO KEY UPDATE`);
-      for (const { ctid, value } of rows) {
-        await transaction.execute(sql`
-          UPDATE ${table} SET ${column} = ${cipher.encrypt(cipher.decrypt(value))}
-          WHERE ctid = ${ctid}::tid`);
-      }
-      return rows.length;
-    });
-  }
-
-  let valueCount = 0;
-  for (let rowCount = await rotateBatch(); rowCount > 0; rowCount = await rotateBatch()) {
-    valueCount += rowCount;
-  }
-  return valueCount;
+  return database.transaction(async transaction => {
+    const { rows } = await transaction.execute<{ ctid: string; value: Encrypted<unknown> }>(sql`
+      SELECT ctid, ${column} AS value FROM ${table}
+      WHERE ctid >= ${`(${firstPage},0)`}::tid AND ctid < ${`(${firstPage + BATCH_PAGE_COUNT},0)`}::tid
+        AND NOT starts_with(${column}, ${`${cipher.activeKeyId}:`})
+      FOR NO KEY UPDATE`);
+    for (const { ctid, value } of rows) {
+      await transaction.execute(sql`
+        UPDATE ${table} SET ${column} = ${cipher.encrypt(cipher.decrypt(value))}
+        WHERE ctid = ${ctid}::tid`);
+    }
+    return rows.length;
+  });
 }
 
 async function rotateFiles(database: Queryable, cipher: Cipher): Promise<number> {
