@@ -1,8 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { FieldValues, Path, Resolver, UseFormSetError } from 'react-hook-form';
+import type { FieldValues, Resolver } from 'react-hook-form';
 import type { z } from 'zod';
-
-import { getApiError } from '../api/errors';
 
 /** Maps a zod issue to the field error code that the server uses for the same fault. */
 function getIssueCode(issue: z.core.$ZodRawIssue): string {
@@ -26,16 +24,4 @@ export function createResolver<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
 ): Resolver<Input, unknown, Output> {
   return zodResolver(schema, { error: getIssueCode });
-}
-
-/** Shows a rejected request's `fields` beside the form's fields. Returns false if it has none. */
-export function applyFieldErrors<Values extends FieldValues>(
-  error: unknown,
-  setError: UseFormSetError<Values>,
-): boolean {
-  const fieldErrors = Object.entries(getApiError(error)?.fields ?? {});
-  fieldErrors.forEach(([path, code], index) =>
-    setError(path as Path<Values>, { message: code }, { shouldFocus: index === 0 }),
-  );
-  return fieldErrors.length > 0;
 }
