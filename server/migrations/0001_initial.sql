@@ -183,6 +183,7 @@ CREATE TABLE "payments" (
 	"amount" integer NOT NULL,
 	"status" text NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL,
+	"remind_at" timestamp (3) with time zone,
 	"approved_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -190,6 +191,7 @@ CREATE TABLE "payments" (
 CREATE TABLE "refunds" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"booking_id" uuid NOT NULL,
+	"slip_id" uuid NOT NULL,
 	"status" text NOT NULL,
 	"amount" integer,
 	"transfer_reference" text,
@@ -202,8 +204,12 @@ CREATE TABLE "refunds" (
 --> statement-breakpoint
 CREATE TABLE "slips" (
 	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "slips_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"payment_id" uuid NOT NULL,
 	"file_id" uuid,
+	"file_hash" text NOT NULL,
+	"bank_code" text,
+	"transaction_reference" text,
 	"status" text NOT NULL,
 	"reject_reason" text,
 	"reject_note" "encrypted_text",
@@ -248,6 +254,7 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_slip_id_slips_id_fk" FOREIGN KEY ("slip_id") REFERENCES "public"."slips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_settled_by_users_id_fk" FOREIGN KEY ("settled_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slips" ADD CONSTRAINT "slips_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slips" ADD CONSTRAINT "slips_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -270,7 +277,17 @@ CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_
 CREATE INDEX "notifications_elder_index" ON "notifications" USING btree ("elder_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_deduplication_unique" ON "notifications" USING btree ("user_id","deduplication_key") WHERE "notifications"."deduplication_key" IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "payments_booking_index" ON "payments" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "payments_unpaid_index" ON "payments" USING btree ("part","due_at") WHERE "payments"."status" IN ('awaiting', 'rejected');--> statement-breakpoint
+CREATE INDEX "payments_in_review_index" ON "payments" USING btree ("part") WHERE "payments"."status" = 'slip_uploaded';--> statement-breakpoint
+CREATE INDEX "payments_reminder_index" ON "payments" USING btree ("remind_at") WHERE "payments"."remind_at" IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "payments_approved_index" ON "payments" USING btree ("approved_at","id") WHERE "payments"."approved_at" IS NOT NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_current_unique" ON "payments" USING btree ("booking_id","part") WHERE "payments"."status" <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "refunds_open_index" ON "refunds" USING btree ("created_at","id") WHERE "refunds"."settled_at" IS NULL;--> statement-breakpoint
+CREATE INDEX "refunds_settled_index" ON "refunds" USING btree ("settled_at","id") WHERE "refunds"."settled_at" IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "slips_payment_index" ON "slips" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "slips_file_index" ON "slips" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "slips_file_hash_index" ON "slips" USING btree ("file_hash");--> statement-breakpoint
+CREATE INDEX "slips_reference_index" ON "slips" USING btree ("transaction_reference");--> statement-breakpoint
+CREATE INDEX "slips_uploader_index" ON "slips" USING btree ("uploaded_by");--> statement-breakpoint
+CREATE UNIQUE INDEX "slips_pending_unique" ON "slips" USING btree ("payment_id") WHERE "slips"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "users_staff_index" ON "users" USING btree ("id") WHERE "users"."role" = 'staff';

@@ -125,7 +125,16 @@ export type ErrorCode =
   | "file_too_large"
   | "image_not_jpeg"
   | "image_corrupt"
-  | "image_too_many_pixels";
+  | "image_too_many_pixels"
+  | "payment_closed"
+  | "payment_already_approved"
+  | "payment_deadline_passed"
+  | "slip_replaced"
+  | "slip_withdrawn"
+  | "slip_already_decided"
+  | "refund_already_settled"
+  | "refund_amount_too_large"
+  | "date_range_reversed";
 export type ErrorBody = {
   code: ErrorCode;
   message: string;
