@@ -154,6 +154,7 @@ CREATE TABLE "hospitals" (
 	"lat" double precision,
 	"lng" double precision,
 	"active" boolean DEFAULT true NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (regexp_replace(translate(lower('|' || name_th || '|' || coalesce(name_en, '') || '|' || coalesce(code, '')), '๐๑๒๓๔๕๖๗๘๙', '0123456789'), '[\s\u200B.,()%_\\/-]', '', 'g')) STORED NOT NULL,
 	CONSTRAINT "hospitals_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
@@ -272,6 +273,7 @@ CREATE INDEX "bookings_carer_index" ON "bookings" USING btree ("carer_id","start
 CREATE INDEX "carer_time_off_carer_index" ON "carer_time_off" USING btree ("carer_id","end_date");--> statement-breakpoint
 CREATE INDEX "elder_links_elder_index" ON "elder_links" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "files_elder_index" ON "files" USING btree ("elder_id");--> statement-breakpoint
+CREATE INDEX "hospitals_province_index" ON "hospitals" USING btree ("province","name_th");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" IS NULL;--> statement-breakpoint
 CREATE INDEX "notifications_elder_index" ON "notifications" USING btree ("elder_id");--> statement-breakpoint

@@ -1,6 +1,7 @@
 import { authRoutes } from './auth/auth.routes.js';
 import { fileRoutes } from './files/files.routes.js';
 import { healthRoutes } from './health/health.routes.js';
+import { hospitalRoutes } from './hospitals/hospitals.routes.js';
 import type { Route } from './http/route.js';
 import { userRoutes } from './users/users.routes.js';
 
@@ -9,5 +10,6 @@ export const routes: Route[] = [
   ...authRoutes,
   ...userRoutes,
   ...fileRoutes,
+  ...hospitalRoutes,
   // Express matches in order: list a literal path before a parameterised one that also matches it.
 ];

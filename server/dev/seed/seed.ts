@@ -1,6 +1,8 @@
 import type { Context } from '../../src/context.js';
 import { runTransaction, type Transaction } from '../../src/database/transaction.js';
 import { users } from '../../src/users/users.tables.js';
+import { seedCarers } from './carers.js';
+import { seedHospitals } from './hospitals.js';
 import { TEST_LOGINS } from './test-logins.js';
 
 async function seedTestLogins({ database, clock }: Transaction): Promise<void> {
@@ -11,7 +13,11 @@ async function seedTestLogins({ database, clock }: Transaction): Promise<void> {
 }
 
 /** In dependency order. */
-const seedSteps: ((transaction: Transaction) => Promise<void>)[] = [seedTestLogins];
+const seedSteps: ((transaction: Transaction) => Promise<void>)[] = [
+  seedTestLogins,
+  seedHospitals,
+  seedCarers,
+];
 
 /** Fills a database that has no account, with dates relative to the current time. */
 export async function seedDatabase(context: Context): Promise<void> {
