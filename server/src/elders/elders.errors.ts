@@ -1,1 +1,19 @@
-export const elderErrors = {} as const;
+export const elderErrors = {
+  birth_date_in_future: 400,
+  pin_outside_thailand: 400,
+  consent_required: 400,
+  elder_edit_conflict: 409,
+  elder_profile_exists: 409,
+  elder_has_active_job: 409,
+  elder_limit_reached: 409,
+  family_limit_reached: 409,
+  link_code_malformed: 400,
+  link_code_incorrect: 400,
+  link_code_expired: 410,
+  link_code_for_elder: 409,
+  link_code_for_relative: 409,
+  link_locked: 429,
+  already_linked: 409,
+  last_family_member: 409,
+  account_has_active_job: 409,
+} as const;

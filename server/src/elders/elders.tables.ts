@@ -1,4 +1,5 @@
 import {
+  bigint,
   boolean,
   date,
   doublePrecision,
@@ -13,6 +14,7 @@ import type { Sex } from '../codes/people.codes.js';
 import type { Province } from '../codes/province.codes.js';
 import { encrypted, instant } from '../database/columns.js';
 import { users } from '../users/users.tables.js';
+import type { ConsentBasis } from './consent.schemas.js';
 import type { HealthProfile } from './health-profile.schemas.js';
 
 /** A deleted profile keeps its row, with personal data erased, so that payment records stay whole. */
@@ -58,4 +60,24 @@ export const elderLinks = pgTable(
     primaryKey({ columns: [table.userId, table.elderId] }),
     index('elder_links_elder_index').on(table.elderId),
   ],
+);
+
+/** The record of each consent to store an elder's health profile. */
+export const consents = pgTable(
+  'consents',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    elderId: uuid()
+      .notNull()
+      .references(() => elders.id),
+    basis: text().$type<ConsentBasis>().notNull(),
+    wordingVersion: text().notNull(),
+    givenBy: uuid()
+      .notNull()
+      .references(() => users.id),
+    givenAt: instant().notNull(),
+    withdrawnBy: uuid().references(() => users.id),
+    withdrawnAt: instant(),
+  },
+  table => [index('consents_elder_index').on(table.elderId, table.id)],
 );
