@@ -108,6 +108,17 @@ CREATE TABLE "carers" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "consents" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "consents_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"elder_id" uuid NOT NULL,
+	"basis" text NOT NULL,
+	"wording_version" text NOT NULL,
+	"given_by" uuid NOT NULL,
+	"given_at" timestamp (3) with time zone NOT NULL,
+	"withdrawn_by" uuid,
+	"withdrawn_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "elder_links" (
 	"elder_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -245,6 +256,9 @@ ALTER TABLE "status_events" ADD CONSTRAINT "status_events_by_user_id_users_id_fk
 ALTER TABLE "carer_time_off" ADD CONSTRAINT "carer_time_off_carer_id_carers_user_id_fk" FOREIGN KEY ("carer_id") REFERENCES "public"."carers"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "carers" ADD CONSTRAINT "carers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "carers" ADD CONSTRAINT "carers_photo_file_id_files_id_fk" FOREIGN KEY ("photo_file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consents" ADD CONSTRAINT "consents_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consents" ADD CONSTRAINT "consents_given_by_users_id_fk" FOREIGN KEY ("given_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consents" ADD CONSTRAINT "consents_withdrawn_by_users_id_fk" FOREIGN KEY ("withdrawn_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "elder_links" ADD CONSTRAINT "elder_links_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "elder_links" ADD CONSTRAINT "elder_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "elders" ADD CONSTRAINT "elders_owner_user_id_users_id_fk" FOREIGN KEY ("owner_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -271,6 +285,7 @@ CREATE INDEX "booking_history_booking_index" ON "booking_history" USING btree ("
 CREATE INDEX "bookings_elder_index" ON "bookings" USING btree ("elder_id","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_carer_index" ON "bookings" USING btree ("carer_id","starts_at");--> statement-breakpoint
 CREATE INDEX "carer_time_off_carer_index" ON "carer_time_off" USING btree ("carer_id","end_date");--> statement-breakpoint
+CREATE INDEX "consents_elder_index" ON "consents" USING btree ("elder_id","id");--> statement-breakpoint
 CREATE INDEX "elder_links_elder_index" ON "elder_links" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "files_elder_index" ON "files" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "hospitals_province_index" ON "hospitals" USING btree ("province","name_th");--> statement-breakpoint

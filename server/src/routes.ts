@@ -1,4 +1,5 @@
 import { authRoutes } from './auth/auth.routes.js';
+import { elderRoutes } from './elders/elders.routes.js';
 import { fileRoutes } from './files/files.routes.js';
 import { healthRoutes } from './health/health.routes.js';
 import { hospitalRoutes } from './hospitals/hospitals.routes.js';
@@ -11,5 +12,6 @@ export const routes: Route[] = [
   ...userRoutes,
   ...fileRoutes,
   ...hospitalRoutes,
+  ...elderRoutes,
   // Express matches in order: list a literal path before a parameterised one that also matches it.
 ];

@@ -5,6 +5,8 @@ export const addTagTypes = [
   "Me",
   "Files",
   "Hospitals",
+  "Elders",
+  "Audit",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -77,6 +79,55 @@ const injectedRtkApi = api
           providesTags: ["Hospitals"],
         },
       ),
+      listElders: build.query<ListEldersApiResponse, ListEldersApiArg>({
+        query: () => ({ url: `/elders` }),
+        providesTags: ["Elders"],
+      }),
+      createElder: build.mutation<CreateElderApiResponse, CreateElderApiArg>({
+        query: (queryArg) => ({
+          url: `/elders`,
+          method: "POST",
+          body: queryArg.newElder,
+        }),
+        invalidatesTags: ["Elders"],
+      }),
+      getElder: build.query<GetElderApiResponse, GetElderApiArg>({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}`,
+        }),
+        providesTags: ["Elders"],
+      }),
+      updateElder: build.mutation<UpdateElderApiResponse, UpdateElderApiArg>({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}`,
+          method: "PUT",
+          body: queryArg.elderEdit,
+        }),
+        invalidatesTags: ["Elders"],
+      }),
+      withdrawConsent: build.mutation<
+        WithdrawConsentApiResponse,
+        WithdrawConsentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/consent`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Elders"],
+      }),
+      listProfileViews: build.query<
+        ListProfileViewsApiResponse,
+        ListProfileViewsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/views`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Audit"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -131,6 +182,36 @@ export type ListHospitalsApiArg = {
   search?: string;
   nearProvince?: Province;
 };
+export type ListEldersApiResponse = /** status 200 OK */ {
+  items: ElderSummary[];
+};
+export type ListEldersApiArg = void;
+export type CreateElderApiResponse = /** status 200 OK */ Elder;
+export type CreateElderApiArg = {
+  newElder: NewElder;
+};
+export type GetElderApiResponse = /** status 200 OK */ Elder;
+export type GetElderApiArg = {
+  elderId: string;
+};
+export type UpdateElderApiResponse = /** status 200 OK */ Elder;
+export type UpdateElderApiArg = {
+  elderId: string;
+  elderEdit: ElderEdit;
+};
+export type WithdrawConsentApiResponse = unknown;
+export type WithdrawConsentApiArg = {
+  elderId: string;
+};
+export type ListProfileViewsApiResponse = /** status 200 OK */ {
+  items: ProfileView[];
+  nextCursor: string | null;
+};
+export type ListProfileViewsApiArg = {
+  elderId: string;
+  cursor?: string;
+  limit?: number;
+};
 export type ErrorCode =
   | "invalid_input"
   | "malformed_request"
@@ -151,6 +232,23 @@ export type ErrorCode =
   | "phone_locked"
   | "sms_unavailable"
   | "booking_state_changed"
+  | "birth_date_in_future"
+  | "pin_outside_thailand"
+  | "consent_required"
+  | "elder_edit_conflict"
+  | "elder_profile_exists"
+  | "elder_has_active_job"
+  | "elder_limit_reached"
+  | "family_limit_reached"
+  | "link_code_malformed"
+  | "link_code_incorrect"
+  | "link_code_expired"
+  | "link_code_for_elder"
+  | "link_code_for_relative"
+  | "link_locked"
+  | "already_linked"
+  | "last_family_member"
+  | "account_has_active_job"
   | "file_missing"
   | "file_too_large"
   | "image_not_jpeg"
@@ -272,6 +370,113 @@ export type Hospital = {
   lng: number | null;
   active: boolean;
 };
+export type ElderSummary = {
+  id: string;
+  name: string;
+};
+export type Sex = "female" | "male" | "other";
+export type Pin = {
+  lat: number;
+  lng: number;
+};
+export type Condition =
+  | "diabetes"
+  | "hypertension"
+  | "high_cholesterol"
+  | "heart_disease"
+  | "stroke"
+  | "kidney_disease"
+  | "dementia"
+  | "parkinsons"
+  | "knee_osteoarthritis"
+  | "osteoporosis"
+  | "glaucoma"
+  | "copd"
+  | "paralysis"
+  | "pressure_sore";
+export type BloodGroup = "A" | "B" | "AB" | "O" | "unknown";
+export type RhFactor = "positive" | "negative" | "unknown";
+export type SelfCareLevel =
+  "independent" | "partial" | "dependent" | "bedridden";
+export type AssistiveDevice =
+  | "cane"
+  | "walker"
+  | "crutches"
+  | "wheelchair"
+  | "hospital_bed"
+  | "urinary_catheter"
+  | "adult_diaper"
+  | "hearing_aid"
+  | "feeding_tube"
+  | "oxygen_concentrator";
+export type HealthProfile = {
+  conditions: Condition[];
+  otherConditions: string[];
+  drugAllergies: string[];
+  bloodGroup: BloodGroup;
+  rhFactor: RhFactor;
+  selfCareLevel: SelfCareLevel;
+  devices: AssistiveDevice[];
+  otherDevices: string[];
+};
+export type ConsentBasis = "self" | "elder_agreed" | "legal_guardian";
+export type Consent = {
+  basis: ConsentBasis;
+  wordingVersion: string;
+  givenByName: string;
+  givenAt: string;
+};
+export type Elder = {
+  id: string;
+  name: string;
+  birthDate: string;
+  sex: Sex;
+  address: string;
+  province: Province;
+  pin: Pin | null;
+  health: HealthProfile | null;
+  consent: Consent | null;
+  version: number;
+  updatedAt: string;
+  updatedByName: string;
+  isClaimed: boolean;
+  canManage: boolean;
+  offlineExpiresAt: string | null;
+};
+export type ConsentWordingVersion = "2027-01";
+export type NewConsent = {
+  basis: ConsentBasis;
+  wordingVersion: ConsentWordingVersion;
+};
+export type NewElder = {
+  name: string;
+  birthDate: string;
+  sex: Sex;
+  address: string;
+  province: Province;
+  pin: Pin | null;
+  health?: HealthProfile;
+  consent?: NewConsent;
+  id: string;
+};
+export type ElderEdit = {
+  name: string;
+  birthDate: string;
+  sex: Sex;
+  address: string;
+  province: Province;
+  pin: Pin | null;
+  health?: HealthProfile;
+  consent?: NewConsent;
+  version: number;
+};
+export type ProfileView = {
+  id: number;
+  viewerName: string;
+  viewerRole: Role;
+  viewCount: number;
+  lastViewedAt: string;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -285,4 +490,13 @@ export const {
   useLazyGetFileQuery,
   useListHospitalsQuery,
   useLazyListHospitalsQuery,
+  useListEldersQuery,
+  useLazyListEldersQuery,
+  useCreateElderMutation,
+  useGetElderQuery,
+  useLazyGetElderQuery,
+  useUpdateElderMutation,
+  useWithdrawConsentMutation,
+  useListProfileViewsQuery,
+  useLazyListProfileViewsQuery,
 } = injectedRtkApi;

@@ -63,7 +63,9 @@ export async function seedFamilies(transaction: Transaction): Promise<void> {
     ...transaction,
     clock: { now: () => addDays(transaction.clock.now(), -dayCount) },
   });
-  await transaction.database.insert(users).values({ ...BROTHER, createdAt: transaction.clock.now() });
+  await transaction.database
+    .insert(users)
+    .values({ ...BROTHER, createdAt: transaction.clock.now() });
   await createElder(backdate(90), TEST_LOGINS.elder, MALEE);
   await insertLink(backdate(89), TEST_LOGINS.relative, MALEE.id);
   await insertLink(backdate(60), BROTHER, MALEE.id);

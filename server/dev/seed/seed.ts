@@ -2,6 +2,7 @@ import type { Context } from '../../src/context.js';
 import { runTransaction, type Transaction } from '../../src/database/transaction.js';
 import { users } from '../../src/users/users.tables.js';
 import { seedCarers } from './carers.js';
+import { seedFamilies } from './families.js';
 import { seedHospitals } from './hospitals.js';
 import { TEST_LOGINS } from './test-logins.js';
 
@@ -17,6 +18,7 @@ const seedSteps: ((transaction: Transaction) => Promise<void>)[] = [
   seedTestLogins,
   seedHospitals,
   seedCarers,
+  seedFamilies,
 ];
 
 /** Fills a database that has no account, with dates relative to the current time. */

@@ -6,7 +6,7 @@ import { carers } from '../carers/carers.tables.js';
 import type { BookingStatus } from '../codes/booking.codes.js';
 import type { Context } from '../context.js';
 import { definePreparedQuery } from '../database/prepared-query.js';
-import { elderLinks } from '../elders/elders.tables.js';
+import { elderLinks, type ElderRow } from '../elders/elders.tables.js';
 import type { FileKind } from '../files/files.tables.js';
 import { ApiError } from '../http/api-error.js';
 import { addHours } from '../time/thai-time.js';
@@ -57,6 +57,20 @@ export async function assertFamilyAccess(
 ): Promise<void> {
   if (!(await isFamilyMember(context, user, elderId))) {
     throw createForbiddenError(user, `elder ${elderId}`);
+  }
+}
+
+type ProfileAccounts = Pick<ElderRow, 'id' | 'elderUserId' | 'ownerUserId'>;
+
+/** The manager is the elder's own account, or the owner while the profile is unclaimed. */
+export function isProfileManager(user: Pick<CurrentUser, 'id'>, elder: ProfileAccounts): boolean {
+  return user.id === (elder.elderUserId ?? elder.ownerUserId);
+}
+
+/** Throws 403 unless `user` may delete the profile, issue its codes and remove its relatives. */
+export function assertProfileManager(user: CurrentUser, elder: ProfileAccounts): void {
+  if (!isProfileManager(user, elder)) {
+    throw createForbiddenError(user, `the management of elder ${elder.id}`);
   }
 }
 

@@ -20,6 +20,9 @@ export const rulesSchema = z.object({
   linkCodeLifetimeMinutes: defineInteger(10),
   linkMaxAttempts: defineInteger(5),
   linkLockMinutes: defineInteger(15),
+  linkCodeRetentionDays: defineInteger(30),
+  maxEldersPerAccount: defineInteger(20),
+  maxFamilySize: defineInteger(30, 100),
 
   minLeadHours: defineInteger(24),
   maxLeadDays: defineInteger(60),
