@@ -108,6 +108,24 @@ CREATE TABLE "carers" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "dose_alert_cursors" (
+	"elder_id" uuid PRIMARY KEY NOT NULL,
+	"check_from" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "dose_logs" (
+	"elder_id" uuid NOT NULL,
+	"scheduled_at" timestamp (3) with time zone NOT NULL,
+	"medication_id" uuid NOT NULL,
+	"outcome" text NOT NULL,
+	"version" integer NOT NULL,
+	"is_late" boolean NOT NULL,
+	"note" "encrypted_text",
+	"confirmed_by" uuid NOT NULL,
+	"confirmed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "dose_logs_pkey" PRIMARY KEY("elder_id","scheduled_at","medication_id","outcome")
+);
+--> statement-breakpoint
 CREATE TABLE "consents" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "consents_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"elder_id" uuid NOT NULL,
@@ -173,6 +191,28 @@ CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "medication_versions" (
+	"elder_id" uuid NOT NULL,
+	"medication_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"details" "encrypted_text" NOT NULL,
+	"times" text[] NOT NULL,
+	"weekdays" smallint[] NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	"effective_from" timestamp (3) with time zone NOT NULL,
+	"effective_until" timestamp (3) with time zone,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "medication_versions_medication_id_version_pk" PRIMARY KEY("medication_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "medications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"elder_id" uuid NOT NULL,
+	"photo_file_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -256,6 +296,9 @@ ALTER TABLE "status_events" ADD CONSTRAINT "status_events_by_user_id_users_id_fk
 ALTER TABLE "carer_time_off" ADD CONSTRAINT "carer_time_off_carer_id_carers_user_id_fk" FOREIGN KEY ("carer_id") REFERENCES "public"."carers"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "carers" ADD CONSTRAINT "carers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "carers" ADD CONSTRAINT "carers_photo_file_id_files_id_fk" FOREIGN KEY ("photo_file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dose_alert_cursors" ADD CONSTRAINT "dose_alert_cursors_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dose_logs" ADD CONSTRAINT "dose_logs_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dose_logs" ADD CONSTRAINT "dose_logs_confirmed_by_users_id_fk" FOREIGN KEY ("confirmed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_given_by_users_id_fk" FOREIGN KEY ("given_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_withdrawn_by_users_id_fk" FOREIGN KEY ("withdrawn_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -265,6 +308,10 @@ ALTER TABLE "elders" ADD CONSTRAINT "elders_owner_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "elders" ADD CONSTRAINT "elders_elder_user_id_users_id_fk" FOREIGN KEY ("elder_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "elders" ADD CONSTRAINT "elders_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medication_versions" ADD CONSTRAINT "medication_versions_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medication_versions" ADD CONSTRAINT "medication_versions_medication_id_medications_id_fk" FOREIGN KEY ("medication_id") REFERENCES "public"."medications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medication_versions" ADD CONSTRAINT "medication_versions_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medications" ADD CONSTRAINT "medications_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -285,10 +332,13 @@ CREATE INDEX "booking_history_booking_index" ON "booking_history" USING btree ("
 CREATE INDEX "bookings_elder_index" ON "bookings" USING btree ("elder_id","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_carer_index" ON "bookings" USING btree ("carer_id","starts_at");--> statement-breakpoint
 CREATE INDEX "carer_time_off_carer_index" ON "carer_time_off" USING btree ("carer_id","end_date");--> statement-breakpoint
+CREATE INDEX "dose_alert_cursors_due_index" ON "dose_alert_cursors" USING btree ("check_from");--> statement-breakpoint
 CREATE INDEX "consents_elder_index" ON "consents" USING btree ("elder_id","id");--> statement-breakpoint
 CREATE INDEX "elder_links_elder_index" ON "elder_links" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "files_elder_index" ON "files" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "hospitals_province_index" ON "hospitals" USING btree ("province","name_th");--> statement-breakpoint
+CREATE INDEX "medication_versions_elder_index" ON "medication_versions" USING btree ("elder_id");--> statement-breakpoint
+CREATE INDEX "medications_elder_index" ON "medications" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" IS NULL;--> statement-breakpoint
 CREATE INDEX "notifications_elder_index" ON "notifications" USING btree ("elder_id");--> statement-breakpoint

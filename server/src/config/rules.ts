@@ -60,6 +60,9 @@ export const rulesSchema = z.object({
   doseEarlyHours: defineInteger(2),
   doseMissedHours: defineInteger(2),
   doseUndoMinutes: defineInteger(10),
+  doseAlertMaxDelayHours: defineInteger(4),
+  doctorSummaryDays: defineInteger(30),
+  maxCurrentMedications: defineInteger(50),
 
   assistantMaxCharacters: defineInteger(1000),
 
