@@ -13,7 +13,8 @@ export const FAMILY_ROLES = ['relative', 'elder'] as const;
 
 /** The result of a route whose `response` is a content type. */
 export interface FileResponse {
-  content: Buffer | string;
+  /** An async iterable is streamed, one chunk at a time. */
+  content: Buffer | string | AsyncIterable<string>;
   /** Makes a browser download the file under this name. */
   fileName?: string;
 }

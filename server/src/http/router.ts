@@ -1,3 +1,4 @@
+import { pipeline } from 'node:stream/promises';
 import express, { Router, type Request, type RequestHandler, type Response } from 'express';
 import { z } from 'zod';
 import { authenticate, type Session } from '../auth/sessions.service.js';
@@ -33,7 +34,7 @@ function createHandler(context: Context, route: Route): RequestHandler {
     const body = route.body && parseInput(route.body, request.body ?? {});
 
     const routeRequest = { context, session, user: session?.user, params, query, body, file };
-    sendResult(response, route, await route.handle(routeRequest as RouteRequest));
+    await sendResult(response, route, await route.handle(routeRequest as RouteRequest));
   };
 }
 
@@ -52,13 +53,15 @@ async function authorize(
   return session;
 }
 
-function sendResult(response: Response, route: Route, result: unknown): void {
+async function sendResult(response: Response, route: Route, result: unknown): Promise<void> {
   if (route.response === undefined) {
     response.status(204).end();
   } else if (typeof route.response === 'string') {
     const { content, fileName } = result as FileResponse;
     if (fileName) response.attachment(fileName);
-    response.type(route.response).send(content);
+    response.type(route.response);
+    if (typeof content === 'string' || Buffer.isBuffer(content)) response.send(content);
+    else await pipeline(content, response);
   } else {
     response.json(route.response.parse(result));
   }

@@ -18,3 +18,8 @@ export function formatDateTime(instant: Date, language: Language): string {
   const time = getThaiTime(instant);
   return language === 'th' ? `${date} ${time} น.` : `${date}, ${time}`;
 }
+
+/** Formats as `฿1,050`. */
+export function formatBaht(amount: number): string {
+  return `฿${amount.toLocaleString('en-US')}`;
+}
