@@ -237,12 +237,14 @@ CREATE TABLE "payments" (
 	"due_at" timestamp (3) with time zone NOT NULL,
 	"remind_at" timestamp (3) with time zone,
 	"approved_at" timestamp (3) with time zone,
+	"cancelled_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "refunds" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"booking_id" uuid NOT NULL,
+	"payment_id" uuid NOT NULL,
 	"slip_id" uuid NOT NULL,
 	"status" text NOT NULL,
 	"amount" integer,
@@ -251,7 +253,8 @@ CREATE TABLE "refunds" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"settled_by" uuid,
 	"settled_at" timestamp (3) with time zone,
-	CONSTRAINT "refunds_booking_unique" UNIQUE("booking_id")
+	CONSTRAINT "refunds_booking_unique" UNIQUE("booking_id"),
+	CONSTRAINT "refunds_payment_unique" UNIQUE("payment_id")
 );
 --> statement-breakpoint
 CREATE TABLE "slips" (
@@ -315,7 +318,9 @@ ALTER TABLE "medications" ADD CONSTRAINT "medications_elder_id_elders_id_fk" FOR
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_cancelled_by_users_id_fk" FOREIGN KEY ("cancelled_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_slip_id_slips_id_fk" FOREIGN KEY ("slip_id") REFERENCES "public"."slips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_settled_by_users_id_fk" FOREIGN KEY ("settled_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slips" ADD CONSTRAINT "slips_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -347,7 +352,7 @@ CREATE INDEX "payments_booking_index" ON "payments" USING btree ("booking_id");-
 CREATE INDEX "payments_unpaid_index" ON "payments" USING btree ("part","due_at") WHERE "payments"."status" IN ('awaiting', 'rejected');--> statement-breakpoint
 CREATE INDEX "payments_in_review_index" ON "payments" USING btree ("part") WHERE "payments"."status" = 'slip_uploaded';--> statement-breakpoint
 CREATE INDEX "payments_reminder_index" ON "payments" USING btree ("remind_at") WHERE "payments"."remind_at" IS NOT NULL;--> statement-breakpoint
-CREATE INDEX "payments_approved_index" ON "payments" USING btree ("approved_at","id") WHERE "payments"."approved_at" IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "payments_export_index" ON "payments" USING btree (coalesce("approved_at", "created_at"),"id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_current_unique" ON "payments" USING btree ("booking_id","part") WHERE "payments"."status" <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "refunds_open_index" ON "refunds" USING btree ("created_at","id") WHERE "refunds"."settled_at" IS NULL;--> statement-breakpoint
 CREATE INDEX "refunds_settled_index" ON "refunds" USING btree ("settled_at","id") WHERE "refunds"."settled_at" IS NOT NULL;--> statement-breakpoint
@@ -355,6 +360,5 @@ CREATE INDEX "slips_payment_index" ON "slips" USING btree ("payment_id");--> sta
 CREATE INDEX "slips_file_index" ON "slips" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "slips_file_hash_index" ON "slips" USING btree ("file_hash");--> statement-breakpoint
 CREATE INDEX "slips_reference_index" ON "slips" USING btree ("transaction_reference");--> statement-breakpoint
-CREATE INDEX "slips_uploader_index" ON "slips" USING btree ("uploaded_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "slips_pending_unique" ON "slips" USING btree ("payment_id") WHERE "slips"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "users_staff_index" ON "users" USING btree ("id") WHERE "users"."role" = 'staff';

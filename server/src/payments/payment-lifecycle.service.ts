@@ -53,7 +53,7 @@ export async function insertPayment(
 export async function updatePayment(
   { database, config, clock }: Transaction,
   payment: PaymentRow,
-  changes: Partial<Pick<PaymentRow, 'status' | 'dueAt' | 'approvedAt'>>,
+  changes: Partial<Pick<PaymentRow, 'status' | 'dueAt' | 'approvedAt' | 'cancelledBy'>>,
 ): Promise<PaymentRow> {
   const updatedPayment = { ...payment, ...changes };
   const remindAt = isOpen(updatedPayment)
@@ -150,6 +150,7 @@ export async function closePayments(
 
   await transaction.database.insert(refunds).values({
     bookingId: booking.id,
+    paymentId: deposit.id,
     slipId: slip.id,
     status: 'open',
     createdAt: transaction.clock.now(),

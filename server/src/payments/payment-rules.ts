@@ -26,6 +26,23 @@ export function calculateBalance(
   return booking.price + booking.adjustment - booking.deposit;
 }
 
+/** Only an approved payment has a receipt, and a booking has at most one for each part. */
+export function getReceiptNumber(
+  { part, status }: Pick<PaymentRow, 'part' | 'status'>,
+  bookingReference: string,
+): string | null {
+  if (status !== 'approved') return null;
+  return `${bookingReference}-${part === 'deposit' ? 'D' : 'B'}`;
+}
+
+/** A slip that staff never verified can hold any amount up to the whole price. */
+export function calculateMaxRefund(
+  payment: Pick<PaymentRow, 'status' | 'amount'>,
+  booking: Pick<BookingRow, 'price'>,
+): number {
+  return payment.status === 'approved' ? payment.amount : booking.price;
+}
+
 function getEarlierInstant(first: Date, second: Date): Date {
   return first < second ? first : second;
 }

@@ -26,6 +26,8 @@ export const payments = pgTable(
     /** When the next reminder is due. Null when none remains. */
     remindAt: instant(),
     approvedAt: instant(),
+    /** Null when the booking's cancellation cancelled the payment. */
+    cancelledBy: uuid().references(() => users.id),
     createdAt: instant().notNull(),
   },
   table => [
@@ -39,9 +41,10 @@ export const payments = pgTable(
     index('payments_reminder_index')
       .on(table.remindAt)
       .where(sql`${table.remindAt} IS NOT NULL`),
-    index('payments_approved_index')
-      .on(table.approvedAt, table.id)
-      .where(sql`${table.approvedAt} IS NOT NULL`),
+    index('payments_export_index').on(
+      sql`coalesce(${table.approvedAt}, ${table.createdAt})`,
+      table.id,
+    ),
     uniqueIndex('payments_current_unique')
       .on(table.bookingId, table.part)
       .where(sql`${table.status} <> 'cancelled'`),
@@ -81,7 +84,6 @@ export const slips = pgTable(
     index('slips_file_index').on(table.fileId),
     index('slips_file_hash_index').on(table.fileHash),
     index('slips_reference_index').on(table.transactionReference),
-    index('slips_uploader_index').on(table.uploadedBy),
     uniqueIndex('slips_pending_unique')
       .on(table.paymentId)
       .where(sql`${table.status} = 'pending'`),
@@ -98,6 +100,10 @@ export const refunds = pgTable(
       .notNull()
       .references(() => bookings.id)
       .unique('refunds_booking_unique'),
+    paymentId: uuid()
+      .notNull()
+      .references(() => payments.id)
+      .unique('refunds_payment_unique'),
     /** The approved or pending slip that the booking had when it was cancelled. */
     slipId: uuid()
       .notNull()
