@@ -1,3 +1,6 @@
+// Expo's fetch needs a native module. This keeps Node's, which reaches the fake API.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

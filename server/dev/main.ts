@@ -33,7 +33,7 @@ await runCommand(async () => {
   });
   await seedDatabase(app.context);
   await startBackgroundJobs(app.context, database.$client);
-  const port = await app.listen();
+  const port = await app.listen(process.env.HOST);
 
   console.log(`API: http://localhost:${port}  Swagger UI: http://localhost:${port}/api-docs`);
   console.log('Test logins (the code screen shows the code):');

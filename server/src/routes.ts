@@ -4,12 +4,14 @@ import { fileRoutes } from './files/files.routes.js';
 import { healthRoutes } from './health/health.routes.js';
 import { hospitalRoutes } from './hospitals/hospitals.routes.js';
 import type { Route } from './http/route.js';
+import { notificationRoutes } from './notifications/notifications.routes.js';
 import { userRoutes } from './users/users.routes.js';
 
 export const routes: Route[] = [
   ...healthRoutes,
   ...authRoutes,
   ...userRoutes,
+  ...notificationRoutes,
   ...fileRoutes,
   ...hospitalRoutes,
   ...elderRoutes,

@@ -7,7 +7,5 @@ export const baseApi = createApi({
   baseQuery,
   // Cached reads outlive their screens and the process, so each is shown and then revalidated.
   refetchOnMountOrArgChange: true,
-  refetchOnFocus: true,
-  refetchOnReconnect: true,
   endpoints: () => ({}),
 });

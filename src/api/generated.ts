@@ -3,6 +3,7 @@ export const addTagTypes = [
   "Health",
   "Auth",
   "Me",
+  "Notifications",
   "Files",
   "Hospitals",
   "Elders",
@@ -58,6 +59,84 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/me` }),
         providesTags: ["Me"],
+      }),
+      updateCurrentUser: build.mutation<
+        UpdateCurrentUserApiResponse,
+        UpdateCurrentUserApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Me", "Notifications"],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            filter: queryArg.filter,
+          },
+        }),
+        providesTags: ["Notifications"],
+      }),
+      getUnreadCount: build.query<
+        GetUnreadCountApiResponse,
+        GetUnreadCountApiArg
+      >({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ["Notifications"],
+      }),
+      markAllNotificationsRead: build.mutation<
+        MarkAllNotificationsReadApiResponse,
+        MarkAllNotificationsReadApiArg
+      >({
+        query: () => ({ url: `/notifications/read`, method: "POST" }),
+        invalidatesTags: ["Notifications"],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/${encodeURIComponent(String(queryArg.notificationId))}/read`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Notifications"],
+      }),
+      getNotificationSettings: build.query<
+        GetNotificationSettingsApiResponse,
+        GetNotificationSettingsApiArg
+      >({
+        query: () => ({ url: `/me/notification-settings` }),
+        providesTags: ["Me"],
+      }),
+      setCategoryMuted: build.mutation<
+        SetCategoryMutedApiResponse,
+        SetCategoryMutedApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/notification-settings/${encodeURIComponent(String(queryArg.category))}`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Me"],
+      }),
+      registerPushToken: build.mutation<
+        RegisterPushTokenApiResponse,
+        RegisterPushTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/push-token`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Auth"],
       }),
       getFile: build.query<GetFileApiResponse, GetFileApiArg>({
         query: (queryArg) => ({
@@ -168,6 +247,48 @@ export type CreateUserApiArg = {
 };
 export type GetCurrentUserApiResponse = /** status 200 OK */ User;
 export type GetCurrentUserApiArg = void;
+export type UpdateCurrentUserApiResponse = /** status 200 OK */ User;
+export type UpdateCurrentUserApiArg = {
+  body: {
+    displayName?: string;
+    language?: Language;
+  };
+};
+export type ListNotificationsApiResponse = /** status 200 OK */ {
+  items: Notification[];
+  nextCursor: string | null;
+};
+export type ListNotificationsApiArg = {
+  cursor?: string;
+  limit?: number;
+  filter?: "all" | "unread";
+};
+export type GetUnreadCountApiResponse = /** status 200 OK */ {
+  unreadCount: number;
+};
+export type GetUnreadCountApiArg = void;
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = void;
+export type MarkNotificationReadApiResponse = unknown;
+export type MarkNotificationReadApiArg = {
+  notificationId: string;
+};
+export type GetNotificationSettingsApiResponse =
+  /** status 200 OK */ NotificationSettings;
+export type GetNotificationSettingsApiArg = void;
+export type SetCategoryMutedApiResponse = unknown;
+export type SetCategoryMutedApiArg = {
+  category: MutableNotificationCategory;
+  body: {
+    isMuted: boolean;
+  };
+};
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = {
+  body: {
+    token: string;
+  };
+};
 export type GetFileApiResponse = /** status 200 OK */ Blob;
 export type GetFileApiArg = {
   fileId: string;
@@ -294,6 +415,53 @@ export type User = {
   displayName: string;
   language: Language;
 };
+export type NotificationCategory =
+  "bookings" | "job_status" | "payments" | "doses" | "family" | "urgent";
+export type ScreenName =
+  | "home"
+  | "bookings"
+  | "newBooking"
+  | "booking"
+  | "payment"
+  | "paymentHistory"
+  | "review"
+  | "visitReport"
+  | "job"
+  | "jobs"
+  | "carerWeek"
+  | "medication"
+  | "doctorSummary"
+  | "addElder"
+  | "elderProfile"
+  | "family"
+  | "linkCode"
+  | "scanLink"
+  | "wellbeing"
+  | "emergencyCard"
+  | "notifications"
+  | "settings"
+  | "privacy"
+  | "assistant"
+  | "attention";
+export type ScreenTarget = {
+  screen: ScreenName;
+  bookingId?: string;
+  elderId?: string;
+};
+export type Notification = {
+  id: string;
+  category: NotificationCategory;
+  title: string;
+  body: string;
+  target: ScreenTarget;
+  createdAt: string;
+  isRead: boolean;
+};
+export type NotificationSettings = {
+  mutedCategories: NotificationCategory[];
+};
+export type MutableNotificationCategory =
+  "bookings" | "job_status" | "payments" | "doses" | "family";
 export type Province =
   | "TH-10"
   | "TH-11"
@@ -498,6 +666,17 @@ export const {
   useCreateUserMutation,
   useGetCurrentUserQuery,
   useLazyGetCurrentUserQuery,
+  useUpdateCurrentUserMutation,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useGetUnreadCountQuery,
+  useLazyGetUnreadCountQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
+  useGetNotificationSettingsQuery,
+  useLazyGetNotificationSettingsQuery,
+  useSetCategoryMutedMutation,
+  useRegisterPushTokenMutation,
   useGetFileQuery,
   useLazyGetFileQuery,
   useListHospitalsQuery,

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { User } from '../api/generated';
 
@@ -31,3 +31,6 @@ export const sessionSlice = createSlice({
 });
 
 export const { signedIn, userLoaded, signedOut, sessionExpired } = sessionSlice.actions;
+
+/** Matches the actions after which nothing of the previous account may remain. */
+export const isAccountChange = isAnyOf(signedIn, signedOut, sessionExpired);

@@ -1,6 +1,6 @@
 import { ALL_ROLES, defineRoute } from '../http/route.js';
-import { newUserSchema, userSchema } from './users.schemas.js';
-import { registerUser } from './users.service.js';
+import { newUserSchema, userChangesSchema, userSchema } from './users.schemas.js';
+import { registerUser, updateUser } from './users.service.js';
 
 export const userRoutes = [
   defineRoute({
@@ -23,5 +23,19 @@ export const userRoutes = [
     access: ALL_ROLES,
     response: userSchema,
     handle: async ({ session, user }) => ({ ...user, phone: session.phone }),
+  }),
+  defineRoute({
+    operationId: 'updateCurrentUser',
+    summary: "Changes the signed-in account's name or language",
+    method: 'patch',
+    path: '/me',
+    tags: ['Me', 'Notifications'],
+    access: ALL_ROLES,
+    body: userChangesSchema,
+    response: userSchema,
+    handle: async ({ context, session, user, body }) => ({
+      ...(await updateUser(context, user, body)),
+      phone: session.phone,
+    }),
   }),
 ];

@@ -21,3 +21,10 @@ export const newUserSchema = z.strictObject({
 });
 
 export type NewUser = z.output<typeof newUserSchema>;
+
+export const userChangesSchema = z.strictObject({
+  displayName: nameSchema.optional(),
+  language: languageSchema.optional(),
+});
+
+export type UserChanges = z.output<typeof userChangesSchema>;

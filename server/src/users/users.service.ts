@@ -1,10 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { sessions } from '../auth/auth.tables.js';
-import { currentUserColumns, type Session } from '../auth/sessions.service.js';
+import { currentUserColumns, type CurrentUser, type Session } from '../auth/sessions.service.js';
 import type { Context } from '../context.js';
 import { runTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/api-error.js';
-import type { NewUser, User } from './users.schemas.js';
+import { publishChange } from '../realtime/realtime.service.js';
+import type { NewUser, User, UserChanges } from './users.schemas.js';
 import { users } from './users.tables.js';
 
 export async function findUserByPhone(context: Context, phone: string): Promise<User | null> {
@@ -32,4 +33,19 @@ export function registerUser(context: Context, session: Session, newUser: NewUse
     await database.update(sessions).set({ userId: user.id }).where(eq(sessions.id, session.id));
     return user;
   });
+}
+
+export async function updateUser(
+  context: Context,
+  user: CurrentUser,
+  changes: UserChanges,
+): Promise<CurrentUser> {
+  if (user.role === 'carer' && changes.displayName !== undefined) {
+    throw new ApiError('forbidden', "Only staff change a carer's identity-checked displayName");
+  }
+  if (Object.keys(changes).length > 0) {
+    await context.database.update(users).set(changes).where(eq(users.id, user.id));
+    await publishChange(context, [user.id], ['Me', 'Notifications']);
+  }
+  return { ...user, ...changes };
 }

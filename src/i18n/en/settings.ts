@@ -1,3 +1,48 @@
 export const settings = {
+  title: 'Settings',
+  name: {
+    edit: 'Change your name',
+    label: 'Your name',
+    saved: 'Name saved',
+    carerNote: 'Your name matches your checked documents. Contact our staff to change it.',
+  },
+  display: 'Display',
+  textSize: {
+    label: 'Text size',
+    standard: 'Standard',
+    large: 'Large',
+    extraLarge: 'Extra large',
+    largest: 'Largest',
+    sample: 'Your carer arrives tomorrow at 08:00.',
+  },
+  notifications: {
+    title: 'Notifications',
+    summary: 'Choose what alerts you',
+    urgentNote:
+      'Urgent alerts, such as an emergency or a late carer, always reach you. Everything else still appears under the bell.',
+    bookings: 'Bookings',
+    bookingsDescription: 'Matches, changes and cancellations',
+    carerBookings: 'Jobs and offers',
+    carerBookingsDescription: 'New offers, changes and cancellations',
+    job_status: 'Visit progress',
+    job_statusDescription: 'Each step, from setting off to finishing',
+    payments: 'Payments',
+    paymentsDescription: 'Amounts due and slip results',
+    doses: 'Medicines',
+    dosesDescription: 'Missed doses and medicine changes',
+    family: 'Family',
+    familyDescription: 'New links and profile changes',
+  },
+  account: 'Account and privacy',
+  linkedAccounts: 'Linked accounts',
+  privacy: 'Privacy and your data',
+  deleteAccount: 'Delete account',
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    message:
+      'Alerts and reminders stop on this phone, and its saved copy is removed. Your data stays in your account.',
+  },
+  version: 'Klaijai {{version}}',
   errors: {},
 };

@@ -8,6 +8,7 @@ import { emergency } from './emergency';
 import { family } from './family';
 import { home } from './home';
 import { medication } from './medication';
+import { navigation } from './navigation';
 import { notifications } from './notifications';
 import { payment } from './payment';
 import { privacy } from './privacy';
@@ -19,6 +20,7 @@ import { staffPayments } from './staffPayments';
 export const th = {
   common,
   codes,
+  navigation,
   auth,
   settings,
   notifications,

@@ -1,5 +1,48 @@
 import type { settings as en } from '../en/settings';
 
 export const settings: typeof en = {
+  title: 'ตั้งค่า',
+  name: {
+    edit: 'แก้ไขชื่อ',
+    label: 'ชื่อของคุณ',
+    saved: 'บันทึกชื่อแล้ว',
+    carerNote: 'ชื่อของคุณตรงกับเอกสารที่ตรวจสอบแล้ว หากต้องการแก้ไข กรุณาติดต่อเจ้าหน้าที่',
+  },
+  display: 'การแสดงผล',
+  textSize: {
+    label: 'ขนาดตัวอักษร',
+    standard: 'ปกติ',
+    large: 'ใหญ่',
+    extraLarge: 'ใหญ่มาก',
+    largest: 'ใหญ่ที่สุด',
+    sample: 'ผู้ดูแลจะมาถึงพรุ่งนี้ เวลา 08:00 น.',
+  },
+  notifications: {
+    title: 'การแจ้งเตือน',
+    summary: 'เลือกเรื่องที่ต้องการให้เตือน',
+    urgentNote: 'เรื่องด่วน เช่น เหตุฉุกเฉินหรือผู้ดูแลมาสาย จะแจ้งเตือนเสมอ เรื่องที่ปิดไว้ยังดูได้ที่รูปกระดิ่ง',
+    bookings: 'การจอง',
+    bookingsDescription: 'ผู้ดูแลรับงาน การเปลี่ยนแปลง และการยกเลิก',
+    carerBookings: 'งานและข้อเสนองาน',
+    carerBookingsDescription: 'งานใหม่ การเปลี่ยนแปลง และการยกเลิก',
+    job_status: 'ความคืบหน้าการดูแล',
+    job_statusDescription: 'ทุกขั้นตอน ตั้งแต่ออกเดินทางจนจบงาน',
+    payments: 'การชำระเงิน',
+    paymentsDescription: 'ยอดที่ต้องชำระและผลตรวจสลิป',
+    doses: 'ยา',
+    dosesDescription: 'เมื่อไม่ได้กินยา หรือรายการยาเปลี่ยน',
+    family: 'ครอบครัว',
+    familyDescription: 'การเชื่อมบัญชีและการแก้ไขข้อมูล',
+  },
+  account: 'บัญชีและความเป็นส่วนตัว',
+  linkedAccounts: 'บัญชีที่เชื่อมไว้',
+  privacy: 'ความเป็นส่วนตัวและข้อมูล',
+  deleteAccount: 'ลบบัญชี',
+  signOut: {
+    label: 'ออกจากระบบ',
+    title: 'ออกจากระบบใช่ไหม',
+    message: 'เครื่องนี้จะหยุดแจ้งเตือน และลบข้อมูลที่เก็บไว้ในเครื่อง ข้อมูลในบัญชีของคุณยังอยู่ครบ',
+  },
+  version: 'ใกล้ใจ {{version}}',
   errors: {},
 };

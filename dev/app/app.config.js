@@ -1,0 +1,10 @@
+module.exports = {
+  name: 'Klaijai (development)',
+  slug: 'klaijai-dev',
+  scheme: 'klaijai',
+  version: require('../../app.json').expo.version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  platforms: ['android', 'ios', 'web'],
+  web: { output: 'single', favicon: '../../src/assets/images/favicon.png' },
+};

@@ -1,0 +1,44 @@
+import { createContext, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+
+import { useForegroundEffect } from '../hooks/useForegroundEffect';
+import { useServices } from '../services';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { refetchActiveReads } from '../store/readCacheThunks';
+import { useGetCurrentUserQuery } from './generated';
+import { connectSocket, createSocket, type RealtimeSocket } from './realtime';
+
+export const SocketContext = createContext<RealtimeSocket | null>(null);
+
+interface RealtimeProviderProps {
+  token: string;
+  children: ReactNode;
+}
+
+/** Keeps the signed-in user's reads current: by socket, on reconnect and on foreground. */
+export function RealtimeProvider({ token, children }: RealtimeProviderProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { network } = useServices();
+  const apiUrl = useAppSelector(state => state.config.apiUrl);
+  const socket = useMemo(() => createSocket(apiUrl, token), [apiUrl, token]);
+  // The store copies each result into the session.
+  useGetCurrentUserQuery();
+
+  useEffect(() => connectSocket(socket, dispatch, network.refresh), [socket, dispatch, network]);
+
+  useEffect(() => {
+    let wasOnline = network.isOnline();
+    return network.subscribe(() => {
+      if (network.isOnline() && !wasOnline) {
+        dispatch(refetchActiveReads());
+      }
+      wasOnline = network.isOnline();
+    });
+  }, [dispatch, network]);
+
+  useForegroundEffect(() => {
+    network.refresh();
+    dispatch(refetchActiveReads());
+  });
+
+  return <SocketContext value={socket}>{children}</SocketContext>;
+}

@@ -1,0 +1,3 @@
+import type { addTagTypes } from './generated';
+
+export type CacheTag = (typeof addTagTypes)[number];

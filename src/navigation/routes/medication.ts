@@ -1,0 +1,7 @@
+import type { Route } from '../types';
+
+export type MedicationParams = {
+  DoctorSummary: { elderId?: string } | undefined;
+};
+
+export const medicationRoutes: Route[] = [];

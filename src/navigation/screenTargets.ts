@@ -1,0 +1,51 @@
+import type { ScreenTarget } from '../api/generated';
+import type { TabName } from './tabs';
+import type { PhoneRole, StackName, StackParams } from './types';
+
+export type Destination = {
+  [Name in StackName]: { name: Name; params?: StackParams[Name] };
+}[StackName];
+
+function toTab(tab: TabName): Destination {
+  return { name: 'Tabs', params: { screen: tab } };
+}
+
+/** A target that is unknown, or that lacks the ID its screen needs, leads to the first tab. */
+export function getDestination(target: ScreenTarget, role: PhoneRole): Destination {
+  const { screen, bookingId, elderId } = target;
+  const firstTab = toTab(role === 'carer' ? 'Jobs' : 'Home');
+  const toBookingScreen = (
+    name: 'BookingDetail' | 'Job' | 'Payment' | 'Review' | 'VisitReport',
+  ): Destination => (bookingId ? { name, params: { bookingId } } : firstTab);
+  const bookingList = toTab(role === 'carer' ? 'Jobs' : 'Bookings');
+  const booking = toBookingScreen(role === 'carer' ? 'Job' : 'BookingDetail');
+
+  const destinations: Record<ScreenTarget['screen'], Destination> = {
+    home: firstTab,
+    bookings: bookingList,
+    jobs: bookingList,
+    booking,
+    job: booking,
+    newBooking: { name: 'NewBooking', params: { elderId } },
+    payment: toBookingScreen('Payment'),
+    paymentHistory: { name: 'PaymentHistory', params: { bookingId, elderId } },
+    review: toBookingScreen('Review'),
+    visitReport: toBookingScreen('VisitReport'),
+    carerWeek: toTab('Week'),
+    medication: toTab('Medicines'),
+    doctorSummary: { name: 'DoctorSummary', params: { elderId } },
+    addElder: { name: 'AddElder' },
+    elderProfile: { name: 'ElderProfile', params: { elderId } },
+    family: { name: 'Family', params: { elderId } },
+    linkCode: { name: 'LinkCode', params: { elderId } },
+    scanLink: { name: 'ScanLink' },
+    wellbeing: { name: 'Wellbeing', params: { elderId } },
+    emergencyCard: { name: 'EmergencyCard', params: { elderId } },
+    notifications: { name: 'Notifications' },
+    settings: toTab('Settings'),
+    privacy: { name: 'Privacy' },
+    assistant: toTab('Assistant'),
+    attention: firstTab,
+  };
+  return Object.hasOwn(destinations, screen) ? destinations[screen] : firstTab;
+}

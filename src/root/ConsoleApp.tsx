@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react';
+
+import { ConsoleNavigation } from '../navigation/ConsoleNavigation';
+import type { Services } from '../services';
+import { createConsoleStore } from '../store/createStore';
+import { useAppFonts } from '../theme';
+import { AppProviders } from './AppProviders';
+
+interface ConsoleAppProps {
+  apiUrl: string;
+  services: Services;
+}
+
+export function ConsoleApp({ apiUrl, services }: ConsoleAppProps): ReactElement | null {
+  const [persistedStore] = useState(() => createConsoleStore(apiUrl, services));
+  const areFontsLoaded = useAppFonts();
+
+  if (!areFontsLoaded) {
+    return null;
+  }
+  return (
+    <AppProviders {...persistedStore} services={services}>
+      <ConsoleNavigation />
+    </AppProviders>
+  );
+}

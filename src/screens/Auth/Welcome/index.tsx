@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { WelcomeIllustration } from '../../../assets/WelcomeIllustration';
+import { Button, Icon, Screen, Text } from '../../../components';
+import type { AuthScreenProps } from '../../../navigation/types';
+import { colors, spacing } from '../../../theme';
+import { LanguageToggle } from '../LanguageToggle';
+import { SessionExpiredNotice } from '../SessionExpiredNotice';
+
+/** The height of everything but the illustration, at the standard text size. */
+const TEXT_AND_CONTROLS_HEIGHT = 400;
+
+export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const illustrationWidth = Math.min(width - 2 * spacing.screen, height - TEXT_AND_CONTROLS_HEIGHT);
+
+  return (
+    <Screen
+      hasWash
+      header={
+        <View style={styles.language}>
+          <LanguageToggle />
+        </View>
+      }
+      footer={
+        <>
+          <Button
+            label={t('auth.welcome.start')}
+            trailing={<Icon name="arrow-right" color={colors.inverse} />}
+            onPress={() => navigation.navigate('PhoneEntry')}
+          />
+          <Text variant="caption" color="secondary" align="center">
+            {t('auth.welcome.noPassword')}
+          </Text>
+        </>
+      }
+    >
+      <SessionExpiredNotice />
+      <View style={styles.hero}>
+        <WelcomeIllustration width={Math.max(illustrationWidth, 160)} />
+        <Text role="heading" variant="display" color="primary" align="center">
+          {t('common.appName')}
+        </Text>
+        <Text variant="section" weight="medium" align="center">
+          {t('auth.welcome.tagline')}
+        </Text>
+        <Text color="secondary" align="center" style={styles.description}>
+          {t('auth.welcome.description')}
+        </Text>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  language: { alignSelf: 'flex-end' },
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  description: { marginTop: spacing.xs, maxWidth: 320 },
+});

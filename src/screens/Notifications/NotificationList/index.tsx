@@ -1,0 +1,114 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  api,
+  useGetUnreadCountQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
+  type Notification,
+} from '../../../api/generated';
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  Screen,
+  SectionHeader,
+  SegmentedControl,
+  Stack,
+  useToast,
+} from '../../../components';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { useOpenTarget } from '../../../navigation/useOpenTarget';
+import { toThaiDate } from '../../../utils/thaiTime';
+import { NotificationPermissionBanner } from '../NotificationPermissionBanner';
+import { NotificationCard } from './NotificationCard';
+
+const FILTERS = ['all', 'unread'] as const;
+
+export function NotificationListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { formatRelativeDay, formatTime } = useFormat();
+  const toast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const openTarget = useOpenTarget();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const query = usePagedQuery(api.endpoints.listNotifications, { filter });
+  const hasUnread = Boolean(useGetUnreadCountQuery().currentData?.unreadCount);
+  const [markRead] = useMarkNotificationReadMutation();
+  const [markAllRead, { isLoading: isMarkingAll }] = useMarkAllNotificationsReadMutation();
+
+  function openNotification({ id, isRead, target }: Notification): void {
+    if (!isRead) {
+      void markRead({ notificationId: id });
+    }
+    if (target.screen !== 'notifications') {
+      openTarget(target);
+    }
+  }
+
+  async function markAllAsRead(): Promise<void> {
+    const { error } = await markAllRead();
+    if (error) {
+      toast.showError(getErrorMessage(error));
+    }
+  }
+
+  function renderNotification(notification: Notification, index: number): ReactElement {
+    const date = toThaiDate(notification.createdAt);
+    const previousNotification = query.items[index - 1];
+    const isFirstOfDay =
+      !previousNotification || toThaiDate(previousNotification.createdAt) !== date;
+    return (
+      <Stack gap="sm">
+        {isFirstOfDay && <SectionHeader title={formatRelativeDay(date)} />}
+        <NotificationCard
+          notification={notification}
+          time={formatTime(notification.createdAt)}
+          onPress={() => openNotification(notification)}
+        />
+      </Stack>
+    );
+  }
+
+  return (
+    <Screen title={t('notifications.title')} query={query} isScrollable={false}>
+      <PagedList
+        query={query}
+        getKey={notification => notification.id}
+        renderItem={renderNotification}
+        header={
+          <>
+            <NotificationPermissionBanner />
+            <SegmentedControl
+              label={t('notifications.filterLabel')}
+              options={FILTERS.map(value => ({ value, label: t(`notifications.${value}`) }))}
+              value={filter}
+              onChange={setFilter}
+            />
+            {hasUnread && (
+              <Button
+                label={t('notifications.markAllRead')}
+                icon="check"
+                variant="text"
+                size="compact"
+                isLoading={isMarkingAll}
+                requiresConnection
+                onPress={markAllAsRead}
+              />
+            )}
+          </>
+        }
+        empty={
+          <EmptyState
+            illustration={filter === 'all' ? 'bell' : 'done'}
+            title={t(`notifications.empty.${filter}Title`)}
+            message={t(`notifications.empty.${filter}Message`)}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import type { ImageService, PickedImage } from '../types';
+
+const MAX_JPEG_BYTES = 1_000_000;
+
+/** Tried in order. The first keeps the small QR on a bank slip readable. */
+const COMPRESSION_STEPS = [
+  { maxSide: 2000, quality: 0.85 },
+  { maxSide: 1600, quality: 0.7 },
+  { maxSide: 1200, quality: 0.6 },
+  { maxSide: 800, quality: 0.5 },
+];
+
+type GetFileSize = (uri: string) => Promise<number>;
+
+async function compressToJpeg(uri: string, getFileSize: GetFileSize): Promise<PickedImage> {
+  // The picker's own width and height can be 0, or precede the EXIF rotation.
+  const { width, height } = await ImageManipulator.manipulate(uri).renderAsync();
+  for (const { maxSide, quality } of COMPRESSION_STEPS) {
+    const scale = Math.min(1, maxSide / Math.max(width, height));
+    const image = await ImageManipulator.manipulate(uri)
+      .resize({ width: Math.round(width * scale) })
+      .renderAsync();
+    const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    if ((await getFileSize(jpeg.uri)) <= MAX_JPEG_BYTES) {
+      return { uri: jpeg.uri, width: jpeg.width, height: jpeg.height };
+    }
+  }
+  throw new Error(`The image exceeds ${MAX_JPEG_BYTES} bytes at the lowest quality.`);
+}
+
+export function createImageService(getFileSize: GetFileSize): ImageService {
+  return {
+    async pickImage(source) {
+      // The system photo picker needs no permission.
+      if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+        return { status: 'denied' };
+      }
+      const launchPicker =
+        source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+      try {
+        const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
+        return asset
+          ? { status: 'picked', image: await compressToJpeg(asset.uri, getFileSize) }
+          : { status: 'cancelled' };
+      } catch {
+        return { status: 'failed' };
+      }
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import * as Location from 'expo-location';
+
+import type { LocationResult, LocationService } from '../types';
+
+/** getCurrentPositionAsync has no timeout, and indoors it can wait indefinitely. */
+const POSITION_TIMEOUT_MS = 20_000;
+
+function readPosition(): Promise<LocationResult> {
+  return new Promise(resolve => {
+    const timer = setTimeout(() => resolve({ status: 'unavailable' }), POSITION_TIMEOUT_MS);
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+      .then(
+        ({ coords }) => resolve({ status: 'located', lat: coords.latitude, lng: coords.longitude }),
+        () => resolve({ status: 'unavailable' }),
+      )
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+export const location: LocationService = {
+  async getCurrentPosition() {
+    const permission = await Location.requestForegroundPermissionsAsync();
+    return permission.granted ? readPosition() : { status: 'denied' };
+  },
+};
