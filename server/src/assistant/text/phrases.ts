@@ -1,0 +1,129 @@
+import { containsThai, foldPhrase, normalizeText, type FoldedText } from './normalization.js';
+
+/**
+ * Comma-separated phrases. `(a|b)` stands for either alternative, and `(a|)` for an
+ * optional one: `(cant|cannot) (really |)move` is four phrases.
+ */
+export type PhraseList = string;
+
+export interface PhraseMatch {
+  phrase: string;
+  start: number;
+  end: number;
+}
+
+export type PhraseMatcher = (text: FoldedText) => PhraseMatch[];
+
+interface TrieNode {
+  children: Map<string, TrieNode>;
+  phrase?: string;
+}
+
+// Shorter Thai phrases occur inside unrelated words, such as ยา in อยาก.
+const MIN_THAI_SUBSTRING_LENGTH = 4;
+const THAI_LEADING_VOWEL = /[เ-ไ]/;
+const THAI_FOLLOWING_VOWEL = /[ะ-\u0e39]/;
+
+function expandAlternatives(pattern: string): string[] {
+  const group = /\(([^()]*)\)/.exec(pattern);
+  if (!group) {
+    return [pattern];
+  }
+  return (group[1] ?? '')
+    .split('|')
+    .flatMap(alternative => expandAlternatives(pattern.replace(group[0], alternative)));
+}
+
+/** Returns every phrase of `list` in folded form. */
+export function parsePhrases(list: PhraseList): string[] {
+  return list
+    .split(',')
+    .flatMap(expandAlternatives)
+    .map(phrase => foldPhrase(normalizeText(phrase)))
+    .filter(phrase => phrase !== '');
+}
+
+/** Returns the word boundaries, and the seam of each Thai compound that two matches make up. */
+function listEdges(text: FoldedText, matches: readonly PhraseMatch[]): Set<number> {
+  const thaiMatches = matches.filter(({ phrase }) => containsThai(phrase));
+  const prefixEnds = new Set(
+    thaiMatches.filter(({ start }) => text.wordBoundaries.has(start)).map(({ end }) => end),
+  );
+  const seams = thaiMatches
+    .filter(({ start, end }) => prefixEnds.has(start) && text.wordBoundaries.has(end))
+    .map(({ start }) => start);
+  return new Set([...text.wordBoundaries, ...seams]);
+}
+
+function isThaiSyllableSequence(text: FoldedText, { phrase, start, end }: PhraseMatch): boolean {
+  return (
+    /^[ก-ไ]/.test(phrase) &&
+    !THAI_LEADING_VOWEL.test(text.value.charAt(start - 1)) &&
+    !THAI_FOLLOWING_VOWEL.test(text.value.charAt(end))
+  );
+}
+
+/** True for ไม่ in ไม่ทัน, but not for ยา in ยาย: one more letter only closes the syllable. */
+function isCompoundPart({ wordBoundaries }: FoldedText, { start, end }: PhraseMatch): boolean {
+  return wordBoundaries.has(start)
+    ? !wordBoundaries.has(end + 1)
+    : wordBoundaries.has(end) && !wordBoundaries.has(start - 1);
+}
+
+function buildTrie(phrases: readonly string[]): TrieNode {
+  const root: TrieNode = { children: new Map() };
+  for (const phrase of phrases) {
+    let node = root;
+    for (const character of phrase) {
+      const child = node.children.get(character) ?? { children: new Map() };
+      node.children.set(character, child);
+      node = child;
+    }
+    node.phrase = phrase;
+  }
+  return root;
+}
+
+/**
+ * The matcher returns all matches, ordered by start, in time linear in the text length.
+ * English phrases match whole words. Long Thai phrases need only syllable edges, since
+ * typos mislead the segmenter. Short ones match whole words or, with
+ * `includeCompoundParts`, the first or last part of a compound.
+ */
+export function createPhraseMatcher(
+  list: PhraseList,
+  { includeCompoundParts = false } = {},
+): PhraseMatcher {
+  const root = buildTrie(parsePhrases(list));
+  return text => {
+    const matches: PhraseMatch[] = [];
+    for (let start = 0; start < text.value.length; start++) {
+      let node = root.children.get(text.value.charAt(start));
+      for (let end = start + 1; node; end++) {
+        if (node.phrase) {
+          matches.push({ phrase: node.phrase, start, end });
+        }
+        node = node.children.get(text.value.charAt(end));
+      }
+    }
+    const edges = listEdges(text, matches);
+    return matches.filter(
+      match =>
+        (edges.has(match.start) && edges.has(match.end)) ||
+        (isThaiSyllableSequence(text, match) &&
+          (match.phrase.length >= MIN_THAI_SUBSTRING_LENGTH ||
+            (includeCompoundParts && isCompoundPart(text, match)))),
+    );
+  };
+}
+
+/** Keeps the leftmost longest matches that do not overlap. */
+export function selectLongestMatches(matches: readonly PhraseMatch[]): PhraseMatch[] {
+  const selectedMatches: PhraseMatch[] = [];
+  for (const match of [...matches].sort((a, b) => a.start - b.start || b.end - a.end)) {
+    if (match.start >= (selectedMatches.at(-1)?.end ?? 0)) {
+      selectedMatches.push(match);
+    }
+  }
+  return selectedMatches;
+}
