@@ -193,6 +193,20 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "link_attempts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"failed_attempt_count" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "link_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"elder_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"used_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "medication_versions" (
 	"elder_id" uuid NOT NULL,
 	"medication_id" uuid NOT NULL,
@@ -311,6 +325,8 @@ ALTER TABLE "elders" ADD CONSTRAINT "elders_owner_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "elders" ADD CONSTRAINT "elders_elder_user_id_users_id_fk" FOREIGN KEY ("elder_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "elders" ADD CONSTRAINT "elders_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_attempts" ADD CONSTRAINT "link_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_codes" ADD CONSTRAINT "link_codes_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medication_versions" ADD CONSTRAINT "medication_versions_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medication_versions" ADD CONSTRAINT "medication_versions_medication_id_medications_id_fk" FOREIGN KEY ("medication_id") REFERENCES "public"."medications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medication_versions" ADD CONSTRAINT "medication_versions_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -342,6 +358,8 @@ CREATE INDEX "consents_elder_index" ON "consents" USING btree ("elder_id","id");
 CREATE INDEX "elder_links_elder_index" ON "elder_links" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "files_elder_index" ON "files" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "hospitals_province_index" ON "hospitals" USING btree ("province","name_th");--> statement-breakpoint
+CREATE INDEX "link_codes_elder_index" ON "link_codes" USING btree ("elder_id");--> statement-breakpoint
+CREATE INDEX "link_codes_expiry_index" ON "link_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "medication_versions_elder_index" ON "medication_versions" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "medications_elder_index" ON "medications" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint

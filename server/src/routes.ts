@@ -4,6 +4,7 @@ import { fileRoutes } from './files/files.routes.js';
 import { healthRoutes } from './health/health.routes.js';
 import { hospitalRoutes } from './hospitals/hospitals.routes.js';
 import type { Route } from './http/route.js';
+import { linkRoutes } from './links/links.routes.js';
 import { notificationRoutes } from './notifications/notifications.routes.js';
 import { userRoutes } from './users/users.routes.js';
 
@@ -15,5 +16,6 @@ export const routes: Route[] = [
   ...fileRoutes,
   ...hospitalRoutes,
   ...elderRoutes,
+  ...linkRoutes,
   // Express matches in order: list a literal path before a parameterised one that also matches it.
 ];

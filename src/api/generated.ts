@@ -8,6 +8,9 @@ export const addTagTypes = [
   "Hospitals",
   "Elders",
   "Audit",
+  "Links",
+  "Bookings",
+  "Payments",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -207,6 +210,55 @@ const injectedRtkApi = api
         }),
         providesTags: ["Audit"],
       }),
+      getFamily: build.query<GetFamilyApiResponse, GetFamilyApiArg>({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/links`,
+        }),
+        providesTags: ["Links"],
+      }),
+      unlinkRelative: build.mutation<
+        UnlinkRelativeApiResponse,
+        UnlinkRelativeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/links/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Links", "Elders"],
+      }),
+      issueLinkCode: build.mutation<
+        IssueLinkCodeApiResponse,
+        IssueLinkCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/link-codes`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Links"],
+      }),
+      previewLinkCode: build.mutation<
+        PreviewLinkCodeApiResponse,
+        PreviewLinkCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/links/preview`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Links"],
+      }),
+      redeemLinkCode: build.mutation<
+        RedeemLinkCodeApiResponse,
+        RedeemLinkCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/links/redeem`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Links", "Elders", "Bookings", "Payments"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -332,6 +384,37 @@ export type ListProfileViewsApiArg = {
   elderId: string;
   cursor?: string;
   limit?: number;
+};
+export type GetFamilyApiResponse = /** status 200 OK */ Family;
+export type GetFamilyApiArg = {
+  elderId: string;
+};
+export type UnlinkRelativeApiResponse = unknown;
+export type UnlinkRelativeApiArg = {
+  elderId: string;
+  userId: string;
+};
+export type IssueLinkCodeApiResponse = /** status 200 OK */ LinkCode;
+export type IssueLinkCodeApiArg = {
+  elderId: string;
+  body: {
+    kind: LinkCodeKind;
+  };
+};
+export type PreviewLinkCodeApiResponse = /** status 200 OK */ {
+  name: string;
+};
+export type PreviewLinkCodeApiArg = {
+  body: {
+    code: string;
+  };
+};
+export type RedeemLinkCodeApiResponse = /** status 200 OK */ ElderSummary;
+export type RedeemLinkCodeApiArg = {
+  body: {
+    code: string;
+    consent?: NewConsent;
+  };
 };
 export type ErrorCode =
   | "invalid_input"
@@ -657,6 +740,26 @@ export type ProfileView = {
   viewCount: number;
   lastViewedAt: string;
 };
+export type FamilyMember = {
+  userId: string;
+  displayName: string;
+  phone: string;
+  role: Role;
+  isManager: boolean;
+  isSelf: boolean;
+  linkedAt: string;
+  canUnlink: boolean;
+};
+export type LinkCodeKind = "link" | "claim";
+export type Family = {
+  elderName: string;
+  members: FamilyMember[];
+  codeKinds: LinkCodeKind[];
+};
+export type LinkCode = {
+  code: string;
+  expiresAt: string;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -690,4 +793,10 @@ export const {
   useWithdrawConsentMutation,
   useListProfileViewsQuery,
   useLazyListProfileViewsQuery,
+  useGetFamilyQuery,
+  useLazyGetFamilyQuery,
+  useUnlinkRelativeMutation,
+  useIssueLinkCodeMutation,
+  usePreviewLinkCodeMutation,
+  useRedeemLinkCodeMutation,
 } = injectedRtkApi;

@@ -1,11 +1,13 @@
 import { deleteExpiredCodes } from '../auth/auth.service.js';
 import { endExpiredSessions } from '../auth/sessions.service.js';
 import type { Context } from '../context.js';
+import { deleteOldLinkCodes } from '../links/link-codes.service.js';
 import { releaseAbandonedJobs } from './job-queue.js';
 
 /** Every process runs these in order on each tick, so each must be idempotent and lock its rows. */
 export const periodicTasks: ((context: Context) => Promise<void>)[] = [
   deleteExpiredCodes,
   endExpiredSessions,
+  deleteOldLinkCodes,
   releaseAbandonedJobs,
 ];
