@@ -13,12 +13,16 @@ export const auditActionSchema = z
     'incident_resolved',
     'carer_created',
     'carer_updated',
+    'carer_checks_recorded',
     'carer_verified',
     'carer_rejected',
     'carer_suspended',
     'hospital_created',
     'hospital_updated',
+    'hospital_activated',
+    'hospital_deactivated',
     'hospitals_imported',
+    'staff_created',
   ])
   .meta({ id: 'AuditAction' });
 

@@ -21,38 +21,49 @@ import { instant } from '../database/columns.js';
 import { files } from '../files/files.tables.js';
 import { users } from '../users/users.tables.js';
 
-export const carers = pgTable('carers', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id),
-  kind: text().$type<CarerKind>().notNull(),
-  status: text().$type<CarerStatus>().notNull(),
-  /** Staff's reason for `rejected` or `suspended`, which the carer sees. */
-  statusReason: text(),
-  photoFileId: uuid().references(() => files.id, { onDelete: 'set null' }),
-  yearsExperience: integer().notNull(),
-  specialties: text().$type<Specialty>().array().notNull(),
-  traits: text().$type<Trait>().array().notNull(),
-  languages: text().$type<SpokenLanguage>().array().notNull(),
-  province: text().$type<Province>().notNull(),
-  lat: doublePrecision().notNull(),
-  lng: doublePrecision().notNull(),
-  radiusKm: integer().notNull(),
-  /** 0 for Sunday to 6 for Saturday. */
-  workingWeekdays: smallint()
-    .array()
-    .notNull()
-    .default(sql`'{0,1,2,3,4,5,6}'`),
-  /** 0 while `ratingCount` is 0, which ranks unrated carers last. */
-  ratingAverage: doublePrecision().notNull().default(0),
-  ratingCount: integer().notNull().default(0),
-  identityCheckedAt: instant(),
-  backgroundCheckedAt: instant(),
-  licenseNumber: text(),
-  /** The last day on which the licence is valid. */
-  licenseExpiresOn: date(),
-  createdAt: instant().notNull(),
-});
+export const carers = pgTable(
+  'carers',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    kind: text().$type<CarerKind>().notNull(),
+    status: text().$type<CarerStatus>().notNull(),
+    /** Staff's reason for `rejected` or `suspended`, which the carer sees. */
+    statusReason: text(),
+    photoFileId: uuid().references(() => files.id, { onDelete: 'set null' }),
+    yearsExperience: integer().notNull(),
+    specialties: text().$type<Specialty>().array().notNull(),
+    traits: text().$type<Trait>().array().notNull(),
+    languages: text().$type<SpokenLanguage>().array().notNull(),
+    province: text().$type<Province>().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    radiusKm: integer().notNull(),
+    /** 0 for Sunday to 6 for Saturday. */
+    workingWeekdays: smallint()
+      .array()
+      .notNull()
+      .default(sql`'{0,1,2,3,4,5,6}'`),
+    /** 0 while `ratingCount` is 0, which ranks unrated carers last. */
+    ratingAverage: doublePrecision().notNull().default(0),
+    ratingCount: integer().notNull().default(0),
+    identityCheckedAt: instant(),
+    backgroundCheckedAt: instant(),
+    licenseNumber: text(),
+    /** The last day on which the licence is valid. */
+    licenseExpiresOn: date(),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    index('carers_created_index').on(table.createdAt, table.userId),
+    index('carers_status_index').on(table.status, table.createdAt, table.userId),
+    index('carers_license_index')
+      .on(table.licenseExpiresOn)
+      .where(sql`${table.status} = 'verified' AND ${table.kind} = 'nurse'`),
+    index('carers_photo_index').on(table.photoFileId),
+  ],
+);
 
 export type CarerRow = typeof carers.$inferSelect;
 

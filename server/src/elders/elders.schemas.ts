@@ -16,7 +16,7 @@ export const elderParamsSchema = z.strictObject({ elderId: idSchema });
 const pinSchema = z.strictObject({ lat: z.number(), lng: z.number() }).meta({ id: 'Pin' });
 
 // Thailand's bounding box. It also rejects a swapped latitude and longitude.
-const thaiPinSchema = pinSchema.refine(
+export const thaiPinSchema = pinSchema.refine(
   ({ lat, lng }) => lat >= 5.5 && lat <= 20.5 && lng >= 97.3 && lng <= 105.7,
   { error: 'pin_outside_thailand' },
 );

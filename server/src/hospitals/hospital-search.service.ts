@@ -39,7 +39,7 @@ function buildRank(terms: string[], nearProvince: string | undefined): SQL<numbe
 /** Every word of `search` must occur in a name, the code or the province's name. */
 export async function searchHospitals(
   context: Context,
-  query: HospitalSearch & { active?: boolean },
+  query: HospitalSearch,
 ): Promise<Page<HospitalRow>> {
   const terms = splitSearchTerms(query.search ?? '');
   const rank = buildRank(terms, query.nearProvince);
@@ -49,7 +49,7 @@ export async function searchHospitals(
     .from(hospitals)
     .where(
       and(
-        query.active === undefined ? undefined : eq(hospitals.active, query.active),
+        query.status && eq(hospitals.active, query.status === 'active'),
         ...terms.map(matchTerm),
         cursor &&
           sql`(${rank}, ${hospitals.nameTh}, ${hospitals.id}) >

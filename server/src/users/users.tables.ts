@@ -22,6 +22,8 @@ export const users = pgTable(
     deletedAt: instant(),
   },
   table => [
+    index('users_name_search_index').using('gin', table.displayName.op('gin_trgm_ops')),
+    index('users_phone_search_index').using('gin', table.phone.op('gin_trgm_ops')),
     index('users_staff_index')
       .on(table.id)
       .where(sql`${table.role} = 'staff'`),

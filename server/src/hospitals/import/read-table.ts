@@ -1,0 +1,132 @@
+import { CsvError, parse } from 'csv-parse/sync';
+import { ApiError } from '../../http/api-error.js';
+import { findColumnField } from './columns.js';
+import type { ImportEncoding, ImportField } from './import.schemas.js';
+
+const DELIMITERS = [',', ';', '\t'];
+const MAX_TITLE_LINE_COUNT = 50;
+const ZIP_SIGNATURE = 'PK\x03\x04';
+const EMPTY_CELL = /^(null|n\/a|#n\/a|\\N|-)?$/i;
+
+export interface TableRow {
+  line: number;
+  /** Whitespace is collapsed, and an empty or `NULL` cell is `''`. */
+  cells: string[];
+}
+
+export interface Table {
+  /** The field of each column, or undefined for an ignored column. */
+  columnFields: (ImportField | undefined)[];
+  rows: TableRow[];
+}
+
+interface Header {
+  lineIndex: number;
+  delimiter: string;
+  cells: string[];
+}
+
+function decodeFile(file: Buffer, encoding: ImportEncoding): string {
+  if (file.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE) {
+    throw new ApiError(
+      'import_not_csv',
+      'The file is a workbook or an archive; save it as "CSV UTF-8"',
+    );
+  }
+  try {
+    return new TextDecoder(encoding, { fatal: true }).decode(file);
+  } catch {
+    throw new ApiError('import_encoding_invalid', `The file is not valid ${encoding} text`, {
+      details: { encoding },
+    });
+  }
+}
+
+function cleanCell(cell: string): string {
+  const text = cell
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+  return EMPTY_CELL.test(text) ? '' : text.normalize();
+}
+
+/** Parses `text`, which follows `lineOffset` lines of the file, and omits empty rows. */
+function parseRows(text: string, delimiter: string, lineOffset: number): TableRow[] {
+  const rows: TableRow[] = [];
+  let line = lineOffset + 1;
+  try {
+    parse(text, {
+      delimiter,
+      trim: true,
+      relax_column_count: true,
+      on_record(record, { lines }) {
+        const cells = record.map(cleanCell);
+        if (cells.some(Boolean)) rows.push({ line, cells });
+        line = lineOffset + lines + 1;
+        return null;
+      },
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new ApiError('import_quote_invalid', `Line ${line} has an unmatched quotation mark`, {
+      details: { line },
+    });
+  }
+  return rows;
+}
+
+/** The header is the first line that has a name column and a province column. */
+function findHeader(lines: string[]): Header {
+  for (const [lineIndex, line] of lines.slice(0, MAX_TITLE_LINE_COUNT).entries()) {
+    for (const delimiter of DELIMITERS) {
+      const [record = []] = parse(line, {
+        delimiter,
+        trim: true,
+        relax_quotes: true,
+        skip_records_with_error: true,
+      });
+      const cells = record.map(cleanCell);
+      const fields = cells.map(findColumnField);
+      if (fields.includes('nameTh') && fields.includes('province'))
+        return { lineIndex, delimiter, cells };
+    }
+  }
+  throw new ApiError(
+    'import_header_missing',
+    'No header row has both a name column (name_th or ชื่อโรงพยาบาล) and a province column (province or จังหวัด), separated by commas, semicolons or tabs',
+  );
+}
+
+/** Only the province may have several columns, such as its code and its name. */
+function assertColumnsAreDistinct(headers: string[]): void {
+  const headersByField = new Map<ImportField, string>();
+  for (const secondHeader of headers) {
+    const field = findColumnField(secondHeader);
+    if (!field || field === 'province') continue;
+    const firstHeader = headersByField.get(field);
+    if (firstHeader) {
+      throw new ApiError(
+        'import_columns_ambiguous',
+        `The columns "${firstHeader}" and "${secondHeader}" are both ${field}; remove or rename one`,
+        { details: { firstHeader, secondHeader } },
+      );
+    }
+    headersByField.set(field, secondHeader);
+  }
+}
+
+/** Reads the data rows of a CSV file. Throws an `ApiError` if the file as a whole is unreadable. */
+export function readTable(file: Buffer, encoding: ImportEncoding): Table {
+  const lines = decodeFile(file, encoding).split(/\r\n|\r|\n/);
+  const header = findHeader(lines);
+  assertColumnsAreDistinct(header.cells);
+
+  const lineOffset = header.lineIndex + 1;
+  const headerText = header.cells.join();
+  const rows = parseRows(lines.slice(lineOffset).join('\n'), header.delimiter, lineOffset).filter(
+    row => row.cells.join() !== headerText,
+  );
+  if (rows.length === 0)
+    throw new ApiError('import_file_empty', 'The file has no rows below its header');
+  return { columnFields: header.cells.map(findColumnField), rows };
+}
