@@ -1,6 +1,6 @@
 CREATE TABLE "audit_log" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
-	"actor_id" uuid NOT NULL,
+	"actor_id" uuid,
 	"action" text NOT NULL,
 	"elder_id" uuid,
 	"booking_id" uuid,
@@ -344,8 +344,11 @@ ALTER TABLE "slips" ADD CONSTRAINT "slips_file_id_files_id_fk" FOREIGN KEY ("fil
 ALTER TABLE "slips" ADD CONSTRAINT "slips_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slips" ADD CONSTRAINT "slips_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_log_elder_index" ON "audit_log" USING btree ("elder_id","id");--> statement-breakpoint
-CREATE INDEX "audit_log_actor_index" ON "audit_log" USING btree ("actor_id","id");--> statement-breakpoint
-CREATE INDEX "audit_log_action_index" ON "audit_log" USING btree ("action","id");--> statement-breakpoint
+CREATE INDEX "audit_log_actor_index" ON "audit_log" USING btree ("actor_id","at","id");--> statement-breakpoint
+CREATE INDEX "audit_log_booking_index" ON "audit_log" USING btree ("booking_id","id") WHERE "audit_log"."booking_id" IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "audit_log_carer_index" ON "audit_log" USING btree ("carer_id","id") WHERE "audit_log"."carer_id" IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "audit_log_time_index" ON "audit_log" USING btree ("at","id");--> statement-breakpoint
+CREATE INDEX "audit_log_action_index" ON "audit_log" USING btree ("action","at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_push_token_index" ON "sessions" USING btree ("push_token") WHERE "sessions"."push_token" IS NOT NULL;--> statement-breakpoint
@@ -353,6 +356,10 @@ CREATE INDEX "booking_history_booking_index" ON "booking_history" USING btree ("
 CREATE INDEX "bookings_elder_index" ON "bookings" USING btree ("elder_id","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_carer_index" ON "bookings" USING btree ("carer_id","starts_at");--> statement-breakpoint
 CREATE INDEX "carer_time_off_carer_index" ON "carer_time_off" USING btree ("carer_id","end_date");--> statement-breakpoint
+CREATE INDEX "carers_created_index" ON "carers" USING btree ("created_at","user_id");--> statement-breakpoint
+CREATE INDEX "carers_status_index" ON "carers" USING btree ("status","created_at","user_id");--> statement-breakpoint
+CREATE INDEX "carers_license_index" ON "carers" USING btree ("license_expires_on") WHERE "carers"."status" = 'verified' AND "carers"."kind" = 'nurse';--> statement-breakpoint
+CREATE INDEX "carers_photo_index" ON "carers" USING btree ("photo_file_id");--> statement-breakpoint
 CREATE INDEX "dose_alert_cursors_due_index" ON "dose_alert_cursors" USING btree ("check_from");--> statement-breakpoint
 CREATE INDEX "consents_elder_index" ON "consents" USING btree ("elder_id","id");--> statement-breakpoint
 CREATE INDEX "elder_links_elder_index" ON "elder_links" USING btree ("elder_id");--> statement-breakpoint
@@ -379,4 +386,6 @@ CREATE INDEX "slips_file_index" ON "slips" USING btree ("file_id");--> statement
 CREATE INDEX "slips_file_hash_index" ON "slips" USING btree ("file_hash");--> statement-breakpoint
 CREATE INDEX "slips_reference_index" ON "slips" USING btree ("transaction_reference");--> statement-breakpoint
 CREATE UNIQUE INDEX "slips_pending_unique" ON "slips" USING btree ("payment_id") WHERE "slips"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "users_name_search_index" ON "users" USING gin ("display_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "users_phone_search_index" ON "users" USING gin ("phone" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_staff_index" ON "users" USING btree ("id") WHERE "users"."role" = 'staff';

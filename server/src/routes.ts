@@ -1,3 +1,4 @@
+import { auditRoutes } from './audit/audit.routes.js';
 import { authRoutes } from './auth/auth.routes.js';
 import { elderRoutes } from './elders/elders.routes.js';
 import { fileRoutes } from './files/files.routes.js';
@@ -15,6 +16,7 @@ export const routes: Route[] = [
   ...notificationRoutes,
   ...fileRoutes,
   ...hospitalRoutes,
+  ...auditRoutes,
   ...elderRoutes,
   ...linkRoutes,
   // Express matches in order: list a literal path before a parameterised one that also matches it.

@@ -6,11 +6,14 @@ export const addTagTypes = [
   "Notifications",
   "Files",
   "Hospitals",
-  "Elders",
-  "Audit",
-  "Links",
   "Bookings",
+  "Attention",
+  "Audit",
+  "Carers",
   "Payments",
+  "Refunds",
+  "Elders",
+  "Links",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -161,6 +164,100 @@ const injectedRtkApi = api
           providesTags: ["Hospitals"],
         },
       ),
+      listStaffHospitals: build.query<
+        ListStaffHospitalsApiResponse,
+        ListStaffHospitalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/hospitals`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            search: queryArg.search,
+            nearProvince: queryArg.nearProvince,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["Hospitals"],
+      }),
+      getStaffHospital: build.query<
+        GetStaffHospitalApiResponse,
+        GetStaffHospitalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/hospitals/${encodeURIComponent(String(queryArg.hospitalId))}`,
+        }),
+        providesTags: ["Hospitals", "Bookings"],
+      }),
+      saveHospital: build.mutation<SaveHospitalApiResponse, SaveHospitalApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff-api/hospitals/${encodeURIComponent(String(queryArg.hospitalId))}`,
+            method: "PUT",
+            body: queryArg.hospitalInput,
+          }),
+          invalidatesTags: ["Hospitals"],
+        },
+      ),
+      setHospitalActive: build.mutation<
+        SetHospitalActiveApiResponse,
+        SetHospitalActiveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/hospitals/${encodeURIComponent(String(queryArg.hospitalId))}/active`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Hospitals", "Attention"],
+      }),
+      previewHospitalImport: build.mutation<
+        PreviewHospitalImportApiResponse,
+        PreviewHospitalImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/hospitals/import-preview`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Hospitals"],
+      }),
+      importHospitals: build.mutation<
+        ImportHospitalsApiResponse,
+        ImportHospitalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/hospitals/import`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Hospitals"],
+      }),
+      listAuditEntries: build.query<
+        ListAuditEntriesApiResponse,
+        ListAuditEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/audit-log`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            action: queryArg.action,
+            actor: queryArg.actor,
+            bookingId: queryArg.bookingId,
+            carerId: queryArg.carerId,
+            fromDate: queryArg.fromDate,
+            toDate: queryArg.toDate,
+          },
+        }),
+        providesTags: [
+          "Audit",
+          "Attention",
+          "Carers",
+          "Hospitals",
+          "Payments",
+          "Refunds",
+        ],
+      }),
       listElders: build.query<ListEldersApiResponse, ListEldersApiArg>({
         query: () => ({ url: `/elders` }),
         providesTags: ["Elders"],
@@ -355,6 +452,62 @@ export type ListHospitalsApiArg = {
   search?: string;
   nearProvince?: Province;
 };
+export type ListStaffHospitalsApiResponse = /** status 200 OK */ {
+  items: Hospital[];
+  nextCursor: string | null;
+};
+export type ListStaffHospitalsApiArg = {
+  cursor?: string;
+  limit?: number;
+  search?: string;
+  nearProvince?: Province;
+  status?: "active" | "inactive";
+};
+export type GetStaffHospitalApiResponse = /** status 200 OK */ StaffHospital;
+export type GetStaffHospitalApiArg = {
+  hospitalId: string;
+};
+export type SaveHospitalApiResponse = /** status 200 OK */ StaffHospital;
+export type SaveHospitalApiArg = {
+  hospitalId: string;
+  hospitalInput: HospitalInput;
+};
+export type SetHospitalActiveApiResponse = /** status 200 OK */ StaffHospital;
+export type SetHospitalActiveApiArg = {
+  hospitalId: string;
+  body: {
+    active: boolean;
+  };
+};
+export type PreviewHospitalImportApiResponse =
+  /** status 200 OK */ ImportReport;
+export type PreviewHospitalImportApiArg = {
+  body: {
+    encoding?: ImportEncoding;
+    file: Blob;
+  };
+};
+export type ImportHospitalsApiResponse = /** status 200 OK */ ImportReport;
+export type ImportHospitalsApiArg = {
+  body: {
+    encoding?: ImportEncoding;
+    file: Blob;
+  };
+};
+export type ListAuditEntriesApiResponse = /** status 200 OK */ {
+  items: AuditEntry[];
+  nextCursor: string | null;
+};
+export type ListAuditEntriesApiArg = {
+  cursor?: string;
+  limit?: number;
+  action?: AuditAction;
+  actor?: string;
+  bookingId?: string;
+  carerId?: string;
+  fromDate?: string;
+  toDate?: string;
+};
 export type ListEldersApiResponse = /** status 200 OK */ {
   items: ElderSummary[];
 };
@@ -436,6 +589,11 @@ export type ErrorCode =
   | "phone_locked"
   | "sms_unavailable"
   | "booking_state_changed"
+  | "carer_phone_in_use"
+  | "carer_radius_too_large"
+  | "carer_checks_incomplete"
+  | "carer_license_expired"
+  | "carer_status_changed"
   | "birth_date_in_future"
   | "pin_outside_thailand"
   | "consent_required"
@@ -458,6 +616,15 @@ export type ErrorCode =
   | "image_not_jpeg"
   | "image_corrupt"
   | "image_too_many_pixels"
+  | "hospital_code_in_use"
+  | "hospital_name_in_use"
+  | "import_encoding_invalid"
+  | "import_not_csv"
+  | "import_header_missing"
+  | "import_columns_ambiguous"
+  | "import_quote_invalid"
+  | "import_file_empty"
+  | "import_rows_invalid"
   | "dose_times_duplicated"
   | "end_date_before_start"
   | "end_date_in_past"
@@ -633,15 +800,122 @@ export type Hospital = {
   lng: number | null;
   active: boolean;
 };
+export type StaffHospital = {
+  id: string;
+  code: string | null;
+  nameTh: string;
+  nameEn: string | null;
+  province: Province;
+  lat: number | null;
+  lng: number | null;
+  active: boolean;
+  upcomingBookingCount: number;
+};
+export type Pin = {
+  lat: number;
+  lng: number;
+};
+export type HospitalInput = {
+  code: string | null;
+  nameTh: string;
+  nameEn: string | null;
+  province: Province;
+  pin: Pin | null;
+};
+export type ImportedHospital = {
+  code: string | null;
+  nameTh: string;
+  nameEn: string | null;
+  province: Province;
+  lat: number | null;
+  lng: number | null;
+};
+export type ImportField =
+  "code" | "nameTh" | "nameEn" | "province" | "lat" | "lng";
+export type ImportChange = {
+  line: number;
+  before: ImportedHospital | null;
+  after: ImportedHospital;
+  changedFields: ImportField[];
+};
+export type ImportProblem = {
+  line: number;
+  code:
+    | "extra_cells"
+    | "name_missing"
+    | "name_too_long"
+    | "name_garbled"
+    | "province_missing"
+    | "province_unknown"
+    | "province_conflict"
+    | "code_invalid"
+    | "location_invalid"
+    | "duplicate_row"
+    | "match_ambiguous";
+  value: string;
+};
+export type ImportReport = {
+  createdCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+  problemCount: number;
+  changes: ImportChange[];
+  problems: ImportProblem[];
+};
+export type ImportEncoding = "utf-8" | "windows-874";
+export type AuditAction =
+  | "health_profile_viewed"
+  | "slip_approved"
+  | "slip_rejected"
+  | "refund_settled"
+  | "payments_exported"
+  | "booking_directed"
+  | "booking_cancelled"
+  | "booking_ended"
+  | "incident_resolved"
+  | "carer_created"
+  | "carer_updated"
+  | "carer_checks_recorded"
+  | "carer_verified"
+  | "carer_rejected"
+  | "carer_suspended"
+  | "hospital_created"
+  | "hospital_updated"
+  | "hospital_activated"
+  | "hospital_deactivated"
+  | "hospitals_imported"
+  | "staff_created";
+export type AuditEntry = {
+  id: number;
+  at: string;
+  action: AuditAction;
+  actor: {
+    name: string;
+    role: Role;
+  } | null;
+  booking: {
+    id: string;
+    reference: string;
+  } | null;
+  carer: {
+    id: string;
+    name: string;
+  } | null;
+  hospital: {
+    id: string;
+    nameTh: string;
+    nameEn: string | null;
+  } | null;
+  elderName: string | null;
+  details: {
+    [key: string]: string | number;
+  } | null;
+};
 export type ElderSummary = {
   id: string;
   name: string;
 };
 export type Sex = "female" | "male" | "other";
-export type Pin = {
-  lat: number;
-  lng: number;
-};
 export type Condition =
   | "diabetes"
   | "hypertension"
@@ -784,6 +1058,16 @@ export const {
   useLazyGetFileQuery,
   useListHospitalsQuery,
   useLazyListHospitalsQuery,
+  useListStaffHospitalsQuery,
+  useLazyListStaffHospitalsQuery,
+  useGetStaffHospitalQuery,
+  useLazyGetStaffHospitalQuery,
+  useSaveHospitalMutation,
+  useSetHospitalActiveMutation,
+  usePreviewHospitalImportMutation,
+  useImportHospitalsMutation,
+  useListAuditEntriesQuery,
+  useLazyListAuditEntriesQuery,
   useListEldersQuery,
   useLazyListEldersQuery,
   useCreateElderMutation,
