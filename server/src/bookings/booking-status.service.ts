@@ -20,13 +20,15 @@ export const BOOKING_TRANSITIONS: Record<BookingStatus, BookingStatus[]> = {
   cancelled: [],
 };
 
+type BookingValues = Partial<Omit<BookingRow, 'id' | 'status'>>;
+
 interface StatusChange {
   status: BookingStatus;
   /** Null when a deadline causes the change. */
   byUserId: string | null;
   note?: string | null;
   /** Other columns to set in the same update. */
-  values?: Partial<Omit<BookingRow, 'id' | 'status'>>;
+  values?: BookingValues;
 }
 
 /** Takes the row lock that guards a booking, its offers, payments, slips and steps. */
@@ -86,4 +88,23 @@ export async function publishBookingChange(
   const userIds = carerId ? [...familyUserIds, carerId] : familyUserIds;
   await publishChange(context, userIds, ['Bookings', 'Payments']);
   await publishStaffChange(context, ['Bookings', 'Payments', 'Attention']);
+}
+
+/** Sets columns other than the status. `booking` must come from `lockBooking`. */
+export async function updateBooking(
+  transaction: Transaction,
+  booking: BookingRow,
+  values: BookingValues,
+): Promise<BookingRow> {
+  await transaction.database.update(bookings).set(values).where(eq(bookings.id, booking.id));
+  return { ...booking, ...values };
+}
+
+export function assertBookingStatus(booking: BookingRow, expectedStatuses: BookingStatus[]): void {
+  if (!expectedStatuses.includes(booking.status)) {
+    throw new ApiError(
+      'booking_state_changed',
+      `Booking ${booking.id} is ${booking.status}; expected ${expectedStatuses.join(' or ')}`,
+    );
+  }
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { bigint, date, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { carers } from '../carers/carers.tables.js';
 import type {
@@ -13,6 +14,7 @@ import { encrypted, instant } from '../database/columns.js';
 import { elders } from '../elders/elders.tables.js';
 import { hospitals } from '../hospitals/hospitals.tables.js';
 import { users } from '../users/users.tables.js';
+import type { ReturnReason, StepOutcome } from './bookings.codes.js';
 
 /**
  * The exclusion constraints `bookings_carer_overlap` and `bookings_elder_overlap`, which Drizzle
@@ -44,18 +46,42 @@ export const bookings = pgTable(
     languages: text().$type<SpokenLanguage>().array().notNull(),
     /** The carer who accepted. */
     carerId: uuid().references(() => carers.userId),
+    /** The carer whom the family chose. Null for best match. */
+    chosenCarerId: uuid().references(() => carers.userId),
+    /** When best match next looks for another candidate. */
+    nextOfferAt: instant(),
+    /** When the no-match notice is due. Null once it is sent. */
+    noMatchNoticeAt: instant(),
+    noMatchNoticedAt: instant(),
+    /** Set once the booking has returned to `pending_match` after an acceptance. */
+    returnReason: text().$type<ReturnReason>(),
     /** Amounts are whole baht. The balance is `price + adjustment - deposit`. */
     price: integer().notNull(),
     deposit: integer().notNull(),
     adjustment: integer().notNull().default(0),
+    /** Set when staff ended the job. The family sees it. */
+    endReason: encrypted<string>(),
     /** The latest recorded step. */
     currentStep: text().$type<Step>(),
+    lateAlertedAt: instant(),
+    overrunAlertedAt: instant(),
+    /** When the carer submitted the visit report. */
+    reportedAt: instant(),
     cancelReason: text().$type<CancelReason>(),
+    cancelledBy: uuid().references(() => users.id),
     createdAt: instant().notNull(),
   },
   table => [
     index('bookings_elder_index').on(table.elderId, table.startsAt),
     index('bookings_carer_index').on(table.carerId, table.startsAt),
+    index('bookings_start_index').on(table.startsAt, table.id),
+    index('bookings_status_index').on(table.status, table.startsAt, table.id),
+    index('bookings_next_offer_index')
+      .on(table.nextOfferAt)
+      .where(sql`${table.status} = 'pending_match'`),
+    index('bookings_no_match_notice_index')
+      .on(table.noMatchNoticeAt)
+      .where(sql`${table.status} = 'pending_match'`),
   ],
 );
 
@@ -85,7 +111,7 @@ export const statusEvents = pgTable(
       .notNull()
       .references(() => bookings.id),
     step: text().$type<Step>().notNull(),
-    outcome: text().$type<'done' | 'not_needed'>().notNull().default('done'),
+    outcome: text().$type<StepOutcome>().notNull().default('done'),
     note: encrypted<string>(),
     byUserId: uuid()
       .notNull()
