@@ -57,11 +57,21 @@ CREATE TABLE "bookings" (
 	"traits" text[] NOT NULL,
 	"languages" text[] NOT NULL,
 	"carer_id" uuid,
+	"chosen_carer_id" uuid,
+	"next_offer_at" timestamp (3) with time zone,
+	"no_match_notice_at" timestamp (3) with time zone,
+	"no_match_noticed_at" timestamp (3) with time zone,
+	"return_reason" text,
 	"price" integer NOT NULL,
 	"deposit" integer NOT NULL,
 	"adjustment" integer DEFAULT 0 NOT NULL,
+	"end_reason" "encrypted_text",
 	"current_step" text,
+	"late_alerted_at" timestamp (3) with time zone,
+	"overrun_alerted_at" timestamp (3) with time zone,
+	"reported_at" timestamp (3) with time zone,
 	"cancel_reason" text,
+	"cancelled_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "bookings_reference_unique" UNIQUE("reference")
 );
@@ -207,6 +217,18 @@ CREATE TABLE "link_codes" (
 	"used_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"carer_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"status" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"distance_km" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "medication_versions" (
 	"elder_id" uuid NOT NULL,
 	"medication_id" uuid NOT NULL,
@@ -288,6 +310,32 @@ CREATE TABLE "slips" (
 	"decided_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "reschedules" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"date" date NOT NULL,
+	"slot" text,
+	"appointment_time" text,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"requested_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"carer_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"stars" smallint NOT NULL,
+	"text" "encrypted_text",
+	"tags" text[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reviews_booking_unique" UNIQUE("booking_id")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"phone" text,
@@ -308,6 +356,8 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_elder_id_elders_id_fk" FOREIGN K
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_booked_by_users_id_fk" FOREIGN KEY ("booked_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_hospital_id_hospitals_id_fk" FOREIGN KEY ("hospital_id") REFERENCES "public"."hospitals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_carer_id_carers_user_id_fk" FOREIGN KEY ("carer_id") REFERENCES "public"."carers"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_chosen_carer_id_carers_user_id_fk" FOREIGN KEY ("chosen_carer_id") REFERENCES "public"."carers"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_cancelled_by_users_id_fk" FOREIGN KEY ("cancelled_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_by_user_id_users_id_fk" FOREIGN KEY ("by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "carer_time_off" ADD CONSTRAINT "carer_time_off_carer_id_carers_user_id_fk" FOREIGN KEY ("carer_id") REFERENCES "public"."carers"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -327,6 +377,8 @@ ALTER TABLE "elders" ADD CONSTRAINT "elders_updated_by_users_id_fk" FOREIGN KEY 
 ALTER TABLE "files" ADD CONSTRAINT "files_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_attempts" ADD CONSTRAINT "link_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_codes" ADD CONSTRAINT "link_codes_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_carer_id_carers_user_id_fk" FOREIGN KEY ("carer_id") REFERENCES "public"."carers"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medication_versions" ADD CONSTRAINT "medication_versions_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medication_versions" ADD CONSTRAINT "medication_versions_medication_id_medications_id_fk" FOREIGN KEY ("medication_id") REFERENCES "public"."medications"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "medication_versions" ADD CONSTRAINT "medication_versions_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -343,6 +395,11 @@ ALTER TABLE "slips" ADD CONSTRAINT "slips_payment_id_payments_id_fk" FOREIGN KEY
 ALTER TABLE "slips" ADD CONSTRAINT "slips_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slips" ADD CONSTRAINT "slips_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slips" ADD CONSTRAINT "slips_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reschedules" ADD CONSTRAINT "reschedules_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reschedules" ADD CONSTRAINT "reschedules_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_carer_id_carers_user_id_fk" FOREIGN KEY ("carer_id") REFERENCES "public"."carers"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_log_elder_index" ON "audit_log" USING btree ("elder_id","id");--> statement-breakpoint
 CREATE INDEX "audit_log_actor_index" ON "audit_log" USING btree ("actor_id","at","id");--> statement-breakpoint
 CREATE INDEX "audit_log_booking_index" ON "audit_log" USING btree ("booking_id","id") WHERE "audit_log"."booking_id" IS NOT NULL;--> statement-breakpoint
@@ -355,6 +412,10 @@ CREATE INDEX "sessions_push_token_index" ON "sessions" USING btree ("push_token"
 CREATE INDEX "booking_history_booking_index" ON "booking_history" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "bookings_elder_index" ON "bookings" USING btree ("elder_id","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_carer_index" ON "bookings" USING btree ("carer_id","starts_at");--> statement-breakpoint
+CREATE INDEX "bookings_start_index" ON "bookings" USING btree ("starts_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_status_index" ON "bookings" USING btree ("status","starts_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_next_offer_index" ON "bookings" USING btree ("next_offer_at") WHERE "bookings"."status" = 'pending_match';--> statement-breakpoint
+CREATE INDEX "bookings_no_match_notice_index" ON "bookings" USING btree ("no_match_notice_at") WHERE "bookings"."status" = 'pending_match';--> statement-breakpoint
 CREATE INDEX "carer_time_off_carer_index" ON "carer_time_off" USING btree ("carer_id","end_date");--> statement-breakpoint
 CREATE INDEX "carers_created_index" ON "carers" USING btree ("created_at","user_id");--> statement-breakpoint
 CREATE INDEX "carers_status_index" ON "carers" USING btree ("status","created_at","user_id");--> statement-breakpoint
@@ -367,6 +428,8 @@ CREATE INDEX "files_elder_index" ON "files" USING btree ("elder_id");--> stateme
 CREATE INDEX "hospitals_province_index" ON "hospitals" USING btree ("province","name_th");--> statement-breakpoint
 CREATE INDEX "link_codes_elder_index" ON "link_codes" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "link_codes_expiry_index" ON "link_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "offers_booking_index" ON "offers" USING btree ("booking_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "offers_open_unique" ON "offers" USING btree ("carer_id","booking_id") WHERE "offers"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "medication_versions_elder_index" ON "medication_versions" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "medications_elder_index" ON "medications" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
@@ -386,6 +449,10 @@ CREATE INDEX "slips_file_index" ON "slips" USING btree ("file_id");--> statement
 CREATE INDEX "slips_file_hash_index" ON "slips" USING btree ("file_hash");--> statement-breakpoint
 CREATE INDEX "slips_reference_index" ON "slips" USING btree ("transaction_reference");--> statement-breakpoint
 CREATE UNIQUE INDEX "slips_pending_unique" ON "slips" USING btree ("payment_id") WHERE "slips"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "reschedules_booking_index" ON "reschedules" USING btree ("booking_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reschedules_open_unique" ON "reschedules" USING btree ("booking_id") WHERE "reschedules"."closed_at" IS NULL;--> statement-breakpoint
+CREATE INDEX "reviews_carer_index" ON "reviews" USING btree ("carer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_author_index" ON "reviews" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "users_name_search_index" ON "users" USING gin ("display_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_phone_search_index" ON "users" USING gin ("phone" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_staff_index" ON "users" USING btree ("id") WHERE "users"."role" = 'staff';

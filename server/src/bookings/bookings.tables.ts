@@ -42,8 +42,8 @@ export const bookings = pgTable(
     startsAt: instant().notNull(),
     endsAt: instant().notNull(),
     carerKind: text().$type<CarerKind>().notNull(),
-    traits: text().$type<Trait>().array().notNull(),
-    languages: text().$type<SpokenLanguage>().array().notNull(),
+    traits: text().array().$type<Trait[]>().notNull(),
+    languages: text().array().$type<SpokenLanguage[]>().notNull(),
     /** The carer who accepted. */
     carerId: uuid().references(() => carers.userId),
     /** The carer whom the family chose. Null for best match. */

@@ -21,7 +21,7 @@ export const reviews = pgTable(
       .references(() => users.id),
     stars: smallint().notNull(),
     text: encrypted<string>(),
-    tags: text().$type<ReviewTag>().array().notNull(),
+    tags: text().array().$type<ReviewTag[]>().notNull(),
     createdAt: instant().notNull(),
   },
   table => [
