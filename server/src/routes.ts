@@ -7,6 +7,8 @@ import { hospitalRoutes } from './hospitals/hospitals.routes.js';
 import type { Route } from './http/route.js';
 import { linkRoutes } from './links/links.routes.js';
 import { notificationRoutes } from './notifications/notifications.routes.js';
+import { paymentRoutes } from './payments/payments.routes.js';
+import { staffPaymentRoutes } from './payments/staff-payments.routes.js';
 import { userRoutes } from './users/users.routes.js';
 
 export const routes: Route[] = [
@@ -19,5 +21,7 @@ export const routes: Route[] = [
   ...auditRoutes,
   ...elderRoutes,
   ...linkRoutes,
+  ...paymentRoutes,
+  ...staffPaymentRoutes,
   // Express matches in order: list a literal path before a parameterised one that also matches it.
 ];

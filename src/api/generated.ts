@@ -356,6 +356,115 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Links", "Elders", "Bookings", "Payments"],
       }),
+      getBookingPayments: build.query<
+        GetBookingPaymentsApiResponse,
+        GetBookingPaymentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/payments`,
+        }),
+        providesTags: ["Payments"],
+      }),
+      listPayments: build.query<ListPaymentsApiResponse, ListPaymentsApiArg>({
+        query: (queryArg) => ({
+          url: `/payments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Payments"],
+      }),
+      uploadSlip: build.mutation<UploadSlipApiResponse, UploadSlipApiArg>({
+        query: (queryArg) => ({
+          url: `/payments/${encodeURIComponent(String(queryArg.paymentId))}/slips`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Payments", "Bookings"],
+      }),
+      cancelPayment: build.mutation<
+        CancelPaymentApiResponse,
+        CancelPaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments/${encodeURIComponent(String(queryArg.paymentId))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Payments", "Bookings"],
+      }),
+      listSlipQueue: build.query<ListSlipQueueApiResponse, ListSlipQueueApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff-api/slips`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["Payments"],
+        },
+      ),
+      getSlipReview: build.query<GetSlipReviewApiResponse, GetSlipReviewApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff-api/slips/${encodeURIComponent(String(queryArg.slipId))}`,
+          }),
+          providesTags: ["Payments"],
+        },
+      ),
+      approveSlip: build.mutation<ApproveSlipApiResponse, ApproveSlipApiArg>({
+        query: (queryArg) => ({
+          url: `/staff-api/slips/${encodeURIComponent(String(queryArg.slipId))}/approve`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Payments", "Bookings", "Attention"],
+      }),
+      rejectSlip: build.mutation<RejectSlipApiResponse, RejectSlipApiArg>({
+        query: (queryArg) => ({
+          url: `/staff-api/slips/${encodeURIComponent(String(queryArg.slipId))}/reject`,
+          method: "POST",
+          body: queryArg.slipRejection,
+        }),
+        invalidatesTags: ["Payments", "Bookings", "Attention"],
+      }),
+      listRefundCases: build.query<
+        ListRefundCasesApiResponse,
+        ListRefundCasesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/refunds`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            state: queryArg.state,
+          },
+        }),
+        providesTags: ["Refunds"],
+      }),
+      settleRefund: build.mutation<SettleRefundApiResponse, SettleRefundApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff-api/refunds/${encodeURIComponent(String(queryArg.refundId))}/settle`,
+            method: "POST",
+            body: queryArg.refundSettlement,
+          }),
+          invalidatesTags: ["Refunds", "Attention"],
+        },
+      ),
+      exportPayments: build.query<
+        ExportPaymentsApiResponse,
+        ExportPaymentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/payments/export`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["Files"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -568,6 +677,71 @@ export type RedeemLinkCodeApiArg = {
     code: string;
     consent?: NewConsent;
   };
+};
+export type GetBookingPaymentsApiResponse =
+  /** status 200 OK */ BookingPayments;
+export type GetBookingPaymentsApiArg = {
+  bookingId: string;
+};
+export type ListPaymentsApiResponse = /** status 200 OK */ {
+  items: PaymentHistoryItem[];
+  nextCursor: string | null;
+};
+export type ListPaymentsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type UploadSlipApiResponse = /** status 200 OK */ BookingPayments;
+export type UploadSlipApiArg = {
+  paymentId: string;
+  body: {
+    id: string;
+    file: Blob;
+  };
+};
+export type CancelPaymentApiResponse = /** status 200 OK */ BookingPayments;
+export type CancelPaymentApiArg = {
+  paymentId: string;
+};
+export type ListSlipQueueApiResponse = /** status 200 OK */ {
+  items: QueuedSlip[];
+  nextCursor: string | null;
+};
+export type ListSlipQueueApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetSlipReviewApiResponse = /** status 200 OK */ SlipReview;
+export type GetSlipReviewApiArg = {
+  slipId: string;
+};
+export type ApproveSlipApiResponse = unknown;
+export type ApproveSlipApiArg = {
+  slipId: string;
+};
+export type RejectSlipApiResponse = unknown;
+export type RejectSlipApiArg = {
+  slipId: string;
+  slipRejection: SlipRejection;
+};
+export type ListRefundCasesApiResponse = /** status 200 OK */ {
+  items: RefundCase[];
+  nextCursor: string | null;
+};
+export type ListRefundCasesApiArg = {
+  cursor?: string;
+  limit?: number;
+  state?: "open" | "settled";
+};
+export type SettleRefundApiResponse = unknown;
+export type SettleRefundApiArg = {
+  refundId: string;
+  refundSettlement: RefundSettlement;
+};
+export type ExportPaymentsApiResponse = /** status 200 OK */ Blob;
+export type ExportPaymentsApiArg = {
+  from: string;
+  to: string;
 };
 export type ErrorCode =
   | "invalid_input"
@@ -1054,6 +1228,160 @@ export type LinkCode = {
   code: string;
   expiresAt: string;
 };
+export type BookingStatus =
+  | "pending_match"
+  | "matched"
+  | "awaiting_deposit"
+  | "confirmed"
+  | "in_progress"
+  | "completed"
+  | "awaiting_balance"
+  | "closed"
+  | "cancelled";
+export type CancelReason =
+  "family" | "staff" | "no_match" | "deposit_unpaid" | "slip_unreviewed";
+export type Service = "home_care" | "escort";
+export type Slot = "morning" | "afternoon" | "evening" | "full_day";
+export type PaymentBooking = {
+  id: string;
+  reference: string;
+  status: BookingStatus;
+  cancelReason: CancelReason | null;
+  service: Service;
+  slot: Slot | null;
+  startsAt: string;
+  elderId: string;
+  elderName: string;
+  price: number;
+  deposit: number;
+  adjustment: number;
+};
+export type PaymentPart = "deposit" | "balance";
+export type PaymentStatus =
+  "awaiting" | "slip_uploaded" | "approved" | "rejected" | "cancelled";
+export type SlipStatus =
+  "pending" | "approved" | "rejected" | "replaced" | "cancelled";
+export type SlipRejectReason =
+  | "unreadable"
+  | "wrong_amount"
+  | "wrong_payee"
+  | "already_used"
+  | "transfer_not_found"
+  | "other";
+export type Slip = {
+  id: string;
+  fileId: string | null;
+  status: SlipStatus;
+  bankCode: string | null;
+  transactionReference: string | null;
+  rejectReason: SlipRejectReason | null;
+  rejectNote: string | null;
+  uploadedBy: string;
+  uploaderName: string;
+  uploadedAt: string;
+  decidedAt: string | null;
+};
+export type Payment = {
+  id: string;
+  part: PaymentPart;
+  amount: number;
+  status: PaymentStatus;
+  dueAt: string | null;
+  isOverdue: boolean;
+  approvedAt: string | null;
+  qrPayload: string | null;
+  receiptNumber: string | null;
+  canUploadSlip: boolean;
+  canCancel: boolean;
+  slips: Slip[];
+};
+export type RefundStatus = "open" | "refunded" | "declined";
+export type RefundSummary = {
+  id: string;
+  status: RefundStatus;
+  amount: number | null;
+  transferReference: string | null;
+  note: string | null;
+  createdAt: string;
+  settledAt: string | null;
+};
+export type BookingPayments = {
+  booking: PaymentBooking;
+  balance: number;
+  payeeName: string;
+  supportPhone: string;
+  payments: Payment[];
+  refund: RefundSummary | null;
+  canCancelBooking: boolean;
+};
+export type PaymentHistoryItem = {
+  id: string;
+  part: PaymentPart;
+  amount: number;
+  status: PaymentStatus;
+  dueAt: string | null;
+  isOverdue: boolean;
+  approvedAt: string | null;
+  createdAt: string;
+  booking: PaymentBooking;
+  refund: RefundSummary | null;
+};
+export type QueuedSlip = {
+  id: string;
+  part: PaymentPart;
+  amount: number;
+  booking: PaymentBooking;
+};
+export type SlipReuse = {
+  slipId: string;
+  slipStatus: SlipStatus;
+  matchedBy: "reference" | "file";
+  bookingId: string;
+  bookingReference: string;
+  part: PaymentPart;
+  amount: number;
+  uploadedAt: string;
+};
+export type SlipReview = {
+  slip: Slip;
+  part: PaymentPart;
+  amount: number;
+  booking: PaymentBooking;
+  payeeName: string;
+  deciderName: string | null;
+  replacementSlipId: string | null;
+  reuses: SlipReuse[];
+};
+export type SlipRejection = {
+  reason: SlipRejectReason;
+  note?: string;
+};
+export type RefundCase = {
+  id: string;
+  status: RefundStatus;
+  amount: number | null;
+  transferReference: string | null;
+  note: string | null;
+  createdAt: string;
+  settledAt: string | null;
+  booking: PaymentBooking;
+  slip: Slip;
+  payerPhone: string | null;
+  depositAmount: number;
+  maxAmount: number;
+  settlerName: string | null;
+};
+export type RefundSettlement =
+  | {
+      status: "refunded";
+      amount: number;
+      transferReference: string;
+      note?: string;
+    }
+  | {
+      status: "declined";
+      note: string;
+    };
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -1103,4 +1431,21 @@ export const {
   useIssueLinkCodeMutation,
   usePreviewLinkCodeMutation,
   useRedeemLinkCodeMutation,
+  useGetBookingPaymentsQuery,
+  useLazyGetBookingPaymentsQuery,
+  useListPaymentsQuery,
+  useLazyListPaymentsQuery,
+  useUploadSlipMutation,
+  useCancelPaymentMutation,
+  useListSlipQueueQuery,
+  useLazyListSlipQueueQuery,
+  useGetSlipReviewQuery,
+  useLazyGetSlipReviewQuery,
+  useApproveSlipMutation,
+  useRejectSlipMutation,
+  useListRefundCasesQuery,
+  useLazyListRefundCasesQuery,
+  useSettleRefundMutation,
+  useExportPaymentsQuery,
+  useLazyExportPaymentsQuery,
 } = injectedRtkApi;

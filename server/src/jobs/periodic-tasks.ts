@@ -2,6 +2,7 @@ import { deleteExpiredCodes } from '../auth/auth.service.js';
 import { endExpiredSessions } from '../auth/sessions.service.js';
 import type { Context } from '../context.js';
 import { deleteOldLinkCodes } from '../links/link-codes.service.js';
+import { expireDeposits, sendPaymentReminders } from '../payments/payment-deadlines.service.js';
 import { releaseAbandonedJobs } from './job-queue.js';
 
 /** Every process runs these in order on each tick, so each must be idempotent and lock its rows. */
@@ -10,4 +11,6 @@ export const periodicTasks: ((context: Context) => Promise<void>)[] = [
   endExpiredSessions,
   deleteOldLinkCodes,
   releaseAbandonedJobs,
+  expireDeposits,
+  sendPaymentReminders,
 ];

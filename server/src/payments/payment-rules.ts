@@ -90,6 +90,13 @@ export function isPastDeadline(payment: PaymentState, booking: BookingState, now
   return deadline !== null && deadline <= now;
 }
 
+/** A deposit needs its reminder only before the deadline, and a balance only after it. */
+export function needsReminder(payment: PaymentState, booking: BookingState, now: Date): boolean {
+  const deadline = getRunningDeadline(payment, booking);
+  if (!isUnpaid(payment) || !deadline) return false;
+  return payment.part === 'deposit' ? now < deadline : now >= deadline;
+}
+
 /** Past the deadline, the new deposit payment would expire at once and cancel the booking. */
 export function canCancelPayment(payment: PaymentState, booking: BookingState, now: Date): boolean {
   return isOpen(payment) && !(payment.part === 'deposit' && isPastDeadline(payment, booking, now));
