@@ -77,10 +77,11 @@ export async function loadDoses(
   elderId: string,
   period: Period,
 ): Promise<StoredDoses> {
+  const { doseEarlyHours, doseMissedHours } = config.rules;
   const versions = await getVersionsQuery(database).execute({
     elderId,
-    // A dose that was confirmed early can refer to a version that closed before the dose's time.
-    from: addHours(period.from, -config.rules.doseEarlyHours),
+    // A logged dose can refer to a version that an edit or a deletion closed before the dose's time.
+    from: addHours(period.from, -doseEarlyHours - doseMissedHours),
     fromDate: getThaiDate(period.from),
   });
   const [firstVersion] = versions;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { conditionSchema } from '../codes/health.codes.js';
 import { createTextSchema, dateSchema, idSchema, instantSchema } from '../http/schemas.js';
 import { medicationLabelShape, medicationSchema } from '../medications/medications.schemas.js';
+import { DAY_MS } from '../time/thai-time.js';
 
 const MAX_BATCH_SIZE = 100;
 
@@ -17,14 +18,30 @@ export const monthSchema = z
   .string()
   .refine(month => dateSchema.safeParse(`${month}-01`).success, { error: 'expected YYYY-MM' });
 
+const doseTimeSchema = z.iso
+  .datetime({ offset: true })
+  .max(40)
+  .refine(text => dateSchema.safeParse(text.slice(0, 10)).success, {
+    error: 'expected a Gregorian year from 1900 to 2199',
+  });
+
 const doseKeySchema = z
-  .strictObject({ medicationId: idSchema, scheduledAt: z.iso.datetime({ offset: true }).max(40) })
+  .strictObject({ medicationId: idSchema, scheduledAt: doseTimeSchema })
   .meta({ id: 'DoseKey' });
 
 export type DoseKey = z.output<typeof doseKeySchema>;
 
+function isWithinOneDay(keys: DoseKey[]): boolean {
+  const times = keys.map(key => Date.parse(key.scheduledAt));
+  return Math.max(...times) - Math.min(...times) <= DAY_MS;
+}
+
 export const doseSelectionSchema = z.strictObject({
-  doses: z.array(doseKeySchema).min(1).max(MAX_BATCH_SIZE),
+  doses: z
+    .array(doseKeySchema)
+    .min(1)
+    .max(MAX_BATCH_SIZE)
+    .refine(isWithinOneDay, { error: 'expected scheduledAt values at most 24 hours apart' }),
 });
 
 export const doseConfirmationSchema = doseSelectionSchema.extend({
@@ -86,6 +103,12 @@ export const visitDosesSchema = z
   .meta({ id: 'VisitDoses' });
 
 export type VisitDoses = z.output<typeof visitDosesSchema>;
+
+export const carerVisitDosesSchema = visitDosesSchema
+  .extend({ elderId: idSchema, offlineExpiresAt: instantSchema.nullable() })
+  .meta({ id: 'CarerVisitDoses' });
+
+export type CarerVisitDoses = z.output<typeof carerVisitDosesSchema>;
 
 const adherenceSchema = z
   .object({

@@ -1,11 +1,14 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { statusEvents, type BookingRow } from '../bookings/bookings.tables.js';
+import { assertHealthAccess, findWatchableBooking } from '../access/access.service.js';
+import type { CurrentUser } from '../auth/sessions.service.js';
+import { bookings, statusEvents, type BookingRow } from '../bookings/bookings.tables.js';
 import type { Context } from '../context.js';
+import { getOnlyRow } from '../database/rows.js';
 import { ApiError } from '../http/api-error.js';
 import { addHours } from '../time/thai-time.js';
 import { findNextChangeTime } from './dose-rules.js';
 import { loadDoses, type StoredDose } from './doses.queries.js';
-import type { VisitDoses } from './doses.schemas.js';
+import type { CarerVisitDoses, VisitDoses } from './doses.schemas.js';
 import { toDose, type DoseViewer } from './doses.service.js';
 
 type VisitBooking = Pick<
@@ -74,6 +77,22 @@ export async function listVisitDoses(
     unresolvedCount,
     refreshAt: findNextChangeTime(doses, context.clock.now(), context.config.rules),
   };
+}
+
+export async function getCarerVisitDoses(
+  context: Context,
+  user: CurrentUser,
+  bookingId: string,
+): Promise<CarerVisitDoses> {
+  if (!(await findWatchableBooking(context, user, bookingId))) {
+    throw new ApiError('forbidden', `User ${user.id} has no access to booking ${bookingId}`);
+  }
+  const booking = getOnlyRow(
+    await context.database.select().from(bookings).where(eq(bookings.id, bookingId)),
+  );
+  const { elderId } = booking;
+  const { offlineExpiresAt } = await assertHealthAccess(context, user, elderId);
+  return { ...(await listVisitDoses(context, booking, user.id)), elderId, offlineExpiresAt };
 }
 
 /** Throws 409 unless each dose that fell due since the carer arrived has a recorded outcome. */

@@ -29,9 +29,14 @@ const scheduleSchema = z.strictObject({
     .array(timeSchema)
     .min(1)
     .max(MAX_DAILY_TIME_COUNT)
-    .refine(times => new Set(times).size === times.length, { error: 'dose_times_duplicated' }),
+    .refine(times => new Set(times).size === times.length, { error: 'dose_times_duplicated' })
+    .overwrite(times => [...times].sort()),
   /** 0 is Sunday. */
-  weekdays: z.array(z.int().min(0).max(6)).min(1).max(7),
+  weekdays: z
+    .array(z.int().min(0).max(6))
+    .min(1)
+    .max(7)
+    .overwrite(weekdays => [...new Set(weekdays)].sort()),
   startDate: dateSchema,
   /** The last day with doses. */
   endDate: dateSchema.nullable(),
