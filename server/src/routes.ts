@@ -1,11 +1,13 @@
 import { auditRoutes } from './audit/audit.routes.js';
 import { authRoutes } from './auth/auth.routes.js';
+import { doseRoutes } from './doses/doses.routes.js';
 import { elderRoutes } from './elders/elders.routes.js';
 import { fileRoutes } from './files/files.routes.js';
 import { healthRoutes } from './health/health.routes.js';
 import { hospitalRoutes } from './hospitals/hospitals.routes.js';
 import type { Route } from './http/route.js';
 import { linkRoutes } from './links/links.routes.js';
+import { medicationRoutes } from './medications/medications.routes.js';
 import { notificationRoutes } from './notifications/notifications.routes.js';
 import { paymentRoutes } from './payments/payments.routes.js';
 import { staffPaymentRoutes } from './payments/staff-payments.routes.js';
@@ -23,5 +25,7 @@ export const routes: Route[] = [
   ...linkRoutes,
   ...paymentRoutes,
   ...staffPaymentRoutes,
+  ...medicationRoutes,
+  ...doseRoutes,
   // Express matches in order: list a literal path before a parameterised one that also matches it.
 ];

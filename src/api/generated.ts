@@ -14,6 +14,9 @@ export const addTagTypes = [
   "Refunds",
   "Elders",
   "Links",
+  "Medications",
+  "Doses",
+  "MedicationWarnings",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -465,6 +468,154 @@ const injectedRtkApi = api
         }),
         providesTags: ["Files"],
       }),
+      listMedications: build.query<
+        ListMedicationsApiResponse,
+        ListMedicationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/medications`,
+        }),
+        providesTags: ["Medications"],
+      }),
+      createMedication: build.mutation<
+        CreateMedicationApiResponse,
+        CreateMedicationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/medications`,
+          method: "POST",
+          body: queryArg.newMedication,
+        }),
+        invalidatesTags: ["Medications", "Doses"],
+      }),
+      checkMedication: build.mutation<
+        CheckMedicationApiResponse,
+        CheckMedicationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/medication-warnings`,
+          method: "POST",
+          body: queryArg.medicationDraft,
+        }),
+        invalidatesTags: ["MedicationWarnings"],
+      }),
+      updateMedication: build.mutation<
+        UpdateMedicationApiResponse,
+        UpdateMedicationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/medications/${encodeURIComponent(String(queryArg.medicationId))}`,
+          method: "PUT",
+          body: queryArg.medicationEdit,
+        }),
+        invalidatesTags: ["Medications", "Doses"],
+      }),
+      deleteMedication: build.mutation<
+        DeleteMedicationApiResponse,
+        DeleteMedicationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/medications/${encodeURIComponent(String(queryArg.medicationId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Medications", "Doses"],
+      }),
+      uploadMedicationPhoto: build.mutation<
+        UploadMedicationPhotoApiResponse,
+        UploadMedicationPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/medications/${encodeURIComponent(String(queryArg.medicationId))}/photo`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Medications", "Doses"],
+      }),
+      deleteMedicationPhoto: build.mutation<
+        DeleteMedicationPhotoApiResponse,
+        DeleteMedicationPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/medications/${encodeURIComponent(String(queryArg.medicationId))}/photo`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Medications", "Doses"],
+      }),
+      getDoseCalendar: build.query<
+        GetDoseCalendarApiResponse,
+        GetDoseCalendarApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/dose-calendar`,
+          params: {
+            month: queryArg.month,
+          },
+        }),
+        providesTags: ["Doses"],
+      }),
+      listDayDoses: build.query<ListDayDosesApiResponse, ListDayDosesApiArg>({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/doses`,
+          params: {
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ["Doses"],
+      }),
+      confirmDoses: build.mutation<ConfirmDosesApiResponse, ConfirmDosesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/doses/confirm`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Doses"],
+        },
+      ),
+      undoDoses: build.mutation<UndoDosesApiResponse, UndoDosesApiArg>({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/doses/undo`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Doses"],
+      }),
+      listVisitDoses: build.query<
+        ListVisitDosesApiResponse,
+        ListVisitDosesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/doses`,
+        }),
+        providesTags: ["Doses", "Bookings"],
+      }),
+      getDoctorSummary: build.query<
+        GetDoctorSummaryApiResponse,
+        GetDoctorSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/doctor-summary`,
+        }),
+        providesTags: ["Doses", "Medications", "Elders"],
+      }),
+      listDoseReminders: build.query<
+        ListDoseRemindersApiResponse,
+        ListDoseRemindersApiArg
+      >({
+        query: () => ({ url: `/me/dose-reminders` }),
+        providesTags: ["Doses", "Elders"],
+      }),
+      setDoseReminders: build.mutation<
+        SetDoseRemindersApiResponse,
+        SetDoseRemindersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/dose-reminders`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Doses"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -742,6 +893,94 @@ export type ExportPaymentsApiResponse = /** status 200 OK */ Blob;
 export type ExportPaymentsApiArg = {
   from: string;
   to: string;
+};
+export type ListMedicationsApiResponse = /** status 200 OK */ {
+  items: Medication[];
+};
+export type ListMedicationsApiArg = {
+  elderId: string;
+};
+export type CreateMedicationApiResponse = /** status 200 OK */ Medication;
+export type CreateMedicationApiArg = {
+  elderId: string;
+  newMedication: NewMedication;
+};
+export type CheckMedicationApiResponse =
+  /** status 200 OK */ MedicationWarnings;
+export type CheckMedicationApiArg = {
+  elderId: string;
+  medicationDraft: MedicationDraft;
+};
+export type UpdateMedicationApiResponse = /** status 200 OK */ Medication;
+export type UpdateMedicationApiArg = {
+  elderId: string;
+  medicationId: string;
+  medicationEdit: MedicationEdit;
+};
+export type DeleteMedicationApiResponse = unknown;
+export type DeleteMedicationApiArg = {
+  elderId: string;
+  medicationId: string;
+};
+export type UploadMedicationPhotoApiResponse = /** status 200 OK */ Medication;
+export type UploadMedicationPhotoApiArg = {
+  elderId: string;
+  medicationId: string;
+  body: {
+    file: Blob;
+  };
+};
+export type DeleteMedicationPhotoApiResponse = /** status 200 OK */ Medication;
+export type DeleteMedicationPhotoApiArg = {
+  elderId: string;
+  medicationId: string;
+};
+export type GetDoseCalendarApiResponse = /** status 200 OK */ DoseCalendar;
+export type GetDoseCalendarApiArg = {
+  elderId: string;
+  month: string;
+};
+export type ListDayDosesApiResponse = /** status 200 OK */ DayDoses;
+export type ListDayDosesApiArg = {
+  elderId: string;
+  date: string;
+};
+export type ConfirmDosesApiResponse = /** status 200 OK */ {
+  items: Dose[];
+};
+export type ConfirmDosesApiArg = {
+  elderId: string;
+  body: {
+    doses: DoseKey[];
+    outcome: DoseOutcome;
+    note?: string;
+  };
+};
+export type UndoDosesApiResponse = unknown;
+export type UndoDosesApiArg = {
+  elderId: string;
+  body: {
+    doses: DoseKey[];
+  };
+};
+export type ListVisitDosesApiResponse = /** status 200 OK */ CarerVisitDoses;
+export type ListVisitDosesApiArg = {
+  bookingId: string;
+};
+export type GetDoctorSummaryApiResponse = /** status 200 OK */ DoctorSummary;
+export type GetDoctorSummaryApiArg = {
+  elderId: string;
+};
+export type ListDoseRemindersApiResponse = /** status 200 OK */ {
+  items: ElderReminders[];
+};
+export type ListDoseRemindersApiArg = void;
+export type SetDoseRemindersApiResponse = unknown;
+export type SetDoseRemindersApiArg = {
+  elderId: string;
+  body: {
+    isEnabled: boolean;
+  };
 };
 export type ErrorCode =
   | "invalid_input"
@@ -1382,6 +1621,142 @@ export type RefundSettlement =
       status: "declined";
       note: string;
     };
+export type MedicationStatus = "upcoming" | "active" | "ended";
+export type MealTiming = "before_food" | "with_food" | "after_food";
+export type Medication = {
+  id: string;
+  version: number;
+  status: MedicationStatus;
+  name: string;
+  dose: string;
+  mealTiming: MealTiming | null;
+  notes: string;
+  photoFileId: string | null;
+  times: string[];
+  weekdays: number[];
+  startDate: string;
+  endDate: string | null;
+  changeStartsAt: string | null;
+  updatedByName: string;
+  updatedAt: string;
+};
+export type NewMedication = {
+  times: string[];
+  weekdays: number[];
+  startDate: string;
+  endDate: string | null;
+  name: string;
+  dose: string;
+  mealTiming: MealTiming | null;
+  notes: string;
+  id: string;
+};
+export type MedicationWarnings = {
+  matchingAllergies: string[];
+  matchingMedications: string[];
+  repeatsDoseToday: boolean;
+};
+export type MedicationDraft = {
+  name: string;
+  medicationId?: string;
+  schedule?: {
+    times: string[];
+    weekdays: number[];
+    startDate: string;
+    endDate: string | null;
+  };
+};
+export type MedicationEdit = {
+  times: string[];
+  weekdays: number[];
+  startDate: string;
+  endDate: string | null;
+  name: string;
+  dose: string;
+  mealTiming: MealTiming | null;
+  notes: string;
+  version: number;
+  allowRepeatedDose?: boolean;
+};
+export type Adherence = {
+  takenCount: number;
+  lateCount: number;
+  missedCount: number;
+  percent: number | null;
+};
+export type DoseStatus = "pending" | "taken" | "taken_late" | "missed";
+export type DoseLog = {
+  confirmedByName: string;
+  isOwn: boolean;
+  confirmedAt: string;
+  note: string | null;
+};
+export type Dose = {
+  medicationId: string;
+  scheduledAt: string;
+  name: string;
+  dose: string;
+  mealTiming: MealTiming | null;
+  notes: string;
+  photoFileId: string | null;
+  status: DoseStatus;
+  log: DoseLog | null;
+  opensAt: string;
+  canConfirm: boolean;
+  canMarkMissed: boolean;
+  canUndo: boolean;
+};
+export type DayDoses = {
+  date: string;
+  doses: Dose[];
+  refreshAt: string | null;
+  presentCarerName: string | null;
+};
+export type DoseCalendar = {
+  month: string;
+  adherence: Adherence;
+  days: {
+    date: string;
+    status: DoseStatus;
+  }[];
+  today: DayDoses;
+};
+export type DoseKey = {
+  medicationId: string;
+  scheduledAt: string;
+};
+export type DoseOutcome = "taken" | "missed";
+export type CarerVisitDoses = {
+  doses: Dose[];
+  refreshAt: string | null;
+  isCarerPresent: boolean;
+  unresolvedCount: number;
+  elderId: string;
+  offlineExpiresAt: string | null;
+};
+export type DoctorSummary = {
+  date: string;
+  elderName: string;
+  birthDate: string;
+  health: {
+    drugAllergies: string[];
+    conditions: Condition[];
+    otherConditions: string[];
+  } | null;
+  adherenceDayCount: number;
+  adherence: Adherence;
+  medications: {
+    medication: Medication;
+    adherence: Adherence;
+  }[];
+  offlineExpiresAt: string | null;
+};
+export type ElderReminders = {
+  elderId: string;
+  elderName: string;
+  isEnabled: boolean;
+  times: string[];
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -1448,4 +1823,25 @@ export const {
   useSettleRefundMutation,
   useExportPaymentsQuery,
   useLazyExportPaymentsQuery,
+  useListMedicationsQuery,
+  useLazyListMedicationsQuery,
+  useCreateMedicationMutation,
+  useCheckMedicationMutation,
+  useUpdateMedicationMutation,
+  useDeleteMedicationMutation,
+  useUploadMedicationPhotoMutation,
+  useDeleteMedicationPhotoMutation,
+  useGetDoseCalendarQuery,
+  useLazyGetDoseCalendarQuery,
+  useListDayDosesQuery,
+  useLazyListDayDosesQuery,
+  useConfirmDosesMutation,
+  useUndoDosesMutation,
+  useListVisitDosesQuery,
+  useLazyListVisitDosesQuery,
+  useGetDoctorSummaryQuery,
+  useLazyGetDoctorSummaryQuery,
+  useListDoseRemindersQuery,
+  useLazyListDoseRemindersQuery,
+  useSetDoseRemindersMutation,
 } = injectedRtkApi;

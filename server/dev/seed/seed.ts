@@ -4,6 +4,7 @@ import { users } from '../../src/users/users.tables.js';
 import { seedCarers } from './carers.js';
 import { seedFamilies } from './families.js';
 import { seedHospitals } from './hospitals.js';
+import { seedMedications } from './medications.js';
 import { TEST_LOGINS } from './test-logins.js';
 
 async function seedTestLogins({ database, clock }: Transaction): Promise<void> {
@@ -19,6 +20,7 @@ const seedSteps: ((transaction: Transaction) => Promise<void>)[] = [
   seedHospitals,
   seedCarers,
   seedFamilies,
+  seedMedications,
 ];
 
 /** Fills a database that has no account, with dates relative to the current time. */

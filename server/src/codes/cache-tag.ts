@@ -17,6 +17,7 @@ export type CacheTag =
   | 'Links'
   | 'Me'
   | 'Medications'
+  | 'MedicationWarnings'
   | 'Notifications'
   | 'Payments'
   | 'Refunds'

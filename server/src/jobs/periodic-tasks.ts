@@ -1,6 +1,7 @@
 import { deleteExpiredCodes } from '../auth/auth.service.js';
 import { endExpiredSessions } from '../auth/sessions.service.js';
 import type { Context } from '../context.js';
+import { processMissedDoses } from '../doses/missed-doses.service.js';
 import { deleteOldLinkCodes } from '../links/link-codes.service.js';
 import { expireDeposits, sendPaymentReminders } from '../payments/payment-deadlines.service.js';
 import { releaseAbandonedJobs } from './job-queue.js';
@@ -10,6 +11,7 @@ export const periodicTasks: ((context: Context) => Promise<void>)[] = [
   deleteExpiredCodes,
   endExpiredSessions,
   deleteOldLinkCodes,
+  processMissedDoses,
   releaseAbandonedJobs,
   expireDeposits,
   sendPaymentReminders,
