@@ -6,5 +6,5 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   platforms: ['android', 'ios', 'web'],
-  web: { output: 'single', favicon: '../../src/assets/images/favicon.png' },
+  web: { output: 'single' },
 };
