@@ -16,4 +16,5 @@ export const elderErrors = {
   already_linked: 409,
   last_family_member: 409,
   account_has_active_job: 409,
+  carer_has_active_job: 409,
 } as const;

@@ -36,11 +36,12 @@ export function issueLinkCode(
       throw new ApiError('elder_profile_exists', `Elder ${elderId} is already claimed`);
     }
     const code = generateLinkCode();
-    const expiresAt = addMinutes(clock.now(), config.rules.linkCodeLifetimeMinutes);
+    const issuedAt = clock.now();
+    const expiresAt = addMinutes(issuedAt, config.rules.linkCodeLifetimeMinutes);
     await database
       .insert(linkCodes)
       .values({ codeHash: cipher.hashCode(code), elderId, kind, expiresAt });
-    return { code, expiresAt };
+    return { code, issuedAt, expiresAt };
   });
 }
 

@@ -10,7 +10,7 @@ export const linkCodeKindSchema = z.enum(['link', 'claim']).meta({ id: 'LinkCode
 export type LinkCodeKind = z.output<typeof linkCodeKindSchema>;
 
 export const linkCodeSchema = z
-  .object({ code: z.string(), expiresAt: instantSchema })
+  .object({ code: z.string(), issuedAt: instantSchema, expiresAt: instantSchema })
   .meta({ id: 'LinkCode' });
 
 export type LinkCode = z.output<typeof linkCodeSchema>;

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ElderDay } from '../../../api/generated';
+import {
+  ActionTile,
+  Grid,
+  ListGroup,
+  ListRow,
+  OptionCard,
+  QueryView,
+  Screen,
+  Skeleton,
+} from '../../../components';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useFormat } from '../../../hooks/useFormat';
+import { useHomeQuery } from '../../../hooks/useSelectedElder';
+import { useOpenTarget } from '../../../navigation/useOpenTarget';
+import { getShortName } from '../../../utils/shortName';
+import { HomeWelcome } from '../../Family/HomeWelcome';
+import { NextBooking } from '../../Family/NextBooking';
+import { NotificationBell } from '../../Notifications/NotificationBell';
+import { NotificationPermissionBanner } from '../../Notifications/NotificationPermissionBanner';
+
+function Onboarding(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <HomeWelcome title={t('home.onboarding.title')} message={t('home.onboarding.message')}>
+      <OptionCard
+        icon="user-plus"
+        title={t('home.onboarding.create')}
+        onPress={() => navigation.navigate('AddElder')}
+      />
+      <OptionCard
+        icon="users"
+        title={t('home.onboarding.claim')}
+        onPress={() => navigation.navigate('ScanLink')}
+      />
+    </HomeWelcome>
+  );
+}
+
+function OwnDay({ elder: { id: elderId }, nextBooking, dayDoses }: ElderDay): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openTarget = useOpenTarget();
+  return (
+    <>
+      <NextBooking booking={nextBooking} />
+      <Grid>
+        <ActionTile
+          label={t('home.elder.book')}
+          icon="calendar"
+          variant="primary"
+          onPress={() => navigation.navigate('NewBooking', { elderId })}
+        />
+        <ActionTile
+          label={t('home.elder.myQr')}
+          icon="grid"
+          onPress={() => navigation.navigate('LinkCode', { elderId })}
+        />
+        <ActionTile
+          label={t('home.elder.assistant')}
+          icon="message-circle"
+          onPress={() => openTarget({ screen: 'assistant' })}
+        />
+        <ActionTile
+          label={t('home.elder.emergency')}
+          icon="phone-call"
+          variant="danger"
+          onPress={() => navigation.navigate('EmergencyCard', { elderId })}
+        />
+      </Grid>
+      <NotificationPermissionBanner />
+      <ListGroup>
+        <ListRow
+          icon="user"
+          title={t('home.elder.profile')}
+          onPress={() => navigation.navigate('ElderProfile', { elderId })}
+        />
+        <ListRow
+          icon="activity"
+          tone="teal"
+          title={t('home.shortcuts.wellbeing')}
+          onPress={() => navigation.navigate('Wellbeing', { elderId })}
+        />
+        <ListRow
+          icon="users"
+          tone="violet"
+          title={t('home.elder.family')}
+          onPress={() => navigation.navigate('Family', { elderId })}
+        />
+      </ListGroup>
+    </>
+  );
+}
+
+export function ElderHomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { displayName } = useCurrentUser();
+  const { today, formatFullDate } = useFormat();
+  const query = useHomeQuery(true);
+
+  return (
+    <Screen
+      hasWash
+      query={query}
+      title={t('home.elder.greeting', { name: getShortName(displayName, []) })}
+      subtitle={formatFullDate(today)}
+      action={<NotificationBell unreadCount={query.currentData?.unreadCount ?? 0} />}
+    >
+      <QueryView query={query} skeleton={<Skeleton heroHeight={110} cardCount={3} />}>
+        {({ selected }) => (selected ? <OwnDay {...selected} /> : <Onboarding />)}
+      </QueryView>
+    </Screen>
+  );
+}
