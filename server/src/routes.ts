@@ -4,6 +4,7 @@ import { doseRoutes } from './doses/doses.routes.js';
 import { elderRoutes } from './elders/elders.routes.js';
 import { fileRoutes } from './files/files.routes.js';
 import { healthRoutes } from './health/health.routes.js';
+import { homeRoutes } from './home/home.routes.js';
 import { hospitalRoutes } from './hospitals/hospitals.routes.js';
 import type { Route } from './http/route.js';
 import { linkRoutes } from './links/links.routes.js';
@@ -23,6 +24,7 @@ export const routes: Route[] = [
   ...auditRoutes,
   ...elderRoutes,
   ...linkRoutes,
+  ...homeRoutes,
   ...paymentRoutes,
   ...staffPaymentRoutes,
   ...medicationRoutes,

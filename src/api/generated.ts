@@ -14,8 +14,8 @@ export const addTagTypes = [
   "Refunds",
   "Elders",
   "Links",
-  "Medications",
   "Doses",
+  "Medications",
   "MedicationWarnings",
 ] as const;
 const injectedRtkApi = api
@@ -358,6 +358,21 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ["Links", "Elders", "Bookings", "Payments"],
+      }),
+      getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+        query: (queryArg) => ({
+          url: `/home`,
+          params: {
+            elderId: queryArg.elderId,
+          },
+        }),
+        providesTags: [
+          "Elders",
+          "Bookings",
+          "Payments",
+          "Doses",
+          "Notifications",
+        ],
       }),
       getBookingPayments: build.query<
         GetBookingPaymentsApiResponse,
@@ -829,6 +844,10 @@ export type RedeemLinkCodeApiArg = {
     consent?: NewConsent;
   };
 };
+export type GetHomeApiResponse = /** status 200 OK */ Home;
+export type GetHomeApiArg = {
+  elderId?: string;
+};
 export type GetBookingPaymentsApiResponse =
   /** status 200 OK */ BookingPayments;
 export type GetBookingPaymentsApiArg = {
@@ -1044,6 +1063,7 @@ export type ErrorCode =
   | "already_linked"
   | "last_family_member"
   | "account_has_active_job"
+  | "carer_has_active_job"
   | "file_missing"
   | "file_too_large"
   | "image_not_jpeg"
@@ -1465,6 +1485,7 @@ export type Family = {
 };
 export type LinkCode = {
   code: string;
+  issuedAt: string;
   expiresAt: string;
 };
 export type BookingStatus =
@@ -1477,10 +1498,160 @@ export type BookingStatus =
   | "awaiting_balance"
   | "closed"
   | "cancelled";
-export type CancelReason =
-  "family" | "staff" | "no_match" | "deposit_unpaid" | "slip_unreviewed";
 export type Service = "home_care" | "escort";
 export type Slot = "morning" | "afternoon" | "evening" | "full_day";
+export type BookingHospital = {
+  id: string;
+  nameTh: string;
+  nameEn: string | null;
+  active: boolean;
+};
+export type Department =
+  | "internal_medicine"
+  | "cardiology"
+  | "surgery"
+  | "orthopedics"
+  | "eye"
+  | "ear_nose_throat"
+  | "neurology"
+  | "oncology"
+  | "family_medicine"
+  | "physiotherapy"
+  | "dentistry"
+  | "psychiatry"
+  | "dialysis"
+  | "other";
+export type Step =
+  | "departed"
+  | "arrived"
+  | "registered"
+  | "seeing_doctor"
+  | "medicine"
+  | "returning"
+  | "home"
+  | "done";
+export type CancelReason =
+  "family" | "staff" | "no_match" | "deposit_unpaid" | "slip_unreviewed";
+export type Reschedule = {
+  id: string;
+  status: "pending" | "declined";
+  date: string;
+  slot: Slot | null;
+  appointmentTime: string | null;
+  startsAt: string;
+  endsAt: string;
+};
+export type NamedPerson = {
+  id: string;
+  name: string;
+};
+export type CarerKind = "carer" | "nursing_assistant" | "nurse";
+export type BookingCarer = {
+  id: string;
+  name: string;
+  kind: CarerKind;
+  photoFileId: string | null;
+  phone: string | null;
+  ratingAverage: number;
+  ratingCount: number;
+};
+export type ReturnReason =
+  "carer_withdrew" | "carer_unavailable" | "rescheduled";
+export type Matching = {
+  state: "searching" | "offered" | "choice_needed";
+  chosenCarer: NamedPerson | null;
+  openOfferCount: number;
+  nextOfferAt: string | null;
+  isDelayed: boolean;
+  cancelsAt: string;
+  returnReason: ReturnReason | null;
+};
+export type PaymentPart = "deposit" | "balance";
+export type PaymentStatus =
+  "awaiting" | "slip_uploaded" | "approved" | "rejected" | "cancelled";
+export type PaymentSummary = {
+  id: string;
+  part: PaymentPart;
+  amount: number;
+  status: PaymentStatus;
+  dueAt: string | null;
+  isOverdue: boolean;
+  approvedAt: string | null;
+};
+export type BookingActions = {
+  canCancel: boolean;
+  canRematch: boolean;
+  canReschedule: boolean;
+  canPay: boolean;
+  canReview: boolean;
+};
+export type BookingSummary = {
+  id: string;
+  reference: string;
+  status: BookingStatus;
+  service: Service;
+  date: string;
+  slot: Slot | null;
+  appointmentTime: string | null;
+  startsAt: string;
+  endsAt: string;
+  hospital: BookingHospital | null;
+  department: Department | null;
+  price: number;
+  currentStep: Step | null;
+  currentStepAt: string | null;
+  recordedStepCount: number;
+  stepCount: number;
+  isLate: boolean;
+  hasReport: boolean;
+  cancelReason: CancelReason | null;
+  reschedule: Reschedule | null;
+  elder: NamedPerson;
+  carerKind: CarerKind;
+  carer: BookingCarer | null;
+  matching: Matching | null;
+  openPayment: PaymentSummary | null;
+  actions: BookingActions;
+};
+export type MealTiming = "before_food" | "with_food" | "after_food";
+export type DoseStatus = "pending" | "taken" | "taken_late" | "missed";
+export type DoseLog = {
+  confirmedByName: string;
+  isOwn: boolean;
+  confirmedAt: string;
+  note: string | null;
+};
+export type Dose = {
+  medicationId: string;
+  scheduledAt: string;
+  name: string;
+  dose: string;
+  mealTiming: MealTiming | null;
+  notes: string;
+  photoFileId: string | null;
+  status: DoseStatus;
+  log: DoseLog | null;
+  opensAt: string;
+  canConfirm: boolean;
+  canMarkMissed: boolean;
+  canUndo: boolean;
+};
+export type DayDoses = {
+  date: string;
+  doses: Dose[];
+  refreshAt: string | null;
+  presentCarerName: string | null;
+};
+export type ElderDay = {
+  elder: ElderSummary;
+  nextBooking: BookingSummary | null;
+  dayDoses: DayDoses;
+};
+export type Home = {
+  elders: ElderSummary[];
+  selected: ElderDay | null;
+  unreadCount: number;
+};
 export type PaymentBooking = {
   id: string;
   reference: string;
@@ -1495,9 +1666,6 @@ export type PaymentBooking = {
   deposit: number;
   adjustment: number;
 };
-export type PaymentPart = "deposit" | "balance";
-export type PaymentStatus =
-  "awaiting" | "slip_uploaded" | "approved" | "rejected" | "cancelled";
 export type SlipStatus =
   "pending" | "approved" | "rejected" | "replaced" | "cancelled";
 export type SlipRejectReason =
@@ -1622,7 +1790,6 @@ export type RefundSettlement =
       note: string;
     };
 export type MedicationStatus = "upcoming" | "active" | "ended";
-export type MealTiming = "before_food" | "with_food" | "after_food";
 export type Medication = {
   id: string;
   version: number;
@@ -1683,34 +1850,6 @@ export type Adherence = {
   lateCount: number;
   missedCount: number;
   percent: number | null;
-};
-export type DoseStatus = "pending" | "taken" | "taken_late" | "missed";
-export type DoseLog = {
-  confirmedByName: string;
-  isOwn: boolean;
-  confirmedAt: string;
-  note: string | null;
-};
-export type Dose = {
-  medicationId: string;
-  scheduledAt: string;
-  name: string;
-  dose: string;
-  mealTiming: MealTiming | null;
-  notes: string;
-  photoFileId: string | null;
-  status: DoseStatus;
-  log: DoseLog | null;
-  opensAt: string;
-  canConfirm: boolean;
-  canMarkMissed: boolean;
-  canUndo: boolean;
-};
-export type DayDoses = {
-  date: string;
-  doses: Dose[];
-  refreshAt: string | null;
-  presentCarerName: string | null;
 };
 export type DoseCalendar = {
   month: string;
@@ -1806,6 +1945,8 @@ export const {
   useIssueLinkCodeMutation,
   usePreviewLinkCodeMutation,
   useRedeemLinkCodeMutation,
+  useGetHomeQuery,
+  useLazyGetHomeQuery,
   useGetBookingPaymentsQuery,
   useLazyGetBookingPaymentsQuery,
   useListPaymentsQuery,

@@ -1,10 +1,12 @@
 import { Router } from 'express';
 
 import { createAccountHandlers, createAccountTables } from './account';
+import { createFamilyHandlers, createFamilyTables } from './family';
 
 export function createTables() {
   return {
     ...createAccountTables(),
+    ...createFamilyTables(),
   };
 }
 
@@ -13,5 +15,6 @@ export type Tables = ReturnType<typeof createTables>;
 export function createHandlers(tables: Tables): Router {
   const router = Router();
   router.use(createAccountHandlers(tables));
+  router.use(createFamilyHandlers(tables));
   return router;
 }
