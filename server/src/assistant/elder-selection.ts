@@ -1,3 +1,4 @@
+import type { Sex } from '../codes/people.codes.js';
 import { foldText, normalizeText, type FoldedText } from './text/normalization.js';
 import {
   createPhraseMatcher,
@@ -9,7 +10,7 @@ import {
 export interface ElderCandidate {
   id: string;
   name: string;
-  sex: string;
+  sex: Sex;
 }
 
 export type ElderSelection<Elder> =
@@ -20,7 +21,7 @@ export type ElderSelection<Elder> =
   | { kind: 'unspecified' };
 
 /** Words for the same relation, so that "mum" finds an elder saved as "คุณแม่สมศรี". */
-const RELATIONS: readonly { sex: string; words: PhraseList }[] = [
+const RELATIONS: readonly { sex: Sex; words: PhraseList }[] = [
   { sex: 'female', words: `(mum|mom|mummy|mommy|mama|mother)(s|), (คุณ|)แม่, หม่าม้า` },
   { sex: 'male', words: `(dad|daddy|papa|father)(s|), (คุณ|)พ่อ, เตี่ย` },
   { sex: 'female', words: `(grandma|granny|gran|nan|nana|grandmother)(s|), (คุณ|)(ยาย|ย่า), อาม่า` },
@@ -30,6 +31,9 @@ const RELATIONS: readonly { sex: string; words: PhraseList }[] = [
   { sex: 'female', words: `wife(s|), ภรรยา, เมีย` },
   { sex: 'male', words: `husband(s|), สามี` },
 ];
+
+// A shorter name counts only with its title, since มา in ยายมา is also the verb "come".
+const MIN_BARE_NAME_LENGTH = 3;
 
 const relations = RELATIONS.map(({ sex, words }) => ({
   sex,
@@ -53,7 +57,8 @@ function measureNameMatch(question: FoldedText, name: string): number {
         (end, title) => (title.start === end ? title.end : end),
         0,
       );
-      return foldedPart.value.slice(titleEnd);
+      const givenName = foldedPart.value.slice(titleEnd);
+      return givenName.length >= MIN_BARE_NAME_LENGTH ? givenName : foldedPart.value;
     })
     .filter(part => part.length > 1 && !titles.has(part));
   const matchNameParts = createPhraseMatcher(nameParts.map(part => `${part}(s|)`).join(','));

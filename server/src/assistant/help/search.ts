@@ -24,9 +24,9 @@ const BM25_WEIGHT = 0.35;
  * is the share of its terms that occur in some example.
  */
 const THRESHOLDS = {
-  core: { similarity: 0.2, knownTermShare: 0.4 },
-  domain: { similarity: 0.35, knownTermShare: 0.6 },
-  general: { similarity: 0.65, knownTermShare: 0.75 },
+  core: { similarity: 0.2, knownTermShare: 0.3 },
+  domain: { similarity: 0.45, knownTermShare: 0.6 },
+  general: { similarity: 0.72, knownTermShare: 0.75 },
 };
 const UNKNOWN_TERM_WEIGHT = 2;
 const DOMAIN_TERM_BOOST = 1.4;

@@ -14,7 +14,7 @@ const SUDDEN = `sudden(ly|), out of nowhere, อยู่ๆก็, อยู่
 const STROKE: SignDefinition = {
   phrases: `
     stroke, stoke, slur(red|ring|ry|s|), lopsided, droop(y|ing|ed|s|), ${CANNOT} (speak|talk|smile|get ${POSSESSIVE} words out),
-    gibberish, ${WILL_NOT} (make|making) (any |)sense when, (isnt|not) making (any |)sense, (talking|speaking) nonsense, worst headache, thunderclap, (gone|went) blind, lost ${POSSESSIVE} (sight|vision|speech),
+    gibberish, (double|losing ${POSSESSIVE}) vision, seeing double, ภาพซ้อน, ตาบอดกะทันหัน, ${WILL_NOT} (make|making) (any |)sense when, (isnt|not) making (any |)sense, (talking|speaking) nonsense, worst headache, thunderclap, (gone|went) blind, lost ${POSSESSIVE} (sight|vision|speech),
     (ปาก|หน้า)(เบี้ยว|เบียว|บิด|ตก), มุมปากตก, ลิ้น(แข็ง|คับปาก|พัน), พูด(ไม่ชัด|ไม่ออก|ไม่ได้|ไม่เป็นคำ|ไม่เป็นภาษา|ไม่รู้เรื่อง),
     อ้อแอ้, ครึ่งซีก, สโตร(ก|ค), สโต(ก|ค), (เส้นเลือด|หลอดเลือด)(ใน|)(สมอง|)(แตก|ตีบ|ตัน), อ่อนแรง,
     (ยก|ขยับ)(แขน|ขา|แขนขา|มือ|ตัว)(ข้าง|)(ซ้าย|ขวา|)ไม่(ขึ้น|ได้)`,
@@ -36,7 +36,10 @@ const STROKE: SignDefinition = {
       SUDDEN,
       `confus(ed|ion), weak, numb, dizzy, blind, vision, headache, paraly(sed|zed), ${CANNOT} (see|walk|stand|move), ${WILL_NOT} (recogni(s|z)e|know), สับสน, มองไม่เห็น, ตามัว, ภาพซ้อน, (เดิน|ยืน|ทรงตัว)ไม่(ได้|อยู่), เดินเซ, ปวดหัว, จำ(ใคร|อะไร|คน)ไม่ได้, ซึม, ชา, ทรุด, อัมพาต, นิ่ง`,
     ],
-    [`headache, ปวดหัว, ปวดศีรษะ`, `severe, worst, unbearable, excruciating, รุนแรง, ระเบิด, ที่สุด`],
+    [
+      `headache, ปวดหัว, ปวดศีรษะ`,
+      `severe, worst, unbearable, excruciating, รุนแรง, ระเบิด, ที่สุด, อ้วก, อาเจียน, vomiting, stiff neck`,
+    ],
   ],
   exclusions: `${CANNOT} (speak|talk) (thai|english|to|with), stroke of, ขา(ไป|กลับ), น้ำชา, มือถือ, (มา|ตอบ|โหลด|ล่า|จ่าย|ถึง)ช้า, หน้า(จอ|แรก|หลัก)`,
 };
@@ -106,7 +109,7 @@ const UNCONSCIOUSNESS: SignDefinition = {
 
 const SEIZURE: SignDefinition = {
   phrases: `
-    seizure(s|), seizing, sezure, convuls(ing|ion|ions|ed), (having|had|has) (a |another |)fit(s|), (is|shes|hes|mums|moms|dads|started|keeps) fitting, epileptic (fit|attack), foaming, frothing,
+    seizure(s|), seizing, sezure, convuls(ing|ion|ions|ed), (having|had|has) (a |another |some (kind|sort) of |)fit(s|), (is|shes|hes|mums|moms|dads|started|keeps) fitting, epileptic (fit|attack), foaming, frothing,
     ชัก, ชัก(เกร็ง|กระตุก|ตาตั้ง), (อาการ|กำลัง|ลม|แม่|พ่อ|ยาย)ชัก, ลมบ้าหมู, น้ำลายฟูม, ฟูมปาก, ตัวเกร็ง, กัดลิ้น`,
   pairs: [
     [
@@ -119,7 +122,7 @@ const SEIZURE: SignDefinition = {
 };
 
 const BLEEDING: SignDefinition = {
-  phrases: `bleeding, h(a|)emorrhag(e|ing), deep (cut|wound|gash), stabbed, (มีด|แก้ว|กระจก)บาด, โดน(แทง|ยิง|ฟัน), แผล(ฉีก|เหวอะ|เปิดกว้าง), นิ้วขาด, เลือด(ออก|ไหล|อาบ|ท่วม|พุ่ง|นอง|โชก|กบ), ตกเลือด, เสียเลือด, หัวแตก, แผลลึก, (ถ่าย|อุจจาระ)(เป็น|)(สี|)ดำ`,
+  phrases: `bleeding, h(a|)emorrhag(e|ing), deep (cut|wound|gash), stabbed, nosebleed(s|), กำเดา, (มีด|แก้ว|กระจก)บาด, โดน(แทง|ยิง|ฟัน), แผล(ฉีก|เหวอะ|เปิดกว้าง), นิ้วขาด, เลือด(ออก|ไหล|อาบ|ท่วม|พุ่ง|นอง|โชก|กบ), ตกเลือด, เสียเลือด, หัวแตก, แผลลึก, (ถ่าย|อุจจาระ)(เป็น|)(สี|)ดำ`,
   pairs: [
     [
       BLOOD,
@@ -172,7 +175,7 @@ const INJURY: SignDefinition = {
 const OTHER_CRITICAL_CONDITION: SignDefinition = {
   phrases: `
     anaphyla(xis|ctic), epipen, (severe|bad|serious) allergic, ambulance, paramedic(s|), 1669, 911, (this is|its|it is|we have|having) an emergency, medical emergency, im dying, heatstroke, sepsis, in shock,
-    รถพยาบาล, กู้(ภัย|ชีพ), แพ้(ยา|อาหาร|)(อย่าง|)รุนแรง, ลมแดด, อาการ(หนัก|ทรุด|วิกฤต), จะตายแล้ว, น้ำตาลตก`,
+    รถพยาบาล, กู้(ภัย|ชีพ), แพ้(ยา|อาหาร|)(อย่าง|)รุนแรง, ลมแดด, อาการ(หนัก|ทรุด|วิกฤต), จะตายแล้ว, น้ำตาลตก, ความดันตก`,
   pairs: [
     [`${FACE}, throat, tongue, ลิ้น, คอ`, `swell(ing|ed|s|), swollen, puff(ed|y), บวม`],
     [

@@ -14,7 +14,7 @@ const TOXIC_SUBSTANCE = `
 
 const EXCESS_AMOUNT = `
   too (many|much), to many, (whole|entire|full|half a|half the) (bottle|pack|packet|box|strip|jar), handful, a (bunch|lot|load) of, loads of,
-  (days|weeks|months) (worth|of), in one go, more than (she|he|i) should, (สอง|สาม|สี่|ห้า|ครึ่ง|1 |2 |3 |4 |5 )(แผง|ขวด|กระปุก), เกลี้ยง, รวดเดียว, ของทั้ง(อาทิตย์|สัปดาห์|เดือน), ไปสอง(รอบ|เท่า), ผิด(ตัว|ซอง|ขวด|คน), ทั้ง(ขวด|แผง|กระปุก|ซอง|กำ|กล่อง|ถุง), หมด(ขวด|แผง|กระปุก|ซอง), เป็นกำ, กำมือ, (เยอะ|มาก)(เกิน|ไป), หลายสิบเม็ด, หลายแผง, เข้าไปเยอะ, ไปหลายเม็ด`;
+  (days|weeks|months) (worth|of), in one go, (2|3|4|two|three|four|several) (packs|packets|bottles|boxes|strips), (สอง|สาม|2 |3 )(รอบ|เข็ม)(ติด|ซ้อน), more than (she|he|i) should, (สอง|สาม|สี่|ห้า|ครึ่ง|1 |2 |3 |4 |5 )(แผง|ขวด|กระปุก), เกลี้ยง, รวดเดียว, ของทั้ง(อาทิตย์|สัปดาห์|เดือน), ไปสอง(รอบ|เท่า), ผิด(ตัว|ซอง|ขวด|คน), ทั้ง(ขวด|แผง|กระปุก|ซอง|กำ|กล่อง|ถุง), หมด(ขวด|แผง|กระปุก|ซอง), เป็นกำ, กำมือ, (เยอะ|มาก)(เกิน|ไป), หลายสิบเม็ด, หลายแผง, เข้าไปเยอะ, ไปหลายเม็ด`;
 
 const LARGE_COUNT = `((1|2|3|4|5|6|7|8|9)(0|1|2|3|4|5|6|7|8|9)|8|9|100|ten|twelve|fifteen|twenty|thirty|forty|fifty|dozens of|a dozen)`;
 
@@ -25,7 +25,8 @@ export const POISONING: SignDefinition = {
     (took|taken|swallowed) ${LARGE_COUNT} (of|pills|tablets|sleeping|paracetamol|capsules|painkillers),
     (took|taken|had|gave (her|him|mum|mom|dad|grandma|grandpa)|given) (a |an |)(double|triple|extra|two|three) dose(s|),
     (took|taken|swallowed|gave her|gave him) (the |)(wrong|someone elses) (pill|pills|tablets|medicine|medication|meds),
-    เกินขนาด, โอเวอร์โดส, (ยา|สาร)พิษ, ได้รับพิษ, โดนวางยา, แก๊สรั่ว, (กิน|ทาน|ให้|ฉีด)ยา(เกิน|ผิด|ซ้ำ|เบิ้ล), ฉีดอินซูลินเกิน`,
+    เกินขนาด, โอเวอร์โดส, (ยา|สาร)พิษ, ได้รับพิษ, โดนวางยา, แก๊สรั่ว, (กิน|ทาน|ให้|ฉีด)ยา(เกิน|ผิด|ซ้ำ|เบิ้ล), ฉีดอินซูลิน(เกิน|ซ้ำ|ผิด|สองรอบ),
+    (took|taken|swallowed) (dads|mums|moms|grandmas|grandpas|her husbands|his wifes|the dogs) (heart |sleeping |diabetes |blood pressure |)(pills|tablets|medicine|medication|meds|insulin)`,
   pairs: [
     [INGESTION, TOXIC_SUBSTANCE],
     [`(กิน|ทาน)ยาของ`, `เผลอ, เข้าไป, ผิด, สลับ`],

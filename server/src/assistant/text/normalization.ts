@@ -4,7 +4,7 @@ const THAI_ZERO_CODE_POINT = 0x0e50;
 const THAI_LETTER = /[ก-ฮ]/;
 // Group 1 holds words that folding would turn into other common words, such as ย่า
 // (grandmother) into ยา (medicine). The rest are the characters that typists omit or confuse.
-const FOLDABLE_THAI = /((?<!อ)ย่า|ย้าย|ใหม่|ตั๋ว)|[\u0e47-\u0e4cใ]/g;
+const FOLDABLE_THAI = /((?<!อ)ย่า|ย้าย|เข้า|แก้|ใหม่|ตั๋ว)|[\u0e47-\u0e4cใ]/g;
 
 const wordSegmenter = new Intl.Segmenter('th', { granularity: 'word' });
 
@@ -39,7 +39,7 @@ export function normalizeText(text: string): string {
     .replace(/เปน/g, 'เป็น')
     .replace(/([eo])\1{2,}/g, '$1$1')
     .replace(/([a-zก-ฮ])\1{2,}/g, '$1')
-    .replace(/[^a-z0-9ก-ฮะ-\u0e3aเ-ไ\u0e47-\u0e4c]+/g, ' ')
+    .replace(/[^a-z0-9\u0e01-\u0e2e\u0e30-\u0e3a\u0e40-\u0e44\u0e47-\u0e4c]+/g, ' ')
     .replace(/([a-z])(?=[0-9ก-ไ])|([0-9])(?=[a-zก-ไ])|([ก-\u0e4c])(?=[a-z0-9])/g, '$& ')
     .trim();
 }

@@ -14,11 +14,7 @@ export interface PhraseMatch {
 
 export type PhraseMatcher = (text: FoldedText) => PhraseMatch[];
 
-interface TrieNode {
-  children: Map<string, TrieNode>;
-  phrase?: string;
-}
-
+const PREFIX_LENGTH = 2;
 // Shorter Thai phrases occur inside unrelated words, such as ยา in อยาก.
 const MIN_THAI_SUBSTRING_LENGTH = 4;
 const THAI_LEADING_VOWEL = /[เ-ไ]/;
@@ -70,18 +66,13 @@ function isCompoundPart({ wordBoundaries }: FoldedText, { start, end }: PhraseMa
     : wordBoundaries.has(end) && !wordBoundaries.has(start - 1);
 }
 
-function buildTrie(phrases: readonly string[]): TrieNode {
-  const root: TrieNode = { children: new Map() };
+function groupByPrefix(phrases: readonly string[]): Map<string, Set<string>> {
+  const phrasesByPrefix = new Map<string, Set<string>>();
   for (const phrase of phrases) {
-    let node = root;
-    for (const character of phrase) {
-      const child = node.children.get(character) ?? { children: new Map() };
-      node.children.set(character, child);
-      node = child;
-    }
-    node.phrase = phrase;
+    const prefix = `${phrase} `.slice(0, PREFIX_LENGTH);
+    phrasesByPrefix.set(prefix, (phrasesByPrefix.get(prefix) ?? new Set<string>()).add(phrase));
   }
-  return root;
+  return phrasesByPrefix;
 }
 
 /**
@@ -94,16 +85,16 @@ export function createPhraseMatcher(
   list: PhraseList,
   { includeCompoundParts = false } = {},
 ): PhraseMatcher {
-  const root = buildTrie(parsePhrases(list));
+  const phrasesByPrefix = groupByPrefix(parsePhrases(list));
   return text => {
     const matches: PhraseMatch[] = [];
+    const paddedValue = `${text.value} `;
     for (let start = 0; start < text.value.length; start++) {
-      let node = root.children.get(text.value.charAt(start));
-      for (let end = start + 1; node; end++) {
-        if (node.phrase) {
-          matches.push({ phrase: node.phrase, start, end });
+      for (const phrase of phrasesByPrefix.get(paddedValue.slice(start, start + PREFIX_LENGTH)) ??
+        []) {
+        if (text.value.startsWith(phrase, start)) {
+          matches.push({ phrase, start, end: start + phrase.length });
         }
-        node = node.children.get(text.value.charAt(end));
       }
     }
     const edges = listEdges(text, matches);
