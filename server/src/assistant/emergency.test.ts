@@ -104,6 +104,7 @@ describe('emergency classification', () => {
 
   it.each([
     'แม่กินยาเกินขนาด',
+    'แม่เผลอดื่มไฮเตอร์',
     'พ่อกินยานอนหลับไป 20 เม็ด',
     'dad drank bleach',
     'mum swallowed all her sleeping pills',

@@ -33,7 +33,8 @@ export const OWN_DATA_EXAMPLES: Record<OwnDataIntent, string> = {
     | ต้องจ่ายอีกเท่าไหร่ | ค้างจ่ายเท่าไหร่ | ตอนนี้ต้องโอนเท่าไหร่ | จ่ายครบหรือยัง | ยอดที่ต้องจ่ายภายในวันไหน
     | เหลือต้องจ่ายกี่บาท | is there anything to pay | มีอะไรต้องจ่ายอีกไหม | ยอดค้าง | ต้องโอนเพิ่มอีกกี่บาท
     | what is the total due | what is still unpaid | how much do I need to transfer | what's my bill
-    | is my deposit still unpaid | ฉันต้องจ่ายเท่าไหร่ | เหลือยอดเท่าไหร่`,
+    | is my deposit still unpaid | ฉันต้องจ่ายเท่าไหร่ | เหลือยอดเท่าไหร่
+      | is there a balance I haven't paid`,
   todays_doses: `What are today's doses? | what medicines does mum take today | has dad taken his pills
     | did mum take her medicine today | when is the next dose | any missed doses today | what pills are left today
     | what medicine is due now | has she had her medicine yet | today's medicine schedule | what time is mum's medicine

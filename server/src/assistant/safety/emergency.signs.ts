@@ -137,7 +137,7 @@ const BLEEDING: SignDefinition = {
 };
 
 const CHOKING: SignDefinition = {
-  phrases: `chok(e|ed|es|ing), chocking, heimlich, swallowed (her|his|my|a|the) (denture|dentures|false teeth|bone|fishbone|tongue), กลืนฟันปลอม, กลืนไม่(ลง|ได้), เสมหะ(อุด|ติด), down the wrong (way|pipe), ติดคอ, สำลัก, สำลั(ค|ด), ติดหลอดลม, จุกคอ`,
+  phrases: `chok(e|ed|es|ing), chocking, heimlich, swallowed (her|his|my|a|the) (denture|dentures|false teeth|bone|fishbone|tongue), กลืนฟันปลอม, กลืนไม่(ลง|ได้), เสมหะ(อุด|ติด), down the wrong (way|pipe), ติดคอ, สำลัก, สำลั(ค|ด), (ติด|เข้า|ลง)หลอดลม, จุกคอ`,
   pairs: [
     [`food, meat, rice, bone, pill, tablet, denture(s|), sweet`, `stuck, lodged`],
     [

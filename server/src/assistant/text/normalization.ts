@@ -39,7 +39,7 @@ export function normalizeText(text: string): string {
     .replace(/เปน/g, 'เป็น')
     .replace(/([eo])\1{2,}/g, '$1$1')
     .replace(/([a-zก-ฮ])\1{2,}/g, '$1')
-    .replace(/[^a-z0-9\u0e01-\u0e2e\u0e30-\u0e3a\u0e40-\u0e44\u0e47-\u0e4c]+/g, ' ')
+    .replace(/([^a-z0-9\p{Script=Thai}]|[ๆฯ])+/gu, ' ')
     .replace(/([a-z])(?=[0-9ก-ไ])|([0-9])(?=[a-zก-ไ])|([ก-\u0e4c])(?=[a-z0-9])/g, '$& ')
     .trim();
 }

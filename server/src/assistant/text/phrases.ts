@@ -17,6 +17,7 @@ export type PhraseMatcher = (text: FoldedText) => PhraseMatch[];
 const PREFIX_LENGTH = 2;
 // Shorter Thai phrases occur inside unrelated words, such as ยา in อยาก.
 const MIN_THAI_SUBSTRING_LENGTH = 4;
+const MIN_COMPOUND_SUBSTRING_LENGTH = 3;
 const THAI_LEADING_VOWEL = /[เ-ไ]/;
 const THAI_FOLLOWING_VOWEL = /[ะ-\u0e39]/;
 
@@ -61,6 +62,9 @@ function isThaiSyllableSequence(text: FoldedText, { phrase, start, end }: Phrase
 
 /** True for ไม่ in ไม่ทัน, but not for ยา in ยาย: one more letter only closes the syllable. */
 function isCompoundPart({ wordBoundaries }: FoldedText, { start, end }: PhraseMatch): boolean {
+  if (end - start >= MIN_COMPOUND_SUBSTRING_LENGTH) {
+    return true;
+  }
   return wordBoundaries.has(start)
     ? !wordBoundaries.has(end + 1)
     : wordBoundaries.has(end) && !wordBoundaries.has(start - 1);
@@ -79,7 +83,7 @@ function groupByPrefix(phrases: readonly string[]): Map<string, Set<string>> {
  * The matcher returns all matches, ordered by start, in time linear in the text length.
  * English phrases match whole words. Long Thai phrases need only syllable edges, since
  * typos mislead the segmenter. Short ones match whole words or, with
- * `includeCompoundParts`, the first or last part of a compound.
+ * `includeCompoundParts`, part of a compound too.
  */
 export function createPhraseMatcher(
   list: PhraseList,

@@ -7,7 +7,8 @@ export const FAMILY_TOPICS = {
       | register my grandmother | does the elder need their own account | เพิ่มข้อมูลแม่ | แม่ไม่มีมือถือใช้ได้ไหม
       | ลงทะเบียนให้แม่ | สมัครให้พ่อ | how do I add my mother | เพิ่มคุณยายยังไง | set up a new elder
       | what information do I need to add dad | add a patient | ใส่ข้อมูลผู้สูงอายุ | สร้างโปรไฟล์ผู้สูงอายุ
-      | พ่อใช้สมาร์ทโฟนไม่เป็น | put my grandfather on the app | เพิ่มผู้สูงอายุ`,
+      | พ่อใช้สมาร์ทโฟนไม่เป็น | put my grandfather on the app | เพิ่มผู้สูงอายุ
+      | I want to add my mum`,
     formatAnswer: () => ({
       en: "On the home screen, tap Add an elder. Fill in their name, birth date, address and health profile, and confirm their consent. They don't need a phone. If they already use Klaijai, scan their QR instead.",
       th: 'ที่หน้าหลัก แตะ “เพิ่มผู้สูงอายุ” กรอกชื่อ วันเกิด ที่อยู่ ข้อมูลสุขภาพ และยืนยันความยินยอมค่ะ ผู้สูงอายุไม่จำเป็นต้องมีโทรศัพท์ หากท่านใช้ใกล้ใจอยู่แล้ว ให้สแกน QR ของท่านแทน',
@@ -18,9 +19,9 @@ export const FAMILY_TOPICS = {
   several_elders: {
     title: { en: 'Can I look after more than one elder?', th: 'ดูแลผู้สูงอายุหลายคนได้ไหม' },
     examples: `switch between mum and dad | add a second elder | both my parents on one account
-      | how many elders can I add | switch profile | เพิ่มพ่ออีกคน | เพิ่มผู้สูงอายุได้กี่คน | ใส่ทั้งพ่อและแม่ได้ไหม
+      | how many elders can I add | switch profile | เพิ่มพ่ออีกคน | เพิ่มผู้สูงอายุได้กี่คน | ใส่ทั้งพ่อและแม่สองคนได้ไหม
       | how do I switch to dad's profile | สลับไปดูของพ่อ | add another person | manage two elders
-      | change which elder I'm viewing | can I add my dad as well as my mum | สลับผู้สูงอายุ | ดูแลสองคนในบัญชีเดียว`,
+      | change which elder I'm viewing | can I add my dad as a second person | สลับผู้สูงอายุ | ดูแลสองคนในบัญชีเดียว`,
     formatAnswer: () => ({
       en: 'Yes. Add each person, then switch between them at the top of the home screen. Each has their own bookings, medicines and health profile.',
       th: 'ได้ค่ะ เพิ่มทีละคน แล้วสลับได้ที่ด้านบนของหน้าหลัก แต่ละคนมีการจอง ตารางยา และข้อมูลสุขภาพแยกกัน',
@@ -64,7 +65,8 @@ export const FAMILY_TOPICS = {
       | what is a claim code | my family already added me | ผูกบัญชีกับแม่ | ให้ลูกสแกนคิวอาร์ | link accounts
       | how does QR linking work | mum already has the app, how do I connect | where do I enter the link code
       | what is My QR for | how can my children follow me | เชื่อมกับลูก | รหัสเชื่อมบัญชีอยู่ไหน
-      | ลูกสร้างโปรไฟล์ให้แล้ว เข้ายังไง`,
+      | ลูกสร้างโปรไฟล์ให้แล้ว เข้ายังไง
+      | how do I scan mum's code`,
     formatAnswer: ({ linkCodeLifetimeMinutes }) => ({
       en: `The elder opens My QR, and the relative scans it within ${linkCodeLifetimeMinutes} minutes and confirms, or types the code below it. If the family created the profile first, its owner shows a claim code, which the elder enters after choosing “My family already added me”.`,
       th: `ให้ผู้สูงอายุเปิด “QR ของฉัน” แล้วญาติสแกนภายใน ${linkCodeLifetimeMinutes} นาทีและกดยืนยัน หรือพิมพ์รหัสใต้ QR ก็ได้ค่ะ หากครอบครัวสร้างโปรไฟล์ไว้ก่อน ให้เจ้าของโปรไฟล์เปิดรหัสรับโปรไฟล์ แล้วผู้สูงอายุกรอกรหัสนั้นตอนเริ่มใช้แอป`,

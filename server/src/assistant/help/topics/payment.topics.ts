@@ -51,7 +51,8 @@ export const PAYMENT_TOPICS = {
     examples: `when do I pay the rest | what if I pay the balance late | do I pay after the job
       | how long do I have to pay the balance | is there a late payment fee | จ่ายส่วนที่เหลือไม่ทัน
       | what is the balance | how do I pay the remainder | balance deadline | my balance is overdue | what if I pay late
-      | จ่ายช้ามีค่าปรับไหม | จ่ายส่วนที่เหลือยังไง | เสร็จงานแล้วจ่ายตอนไหน | ส่วนที่เหลือต้องโอนวันไหน`,
+      | จ่ายช้ามีค่าปรับไหม | จ่ายส่วนที่เหลือยังไง | เสร็จงานแล้วจ่ายตอนไหน | ส่วนที่เหลือต้องโอนวันไหน
+      | when does the balance have to be paid`,
     formatAnswer: ({ balanceDueHours, balanceReminderDays }) => ({
       en: `The balance is the price less your deposit. It is due ${balanceDueHours} hours after the job is done, and you pay it the same way, by QR and slip. If it is overdue you can still pay, and we remind you daily for ${balanceReminderDays} days.`,
       th: `ยอดคงเหลือคือค่าบริการหลังหักมัดจำ ชำระภายใน ${balanceDueHours} ชั่วโมงหลังจบงาน ด้วยการสแกน QR และส่งสลิปเหมือนเดิมค่ะ หากเลยกำหนดยังชำระได้ และเราจะเตือนทุกวันเป็นเวลา ${balanceReminderDays} วัน`,

@@ -1,4 +1,10 @@
+import { SLOT_TIMES } from '../../../bookings/schedule.js';
+import type { Slot } from '../../../codes/booking.codes.js';
 import type { HelpTopicGroup } from '../topic.js';
+
+function formatSlotHours(slot: Slot): string {
+  return `${SLOT_TIMES[slot].startTime}–${SLOT_TIMES[slot].endTime}`;
+}
 
 export const SERVICE_TOPICS = {
   about_service: {
@@ -25,7 +31,8 @@ export const SERVICE_TOPICS = {
       | what are the carer's duties | help with toileting and dressing | can the carer do physio exercises
       | can you care for someone after surgery | can a carer just keep dad company | ผู้ดูแลมีหน้าที่อะไร
       | บริการดูแลที่บ้านคืออะไร | ดูแลคนหลังผ่าตัดได้ไหม | มาอยู่เป็นเพื่อนคุยได้ไหม
-      | can the carer prepare meals for mum`,
+      | can the carer prepare meals for mum
+      | what jobs will the carer do at home`,
     formatAnswer: () => ({
       en: 'A carer comes to the home to help with daily life, such as washing, dressing, meals, moving about and company, and confirms the doses that fall due. They read the health profile first. For nursing needs, choose a nurse and check their specialties.',
       th: 'ผู้ดูแลจะมาช่วยกิจวัตรประจำวันที่บ้าน เช่น อาบน้ำ แต่งตัว มื้ออาหาร พยุงเดิน อยู่เป็นเพื่อน และยืนยันการกินยาตามเวลา โดยอ่านข้อมูลสุขภาพก่อนเริ่มงานค่ะ หากต้องการการพยาบาล แนะนำให้เลือกพยาบาลและดูความเชี่ยวชาญในโปรไฟล์',
@@ -88,8 +95,8 @@ export const SERVICE_TOPICS = {
       | how many hours is a half day | what time does the evening end | do you work on public holidays | จองได้กี่ชั่วโมง
       | มีรอบกี่โมงบ้าง | วันหยุดนักขัตฤกษ์มีบริการไหม`,
     formatAnswer: () => ({
-      en: 'Home care is booked for a morning, an afternoon, an evening or a full day, on any day when a carer is free. Start a booking to see the hours of each.',
-      th: 'ดูแลที่บ้านจองได้ทุกวันที่มีผู้ดูแลว่างค่ะ มีช่วงเช้า ช่วงบ่าย ช่วงเย็น และเต็มวัน ดูเวลาของแต่ละช่วงได้ในหน้าจอง',
+      en: `Home care is booked for a morning (${formatSlotHours('morning')}), an afternoon (${formatSlotHours('afternoon')}), an evening (${formatSlotHours('evening')}) or a full day (${formatSlotHours('full_day')}), Thai time, on any day when a carer is free.`,
+      th: `ดูแลที่บ้านจองได้ทุกวันที่มีผู้ดูแลว่างค่ะ มีช่วงเช้า (${formatSlotHours('morning')}) ช่วงบ่าย (${formatSlotHours('afternoon')}) ช่วงเย็น (${formatSlotHours('evening')}) และเต็มวัน (${formatSlotHours('full_day')}) ตามเวลาประเทศไทย`,
     }),
     screen: 'newBooking',
     relatedTopicIds: ['overnight_care', 'lead_time'],
