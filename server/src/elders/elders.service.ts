@@ -8,6 +8,7 @@ import {
 } from '../access/access.service.js';
 import type { CurrentUser } from '../auth/sessions.service.js';
 import { bookings } from '../bookings/bookings.tables.js';
+import type { CacheTag } from '../codes/cache-tag.js';
 import type { Context } from '../context.js';
 import { definePreparedQuery } from '../database/prepared-query.js';
 import { getOnlyRow } from '../database/rows.js';
@@ -186,8 +187,12 @@ export function withdrawConsent(
   });
 }
 
-/** Makes the family and the assigned carers refetch the profile and the family list. */
-export async function publishElderChange(context: Context, elderId: string): Promise<void> {
+/** Makes the family and the assigned carers refetch the reads that provide `tags`. */
+export async function publishElderChange(
+  context: Context,
+  elderId: string,
+  tags: CacheTag[] = ['Elders', 'Links'],
+): Promise<void> {
   const jobs = await context.database
     .selectDistinct({ carerId: sql<string>`${bookings.carerId}` })
     .from(bookings)
@@ -199,7 +204,7 @@ export async function publishElderChange(context: Context, elderId: string): Pro
       ),
     );
   const userIds = [...(await listFamilyUserIds(context, elderId)), ...jobs.map(job => job.carerId)];
-  await publishChange(context, userIds, ['Elders', 'Links']);
+  await publishChange(context, userIds, tags);
 }
 
 function buildColumns(
