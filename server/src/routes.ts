@@ -1,5 +1,7 @@
+import { attentionRoutes } from './attention/attention.routes.js';
 import { auditRoutes } from './audit/audit.routes.js';
 import { authRoutes } from './auth/auth.routes.js';
+import { staffCarerRoutes } from './carers/staff-carers.routes.js';
 import { doseRoutes } from './doses/doses.routes.js';
 import { elderRoutes } from './elders/elders.routes.js';
 import { fileRoutes } from './files/files.routes.js';
@@ -21,6 +23,8 @@ export const routes: Route[] = [
   ...notificationRoutes,
   ...fileRoutes,
   ...hospitalRoutes,
+  ...staffCarerRoutes,
+  ...attentionRoutes,
   ...auditRoutes,
   ...elderRoutes,
   ...linkRoutes,

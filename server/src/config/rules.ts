@@ -44,6 +44,7 @@ export const rulesSchema = z.object({
   noMatchNoticeHours: defineInteger(12),
   unmatchedCutoffHours: defineInteger(4),
   licenseWarningDays: defineInteger(30),
+  attentionLeadHours: defineInteger(24),
 
   depositDueHours: defineInteger(24),
   depositCutoffHours: defineInteger(2),

@@ -1,0 +1,93 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../context.js';
+import { UPCOMING_STATUSES } from '../hospitals/hospitals.service.js';
+import { addHours, addMinutes, getThaiDate, shiftDate } from '../time/thai-time.js';
+
+/** The list is ordered by rank, then by time. */
+export const RANKS = {
+  incident: 0,
+  runningJob: 1,
+  startingSoon: 2,
+  blocked: 3,
+  routine: 4,
+  waiting: 5,
+} as const;
+
+// Each source selects: kind, id, rank, at, booking_id, carer_id, amount.
+
+function selectRunningJobs({ config: { rules } }: Context, now: Date): SQL {
+  const isLate = sql`(current_step IS NULL OR current_step = 'departed')
+    AND starts_at <= ${addMinutes(now, -rules.lateArrivalMinutes)}`;
+  const isOverrun = sql`ends_at < ${now}`;
+  return sql`
+    SELECT
+      CASE WHEN carers.status <> 'verified' THEN 'carer_unverified' WHEN ${isLate} THEN 'late_arrival' ELSE 'overrun' END,
+      bookings.id, ${RANKS.runningJob}::int,
+      CASE WHEN carers.status <> 'verified' OR ${isLate} THEN starts_at ELSE ends_at END,
+      bookings.id, carer_id, NULL::int
+    FROM bookings JOIN carers ON carers.user_id = carer_id
+    WHERE bookings.status IN ('confirmed', 'in_progress')
+      AND starts_at <= ${addHours(now, rules.departureWindowHours)}
+      AND (carers.status <> 'verified' OR ${isLate} OR ${isOverrun})`;
+}
+
+function selectUnmatchedBookings(soonLimit: Date): SQL {
+  return sql`
+    SELECT
+      CASE WHEN return_reason IS NULL THEN 'unmatched' ELSE 'returned' END, id,
+      CASE
+        WHEN starts_at <= ${soonLimit} THEN ${RANKS.startingSoon}::int
+        WHEN return_reason IS NOT NULL OR no_match_noticed_at IS NOT NULL THEN ${RANKS.blocked}
+        ELSE ${RANKS.waiting}
+      END,
+      starts_at, id, NULL::uuid, NULL::int
+    FROM bookings WHERE status = 'pending_match'`;
+}
+
+function selectUrgentSlips(soonLimit: Date): SQL {
+  return sql`
+    SELECT 'slip', slips.id, ${RANKS.startingSoon}::int, starts_at, bookings.id, NULL::uuid, amount
+    FROM slips
+    JOIN payments ON payments.id = payment_id
+    JOIN bookings ON bookings.id = booking_id
+    WHERE slips.status = 'pending' AND payments.status = 'slip_uploaded' AND part = 'deposit'
+      AND bookings.status IN ('pending_match', 'awaiting_deposit') AND starts_at <= ${soonLimit}`;
+}
+
+function selectInactiveHospitalBookings(): SQL {
+  return sql`
+    SELECT 'inactive_hospital', bookings.id, ${RANKS.blocked}::int, starts_at, bookings.id, carer_id, NULL::int
+    FROM hospitals JOIN bookings ON hospital_id = hospitals.id
+    WHERE NOT active AND status IN ${UPCOMING_STATUSES}`;
+}
+
+function selectOverdueBalances(now: Date): SQL {
+  return sql`
+    SELECT 'overdue_balance', id, ${RANKS.routine}::int, due_at, booking_id, NULL::uuid, amount
+    FROM payments
+    WHERE part = 'balance' AND status IN ('awaiting', 'rejected') AND due_at < ${now}`;
+}
+
+function selectExpiringLicenses({ config: { rules } }: Context, now: Date): SQL {
+  return sql`
+    SELECT 'license', user_id, ${RANKS.routine}::int,
+      license_expires_on::timestamp AT TIME ZONE 'Asia/Bangkok', NULL::uuid, user_id, NULL::int
+    FROM carers
+    WHERE status = 'verified' AND kind = 'nurse'
+      AND license_expires_on <= ${shiftDate(getThaiDate(now), rules.licenseWarningDays)}`;
+}
+
+/** A `FROM` item named `item`, with one row for everything that needs attention now. */
+export function buildAttentionSource(context: Context): SQL {
+  const now = context.clock.now();
+  const soonLimit = addHours(now, context.config.rules.attentionLeadHours);
+  const sources = [
+    selectRunningJobs(context, now),
+    selectUnmatchedBookings(soonLimit),
+    selectUrgentSlips(soonLimit),
+    selectInactiveHospitalBookings(),
+    selectOverdueBalances(now),
+    selectExpiringLicenses(context, now),
+  ];
+  return sql`(${sql.join(sources, sql` UNION ALL `)}) AS item (kind, id, rank, at, booking_id, carer_id, amount)`;
+}
