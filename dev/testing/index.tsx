@@ -11,7 +11,7 @@ import type { StaffScreenName } from '../../src/navigation/staffRoutes/types';
 import { TAB_NAMES, type TabName } from '../../src/navigation/tabs';
 import type { PhoneRole, StackName } from '../../src/navigation/types';
 import { AppProviders } from '../../src/root/AppProviders';
-import { PhoneServicesContext } from '../../src/services';
+import { ConsoleServicesContext, PhoneServicesContext } from '../../src/services';
 import { createConsoleStore, createPhoneStore } from '../../src/store/createStore';
 import type { PersistedStore } from '../../src/store/createStore';
 import { elderSelected, languageSelected } from '../../src/store/preferencesSlice';
@@ -95,7 +95,7 @@ export async function renderComponent(
     <PhoneServicesContext value={services}>
       <AppProviders store={store} persistor={persistor} services={services}>
         <NavigationContainer ref={navigationRef} initialState={initialState}>
-          {element}
+          <ConsoleServicesContext value={services}>{element}</ConsoleServicesContext>
         </NavigationContainer>
       </AppProviders>
     </PhoneServicesContext>,

@@ -1,4 +1,6 @@
-import type { PermissionState, PhoneServices } from '../../src/services';
+import { EventEmitter } from 'node:events';
+
+import type { ConsoleServices, PermissionState, PhoneServices } from '../../src/services';
 import { FakeQrScanner } from '../fakes/FakeQrScanner';
 import { FakeTimePicker } from '../fakes/FakeTimePicker';
 
@@ -25,6 +27,17 @@ function createNetwork() {
       isOnline = value;
       listeners.forEach(listener => listener());
     },
+  };
+}
+
+function createKeyboard() {
+  const emitter = new EventEmitter();
+  return {
+    subscribe(code: string, listener: () => void) {
+      emitter.on(code, listener);
+      return () => void emitter.off(code, listener);
+    },
+    pressKey: (code: string) => void emitter.emit(code),
   };
 }
 
@@ -71,5 +84,9 @@ export function createMockServices() {
     pushToken: { getPushToken: createAsyncMock('push-token') },
     QrScanner: FakeQrScanner,
     TimePicker: FakeTimePicker,
-  } satisfies PhoneServices;
+    keyboard: createKeyboard(),
+    documents: {
+      pickCsvFile: createAsyncMock({ uri: 'blob:picked', name: 'hospitals.csv', byteCount: 900 }),
+    },
+  } satisfies PhoneServices & ConsoleServices;
 }

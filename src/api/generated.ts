@@ -8,10 +8,10 @@ export const addTagTypes = [
   "Hospitals",
   "Bookings",
   "Attention",
-  "Audit",
   "Carers",
   "Payments",
   "Refunds",
+  "Audit",
   "Elders",
   "Links",
   "Doses",
@@ -234,6 +234,112 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ["Hospitals"],
+      }),
+      listStaffCarers: build.query<
+        ListStaffCarersApiResponse,
+        ListStaffCarersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/carers`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            search: queryArg.search,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["Carers"],
+      }),
+      createCarer: build.mutation<CreateCarerApiResponse, CreateCarerApiArg>({
+        query: (queryArg) => ({
+          url: `/staff-api/carers`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Carers", "Attention"],
+      }),
+      getStaffCarer: build.query<GetStaffCarerApiResponse, GetStaffCarerApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff-api/carers/${encodeURIComponent(String(queryArg.carerId))}`,
+          }),
+          providesTags: ["Carers"],
+        },
+      ),
+      updateCarer: build.mutation<UpdateCarerApiResponse, UpdateCarerApiArg>({
+        query: (queryArg) => ({
+          url: `/staff-api/carers/${encodeURIComponent(String(queryArg.carerId))}`,
+          method: "PUT",
+          body: queryArg.carerInput,
+        }),
+        invalidatesTags: ["Carers", "Attention"],
+      }),
+      replaceCarerPhoto: build.mutation<
+        ReplaceCarerPhotoApiResponse,
+        ReplaceCarerPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/carers/${encodeURIComponent(String(queryArg.carerId))}/photo`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Carers"],
+      }),
+      recordCarerChecks: build.mutation<
+        RecordCarerChecksApiResponse,
+        RecordCarerChecksApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/carers/${encodeURIComponent(String(queryArg.carerId))}/checks`,
+          method: "PUT",
+          body: queryArg.carerChecks,
+        }),
+        invalidatesTags: ["Carers", "Attention"],
+      }),
+      verifyCarer: build.mutation<VerifyCarerApiResponse, VerifyCarerApiArg>({
+        query: (queryArg) => ({
+          url: `/staff-api/carers/${encodeURIComponent(String(queryArg.carerId))}/verify`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Carers", "Attention"],
+      }),
+      rejectCarer: build.mutation<RejectCarerApiResponse, RejectCarerApiArg>({
+        query: (queryArg) => ({
+          url: `/staff-api/carers/${encodeURIComponent(String(queryArg.carerId))}/reject`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Carers", "Attention"],
+      }),
+      suspendCarer: build.mutation<SuspendCarerApiResponse, SuspendCarerApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff-api/carers/${encodeURIComponent(String(queryArg.carerId))}/suspend`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Carers", "Bookings", "Attention"],
+        },
+      ),
+      listAttentionItems: build.query<
+        ListAttentionItemsApiResponse,
+        ListAttentionItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/attention`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Attention", "Bookings", "Payments"],
+      }),
+      getQueueCounts: build.query<
+        GetQueueCountsApiResponse,
+        GetQueueCountsApiArg
+      >({
+        query: () => ({ url: `/staff-api/queue-counts` }),
+        providesTags: ["Attention", "Bookings", "Payments", "Refunds"],
       }),
       listAuditEntries: build.query<
         ListAuditEntriesApiResponse,
@@ -769,6 +875,81 @@ export type ImportHospitalsApiArg = {
     file: Blob;
   };
 };
+export type ListStaffCarersApiResponse = /** status 200 OK */ {
+  items: StaffCarerSummary[];
+  nextCursor: string | null;
+};
+export type ListStaffCarersApiArg = {
+  cursor?: string;
+  limit?: number;
+  search?: string;
+  status?: CarerStatus;
+};
+export type CreateCarerApiResponse = /** status 200 OK */ StaffCarer;
+export type CreateCarerApiArg = {
+  body: {
+    displayName: string;
+    phone: string;
+    kind: CarerKind;
+    yearsExperience: number;
+    specialties: Specialty[];
+    traits: Trait[];
+    languages: SpokenLanguage[];
+    province: Province;
+    pin: Pin;
+    radiusKm?: number;
+    id: string;
+  };
+};
+export type GetStaffCarerApiResponse = /** status 200 OK */ StaffCarer;
+export type GetStaffCarerApiArg = {
+  carerId: string;
+};
+export type UpdateCarerApiResponse = /** status 200 OK */ StaffCarer;
+export type UpdateCarerApiArg = {
+  carerId: string;
+  carerInput: CarerInput;
+};
+export type ReplaceCarerPhotoApiResponse = /** status 200 OK */ StaffCarer;
+export type ReplaceCarerPhotoApiArg = {
+  carerId: string;
+  body: {
+    file: Blob;
+  };
+};
+export type RecordCarerChecksApiResponse = /** status 200 OK */ StaffCarer;
+export type RecordCarerChecksApiArg = {
+  carerId: string;
+  carerChecks: CarerChecks;
+};
+export type VerifyCarerApiResponse = /** status 200 OK */ StaffCarer;
+export type VerifyCarerApiArg = {
+  carerId: string;
+};
+export type RejectCarerApiResponse = /** status 200 OK */ StaffCarer;
+export type RejectCarerApiArg = {
+  carerId: string;
+  body: {
+    reason: string;
+  };
+};
+export type SuspendCarerApiResponse = /** status 200 OK */ StaffCarer;
+export type SuspendCarerApiArg = {
+  carerId: string;
+  body: {
+    reason: string;
+  };
+};
+export type ListAttentionItemsApiResponse = /** status 200 OK */ {
+  items: AttentionItem[];
+  nextCursor: string | null;
+};
+export type ListAttentionItemsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetQueueCountsApiResponse = /** status 200 OK */ QueueCounts;
+export type GetQueueCountsApiArg = void;
 export type ListAuditEntriesApiResponse = /** status 200 OK */ {
   items: AuditEntry[];
   nextCursor: string | null;
@@ -1316,6 +1497,117 @@ export type ImportReport = {
   problems: ImportProblem[];
 };
 export type ImportEncoding = "utf-8" | "windows-874";
+export type CarerKind = "carer" | "nursing_assistant" | "nurse";
+export type CarerStatus = "pending" | "verified" | "rejected" | "suspended";
+export type StaffCarerSummary = {
+  id: string;
+  displayName: string;
+  phone: string | null;
+  photoFileId: string | null;
+  kind: CarerKind;
+  status: CarerStatus;
+  province: Province;
+  licenseState: ("missing" | "valid" | "expiring" | "expired") | null;
+};
+export type Specialty =
+  | "dementia"
+  | "stroke"
+  | "diabetes"
+  | "bedridden"
+  | "post_surgery"
+  | "wound_care"
+  | "tube_feeding"
+  | "physiotherapy"
+  | "palliative"
+  | "parkinsons"
+  | "companionship";
+export type Trait = "overnight" | "own_vehicle" | "pet_friendly" | "vaccinated";
+export type SpokenLanguage =
+  | "thai"
+  | "english"
+  | "isan"
+  | "northern_thai"
+  | "southern_thai"
+  | "chinese"
+  | "malay"
+  | "burmese"
+  | "khmer";
+export type StaffCarer = {
+  id: string;
+  displayName: string;
+  phone: string | null;
+  photoFileId: string | null;
+  kind: CarerKind;
+  status: CarerStatus;
+  province: Province;
+  licenseState: ("missing" | "valid" | "expiring" | "expired") | null;
+  statusReason: string | null;
+  yearsExperience: number;
+  specialties: Specialty[];
+  traits: Trait[];
+  languages: SpokenLanguage[];
+  lat: number;
+  lng: number;
+  radiusKm: number;
+  ratingAverage: number;
+  ratingCount: number;
+  identityCheckedAt: string | null;
+  backgroundCheckedAt: string | null;
+  licenseNumber: string | null;
+  licenseExpiresOn: string | null;
+  createdAt: string;
+  actions: ("verify" | "reject" | "suspend")[];
+};
+export type CarerInput = {
+  displayName: string;
+  phone: string;
+  kind: CarerKind;
+  yearsExperience: number;
+  specialties: Specialty[];
+  traits: Trait[];
+  languages: SpokenLanguage[];
+  province: Province;
+  pin: Pin;
+  radiusKm?: number;
+};
+export type CarerChecks = {
+  isIdentityChecked: boolean;
+  isBackgroundChecked: boolean;
+  licenseNumber: string | null;
+  licenseExpiresOn: string | null;
+};
+export type AttentionKind =
+  | "incident"
+  | "late_arrival"
+  | "overrun"
+  | "carer_unverified"
+  | "unmatched"
+  | "returned"
+  | "slip"
+  | "inactive_hospital"
+  | "overdue_balance"
+  | "license";
+export type Service = "home_care" | "escort";
+export type AttentionItem = {
+  kind: AttentionKind;
+  id: string;
+  urgency: "now" | "today" | "later";
+  at: string;
+  amount: number | null;
+  booking: {
+    id: string;
+    reference: string;
+    service: Service;
+  } | null;
+  elderName: string | null;
+  carerName: string | null;
+};
+export type QueueCounts = {
+  attention: number;
+  slips: number;
+  carers: number;
+  refunds: number;
+};
 export type AuditAction =
   | "health_profile_viewed"
   | "slip_approved"
@@ -1498,7 +1790,6 @@ export type BookingStatus =
   | "awaiting_balance"
   | "closed"
   | "cancelled";
-export type Service = "home_care" | "escort";
 export type Slot = "morning" | "afternoon" | "evening" | "full_day";
 export type BookingHospital = {
   id: string;
@@ -1545,7 +1836,6 @@ export type NamedPerson = {
   id: string;
   name: string;
 };
-export type CarerKind = "carer" | "nursing_assistant" | "nurse";
 export type BookingCarer = {
   id: string;
   name: string;
@@ -1928,6 +2218,21 @@ export const {
   useSetHospitalActiveMutation,
   usePreviewHospitalImportMutation,
   useImportHospitalsMutation,
+  useListStaffCarersQuery,
+  useLazyListStaffCarersQuery,
+  useCreateCarerMutation,
+  useGetStaffCarerQuery,
+  useLazyGetStaffCarerQuery,
+  useUpdateCarerMutation,
+  useReplaceCarerPhotoMutation,
+  useRecordCarerChecksMutation,
+  useVerifyCarerMutation,
+  useRejectCarerMutation,
+  useSuspendCarerMutation,
+  useListAttentionItemsQuery,
+  useLazyListAttentionItemsQuery,
+  useGetQueueCountsQuery,
+  useLazyGetQueueCountsQuery,
   useListAuditEntriesQuery,
   useLazyListAuditEntriesQuery,
   useListEldersQuery,

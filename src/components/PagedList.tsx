@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -26,6 +26,7 @@ interface PagedListProps<Item> {
   /** Scrolls with the items. */
   header?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<FlatList<Item>>;
 }
 
 /** A virtualised list with every query state. Its `Screen` must have `isScrollable={false}`. */
@@ -36,6 +37,7 @@ export function PagedList<Item>({
   empty,
   header,
   contentStyle,
+  ref,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const bottomInset = useContext(ScreenBottomInsetContext);
@@ -46,6 +48,8 @@ export function PagedList<Item>({
 
   return (
     <FlatList
+      ref={ref}
+      onScrollToIndexFailed={() => undefined}
       data={query.items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => renderItem(item, index)}

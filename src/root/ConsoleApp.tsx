@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
 import { ConsoleNavigation } from '../navigation/ConsoleNavigation';
-import type { Services } from '../services';
+import { ConsoleServicesContext, type ConsoleServices } from '../services';
 import { createConsoleStore } from '../store/createStore';
 import { useAppFonts } from '../theme';
 import { AppProviders } from './AppProviders';
 
 interface ConsoleAppProps {
   apiUrl: string;
-  services: Services;
+  services: ConsoleServices;
 }
 
 export function ConsoleApp({ apiUrl, services }: ConsoleAppProps): ReactElement | null {
@@ -20,7 +20,9 @@ export function ConsoleApp({ apiUrl, services }: ConsoleAppProps): ReactElement 
   }
   return (
     <AppProviders {...persistedStore} services={services}>
-      <ConsoleNavigation />
+      <ConsoleServicesContext value={services}>
+        <ConsoleNavigation />
+      </ConsoleServicesContext>
     </AppProviders>
   );
 }

@@ -1,9 +1,10 @@
 import { createContext, useContext } from 'react';
 
-import type { PhoneServices, Services } from './types';
+import type { ConsoleServices, PhoneServices, Services } from './types';
 
 export const ServicesContext = createContext<Services | null>(null);
 export const PhoneServicesContext = createContext<PhoneServices | null>(null);
+export const ConsoleServicesContext = createContext<ConsoleServices | null>(null);
 
 /** Returns the capabilities that exist in both the phone app and the staff console. */
 export function useServices(): Services {
@@ -18,6 +19,14 @@ export function usePhoneServices(): PhoneServices {
   const services = useContext(PhoneServicesContext);
   if (!services) {
     throw new Error('usePhoneServices requires a PhoneServicesContext provider.');
+  }
+  return services;
+}
+
+export function useConsoleServices(): ConsoleServices {
+  const services = useContext(ConsoleServicesContext);
+  if (!services) {
+    throw new Error('useConsoleServices requires a ConsoleServicesContext provider.');
   }
   return services;
 }

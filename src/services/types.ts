@@ -177,3 +177,28 @@ export interface PhoneServices extends Services {
   QrScanner: ComponentType<QrScannerProps>;
   TimePicker: ComponentType<TimePickerProps>;
 }
+
+export interface KeyboardService {
+  /**
+   * Calls `listener` for each press of the physical key `code`, such as `KeyA`. It ignores
+   * auto-repeat, typing in a field, and presses while a dialog is open.
+   */
+  subscribe(code: string, listener: () => void): Unsubscribe;
+}
+
+export interface PickedDocument {
+  uri: string;
+  name: string;
+  byteCount: number;
+}
+
+export interface DocumentService {
+  /** Resolves to null if the user cancels. */
+  pickCsvFile(): Promise<PickedDocument | null>;
+}
+
+/** The capabilities of the staff console. */
+export interface ConsoleServices extends Services {
+  keyboard: KeyboardService;
+  documents: DocumentService;
+}

@@ -30,6 +30,7 @@ export const colors = {
   heroHighlight: 'rgba(255, 255, 255, 0.07)',
   heroShade: 'rgba(8, 30, 74, 0.35)',
   heroTrack: 'rgba(255, 255, 255, 0.3)',
+  sidebarHighlight: 'rgba(255, 255, 255, 0.14)',
   transparent: 'transparent',
 } as const;
 

@@ -1,7 +1,9 @@
 import { decodeBase64 } from '../base64';
 import { clipboard } from '../expo/clipboard';
 import { createImageService } from '../expo/images';
-import type { KeyValueStorage, NetworkService, Services, SharedFile } from '../types';
+import type { ConsoleServices, KeyValueStorage, NetworkService, SharedFile } from '../types';
+import { documents } from './documents';
+import { keyboard } from './keyboard';
 import { readBlob, uploads } from './uploads';
 
 const storage: KeyValueStorage = {
@@ -38,7 +40,7 @@ async function openUrl(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener');
 }
 
-export const browserServices: Services = {
+export const browserServices: ConsoleServices = {
   secureStorage: storage,
   network,
   haptics: {
@@ -51,4 +53,6 @@ export const browserServices: Services = {
   linking: { openUrl, dialPhone: phone => openUrl(`tel:${phone}`) },
   images: createImageService(async uri => (await readBlob(uri)).size),
   uploads,
+  keyboard,
+  documents,
 };

@@ -1,0 +1,89 @@
+import { useRef, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type FlatList } from 'react-native';
+
+import { PagedList, Stack } from '../../../components';
+import { colors, radii, shadows, spacing } from '../../../theme';
+import { PageHeader, type PageHeaderProps } from './ConsolePage';
+import { RecordCard, type RecordSummary } from './RecordCard';
+import { useShortcut } from './useShortcut';
+
+interface QueuePageProps<Item>
+  extends
+    PageHeaderProps,
+    Pick<ComponentProps<typeof PagedList<Item>>, 'query' | 'getKey' | 'empty'> {
+  /** Between the title and the list. */
+  filters?: ReactNode;
+  selectedId: string | undefined;
+  onSelect: (id: string) => void;
+  renderRecord: (item: Item) => RecordSummary;
+  /** The content of the detail card, which has no padding. */
+  children: ReactNode;
+}
+
+/** A paged list beside the selected record. The arrow keys move the selection. */
+export function QueuePage<Item>({
+  filters,
+  query,
+  getKey,
+  empty,
+  selectedId,
+  onSelect,
+  renderRecord,
+  children,
+  ...headerProps
+}: QueuePageProps<Item>): ReactElement {
+  const listRef = useRef<FlatList<Item>>(null);
+
+  function moveSelection(offset: number): void {
+    const index = query.items.findIndex(item => getKey(item) === selectedId) + offset;
+    const item = query.items[index];
+    if (item) {
+      onSelect(getKey(item));
+      listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    }
+  }
+  useShortcut('ArrowDown', () => moveSelection(1));
+  useShortcut('ArrowUp', () => moveSelection(-1));
+
+  return (
+    <View style={styles.page}>
+      <View style={styles.queue}>
+        <Stack style={styles.header}>
+          <PageHeader {...headerProps} />
+          {filters}
+        </Stack>
+        <PagedList
+          ref={listRef}
+          query={query}
+          getKey={getKey}
+          empty={empty}
+          contentStyle={styles.list}
+          renderItem={item => (
+            <RecordCard
+              {...renderRecord(item)}
+              isSelected={getKey(item) === selectedId}
+              onPress={() => getKey(item) !== selectedId && onSelect(getKey(item))}
+            />
+          )}
+        />
+      </View>
+      <View style={styles.detail}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, flexDirection: 'row' },
+  queue: { width: '36%', maxWidth: 440 },
+  header: { padding: spacing.screen, paddingBottom: spacing.sm, paddingLeft: spacing.xl },
+  list: { gap: spacing.sm, paddingTop: spacing.xs, paddingLeft: spacing.xl },
+  detail: {
+    ...shadows.card,
+    flex: 1,
+    margin: spacing.xl,
+    marginLeft: 0,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+});
