@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { assertFamilyAccess } from '../access/access.service.js';
+import { deleteElder } from '../account/deletion.service.js';
 import { createPageSchema, pageQuerySchema } from '../http/pagination.js';
 import { defineRoute, FAMILY_ROLES } from '../http/route.js';
 import {
@@ -63,6 +64,16 @@ export const elderRoutes = [
     body: elderEditSchema,
     response: elderSchema,
     handle: ({ context, user, params, body }) => updateElder(context, user, params.elderId, body),
+  }),
+  defineRoute({
+    operationId: 'deleteElder',
+    summary: 'Erases a profile for its whole family; 409 while it has an active job',
+    method: 'delete',
+    path: '/elders/{elderId}',
+    tags: ['Elders', 'Bookings', 'Payments'],
+    access: FAMILY_ROLES,
+    params: elderParamsSchema,
+    handle: ({ context, user, params }) => deleteElder(context, user, params.elderId),
   }),
   defineRoute({
     operationId: 'withdrawConsent',
