@@ -1,3 +1,4 @@
+import { accountRoutes } from './account/account.routes.js';
 import { attentionRoutes } from './attention/attention.routes.js';
 import { auditRoutes } from './audit/audit.routes.js';
 import { authRoutes } from './auth/auth.routes.js';
@@ -29,6 +30,7 @@ export const routes: Route[] = [
   ...elderRoutes,
   ...linkRoutes,
   ...homeRoutes,
+  ...accountRoutes,
   ...paymentRoutes,
   ...staffPaymentRoutes,
   ...medicationRoutes,

@@ -80,6 +80,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Me", "Notifications"],
       }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["Auth"],
+      }),
       listNotifications: build.query<
         ListNotificationsApiResponse,
         ListNotificationsApiArg
@@ -393,6 +400,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Elders"],
       }),
+      deleteElder: build.mutation<DeleteElderApiResponse, DeleteElderApiArg>({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Elders", "Bookings", "Payments"],
+      }),
       withdrawConsent: build.mutation<
         WithdrawConsentApiResponse,
         WithdrawConsentApiArg
@@ -479,6 +493,13 @@ const injectedRtkApi = api
           "Doses",
           "Notifications",
         ],
+      }),
+      exportAccount: build.mutation<
+        ExportAccountApiResponse,
+        ExportAccountApiArg
+      >({
+        query: () => ({ url: `/me/export`, method: "POST" }),
+        invalidatesTags: ["Auth"],
       }),
       getBookingPayments: build.query<
         GetBookingPaymentsApiResponse,
@@ -784,6 +805,8 @@ export type UpdateCurrentUserApiArg = {
     language?: Language;
   };
 };
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type ListNotificationsApiResponse = /** status 200 OK */ {
   items: Notification[];
   nextCursor: string | null;
@@ -981,6 +1004,10 @@ export type UpdateElderApiArg = {
   elderId: string;
   elderEdit: ElderEdit;
 };
+export type DeleteElderApiResponse = unknown;
+export type DeleteElderApiArg = {
+  elderId: string;
+};
 export type WithdrawConsentApiResponse = unknown;
 export type WithdrawConsentApiArg = {
   elderId: string;
@@ -1029,6 +1056,8 @@ export type GetHomeApiResponse = /** status 200 OK */ Home;
 export type GetHomeApiArg = {
   elderId?: string;
 };
+export type ExportAccountApiResponse = /** status 200 OK */ DataExport;
+export type ExportAccountApiArg = void;
 export type GetBookingPaymentsApiResponse =
   /** status 200 OK */ BookingPayments;
 export type GetBookingPaymentsApiArg = {
@@ -1942,6 +1971,23 @@ export type Home = {
   selected: ElderDay | null;
   unreadCount: number;
 };
+export type DataExport = {
+  exportedAt: string;
+  account: {
+    [key: string]: {
+      [key: string]: unknown;
+    }[];
+  };
+  elders: {
+    id: string;
+    name: string;
+    tables: {
+      [key: string]: {
+        [key: string]: unknown;
+      }[];
+    };
+  }[];
+};
 export type PaymentBooking = {
   id: string;
   reference: string;
@@ -2196,6 +2242,7 @@ export const {
   useGetCurrentUserQuery,
   useLazyGetCurrentUserQuery,
   useUpdateCurrentUserMutation,
+  useDeleteAccountMutation,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
   useGetUnreadCountQuery,
@@ -2241,6 +2288,7 @@ export const {
   useGetElderQuery,
   useLazyGetElderQuery,
   useUpdateElderMutation,
+  useDeleteElderMutation,
   useWithdrawConsentMutation,
   useListProfileViewsQuery,
   useLazyListProfileViewsQuery,
@@ -2252,6 +2300,7 @@ export const {
   useRedeemLinkCodeMutation,
   useGetHomeQuery,
   useLazyGetHomeQuery,
+  useExportAccountMutation,
   useGetBookingPaymentsQuery,
   useLazyGetBookingPaymentsQuery,
   useListPaymentsQuery,

@@ -72,6 +72,7 @@ export const rulesSchema = z.object({
   signInRequestsPerAddressHourly: defineInteger(2000),
   signInCodesPerPhoneHourly: defineInteger(20),
   linkRequestsPerUserHourly: defineInteger(120),
+  exportsPerUserHourly: defineInteger(10),
   uploadsPerUserHourly: defineInteger(120),
   assistantMessagesPerUserHourly: defineInteger(300),
 });

@@ -12,6 +12,7 @@ const RULE_BY_LIMIT = {
   signIn: 'signInRequestsPerAddressHourly',
   signInCode: 'signInCodesPerPhoneHourly',
   link: 'linkRequestsPerUserHourly',
+  export: 'exportsPerUserHourly',
   upload: 'uploadsPerUserHourly',
   assistant: 'assistantMessagesPerUserHourly',
 } as const satisfies Record<string, keyof Rules>;
