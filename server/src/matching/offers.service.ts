@@ -159,3 +159,22 @@ export async function closeOpenOffers(
     ['Bookings'],
   );
 }
+
+/** Replaces the offers of a booking that has moved. */
+export async function restartOffers(transaction: Transaction, booking: BookingRow): Promise<void> {
+  await closeOpenOffers(transaction, booking.id, 'cancelled');
+  const chosenCandidate =
+    booking.chosenCarerId &&
+    (await findCandidate(
+      transaction,
+      await loadCriteria(transaction, booking),
+      booking.chosenCarerId,
+    ));
+  if (chosenCandidate) {
+    await insertOffer(transaction, booking, chosenCandidate, 'chosen');
+  } else if (!booking.chosenCarerId) {
+    await offerToNextCandidate(transaction, booking);
+  } else {
+    await notifyFamily(transaction, booking.elderId, describeChosenCarerRefusal(booking));
+  }
+}
