@@ -2,6 +2,8 @@ import { accountRoutes } from './account/account.routes.js';
 import { attentionRoutes } from './attention/attention.routes.js';
 import { auditRoutes } from './audit/audit.routes.js';
 import { authRoutes } from './auth/auth.routes.js';
+import { bookingRoutes } from './bookings/bookings.routes.js';
+import { staffBookingRoutes } from './bookings/staff-bookings.routes.js';
 import { staffCarerRoutes } from './carers/staff-carers.routes.js';
 import { doseRoutes } from './doses/doses.routes.js';
 import { elderRoutes } from './elders/elders.routes.js';
@@ -11,10 +13,14 @@ import { homeRoutes } from './home/home.routes.js';
 import { hospitalRoutes } from './hospitals/hospitals.routes.js';
 import type { Route } from './http/route.js';
 import { linkRoutes } from './links/links.routes.js';
+import { matchingRoutes } from './matching/matching.routes.js';
 import { medicationRoutes } from './medications/medications.routes.js';
 import { notificationRoutes } from './notifications/notifications.routes.js';
 import { paymentRoutes } from './payments/payments.routes.js';
 import { staffPaymentRoutes } from './payments/staff-payments.routes.js';
+import { rescheduleRoutes } from './reschedules/reschedules.routes.js';
+import { reviewRoutes } from './reviews/reviews.routes.js';
+import { stepRoutes } from './steps/steps.routes.js';
 import { userRoutes } from './users/users.routes.js';
 
 export const routes: Route[] = [
@@ -30,6 +36,12 @@ export const routes: Route[] = [
   ...elderRoutes,
   ...linkRoutes,
   ...homeRoutes,
+  ...bookingRoutes,
+  ...matchingRoutes,
+  ...stepRoutes,
+  ...rescheduleRoutes,
+  ...reviewRoutes,
+  ...staffBookingRoutes,
   ...accountRoutes,
   ...paymentRoutes,
   ...staffPaymentRoutes,

@@ -494,6 +494,325 @@ const injectedRtkApi = api
           "Notifications",
         ],
       }),
+      getBooking: build.query<GetBookingApiResponse, GetBookingApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}`,
+        }),
+        providesTags: ["Bookings"],
+      }),
+      listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            scope: queryArg.scope,
+            elderId: queryArg.elderId,
+          },
+        }),
+        providesTags: ["Bookings"],
+      }),
+      createBooking: build.mutation<
+        CreateBookingApiResponse,
+        CreateBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings`,
+          method: "POST",
+          body: queryArg.newBooking,
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      getBookingOptions: build.query<
+        GetBookingOptionsApiResponse,
+        GetBookingOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/booking-options`,
+          params: {
+            elderId: queryArg.elderId,
+            date: queryArg.date,
+            bookingId: queryArg.bookingId,
+          },
+        }),
+        providesTags: ["Bookings"],
+      }),
+      getBookingQuote: build.query<
+        GetBookingQuoteApiResponse,
+        GetBookingQuoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/booking-quote`,
+          params: {
+            elderId: queryArg.elderId,
+            service: queryArg.service,
+            date: queryArg.date,
+            slot: queryArg.slot,
+            appointmentTime: queryArg.appointmentTime,
+            carerKind: queryArg.carerKind,
+          },
+        }),
+        providesTags: [],
+      }),
+      changeBookingMatching: build.mutation<
+        ChangeBookingMatchingApiResponse,
+        ChangeBookingMatchingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/matching`,
+          method: "PUT",
+          body: queryArg.matchingChange,
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      cancelBooking: build.mutation<
+        CancelBookingApiResponse,
+        CancelBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Bookings", "Payments"],
+      }),
+      searchCarers: build.query<SearchCarersApiResponse, SearchCarersApiArg>({
+        query: (queryArg) => ({
+          url: `/carers`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            elderId: queryArg.elderId,
+            service: queryArg.service,
+            date: queryArg.date,
+            slot: queryArg.slot,
+            appointmentTime: queryArg.appointmentTime,
+            carerKind: queryArg.carerKind,
+            traits: queryArg.traits,
+            languages: queryArg.languages,
+            preferredCarerId: queryArg.preferredCarerId,
+            bookingId: queryArg.bookingId,
+          },
+        }),
+        providesTags: ["Carers"],
+      }),
+      getCarerProfile: build.query<
+        GetCarerProfileApiResponse,
+        GetCarerProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/carers/${encodeURIComponent(String(queryArg.carerId))}`,
+        }),
+        providesTags: ["Carers"],
+      }),
+      listOffers: build.query<ListOffersApiResponse, ListOffersApiArg>({
+        query: (queryArg) => ({
+          url: `/offers`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Bookings"],
+      }),
+      acceptOffer: build.mutation<AcceptOfferApiResponse, AcceptOfferApiArg>({
+        query: (queryArg) => ({
+          url: `/offers/${encodeURIComponent(String(queryArg.offerId))}/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      declineOffer: build.mutation<DeclineOfferApiResponse, DeclineOfferApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/offers/${encodeURIComponent(String(queryArg.offerId))}/decline`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Bookings"],
+        },
+      ),
+      withdrawFromJob: build.mutation<
+        WithdrawFromJobApiResponse,
+        WithdrawFromJobApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/jobs/${encodeURIComponent(String(queryArg.bookingId))}/withdraw`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      listJobs: build.query<ListJobsApiResponse, ListJobsApiArg>({
+        query: (queryArg) => ({
+          url: `/jobs`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            scope: queryArg.scope,
+          },
+        }),
+        providesTags: ["Bookings"],
+      }),
+      getJob: build.query<GetJobApiResponse, GetJobApiArg>({
+        query: (queryArg) => ({
+          url: `/jobs/${encodeURIComponent(String(queryArg.bookingId))}`,
+        }),
+        providesTags: ["Bookings"],
+      }),
+      recordStep: build.mutation<RecordStepApiResponse, RecordStepApiArg>({
+        query: (queryArg) => ({
+          url: `/jobs/${encodeURIComponent(String(queryArg.bookingId))}/steps`,
+          method: "POST",
+          body: queryArg.newStep,
+        }),
+        invalidatesTags: ["Bookings", "Doses"],
+      }),
+      requestReschedule: build.mutation<
+        RequestRescheduleApiResponse,
+        RequestRescheduleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/reschedules`,
+          method: "POST",
+          body: queryArg.newReschedule,
+        }),
+        invalidatesTags: ["Bookings", "Payments"],
+      }),
+      dismissReschedule: build.mutation<
+        DismissRescheduleApiResponse,
+        DismissRescheduleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/reschedules/${encodeURIComponent(String(queryArg.rescheduleId))}/dismiss`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      rematchReschedule: build.mutation<
+        RematchRescheduleApiResponse,
+        RematchRescheduleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/reschedules/${encodeURIComponent(String(queryArg.rescheduleId))}/rematch`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      acceptReschedule: build.mutation<
+        AcceptRescheduleApiResponse,
+        AcceptRescheduleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/jobs/${encodeURIComponent(String(queryArg.bookingId))}/reschedules/${encodeURIComponent(String(queryArg.rescheduleId))}/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      declineReschedule: build.mutation<
+        DeclineRescheduleApiResponse,
+        DeclineRescheduleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/jobs/${encodeURIComponent(String(queryArg.bookingId))}/reschedules/${encodeURIComponent(String(queryArg.rescheduleId))}/decline`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      createReview: build.mutation<CreateReviewApiResponse, CreateReviewApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/review`,
+            method: "POST",
+            body: queryArg.newReview,
+          }),
+          invalidatesTags: ["Bookings", "Carers"],
+        },
+      ),
+      listCarerReviews: build.query<
+        ListCarerReviewsApiResponse,
+        ListCarerReviewsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/carers/${encodeURIComponent(String(queryArg.carerId))}/reviews`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Carers"],
+      }),
+      listStaffBookings: build.query<
+        ListStaffBookingsApiResponse,
+        ListStaffBookingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/bookings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            search: queryArg.search,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["Bookings"],
+      }),
+      getStaffBooking: build.query<
+        GetStaffBookingApiResponse,
+        GetStaffBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/bookings/${encodeURIComponent(String(queryArg.bookingId))}`,
+        }),
+        providesTags: ["Bookings"],
+      }),
+      listEligibleCarers: build.query<
+        ListEligibleCarersApiResponse,
+        ListEligibleCarersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/bookings/${encodeURIComponent(String(queryArg.bookingId))}/eligible-carers`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Bookings", "Carers"],
+      }),
+      directBooking: build.mutation<
+        DirectBookingApiResponse,
+        DirectBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/bookings/${encodeURIComponent(String(queryArg.bookingId))}/direct`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Bookings", "Attention", "Audit"],
+      }),
+      cancelStaffBooking: build.mutation<
+        CancelStaffBookingApiResponse,
+        CancelStaffBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/bookings/${encodeURIComponent(String(queryArg.bookingId))}/cancel`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [
+          "Bookings",
+          "Payments",
+          "Refunds",
+          "Attention",
+          "Audit",
+        ],
+      }),
+      endJob: build.mutation<EndJobApiResponse, EndJobApiArg>({
+        query: (queryArg) => ({
+          url: `/staff-api/bookings/${encodeURIComponent(String(queryArg.bookingId))}/end`,
+          method: "POST",
+          body: queryArg.jobEnd,
+        }),
+        invalidatesTags: ["Bookings", "Payments", "Attention", "Audit"],
+      }),
       exportAccount: build.mutation<
         ExportAccountApiResponse,
         ExportAccountApiArg
@@ -1055,6 +1374,189 @@ export type RedeemLinkCodeApiArg = {
 export type GetHomeApiResponse = /** status 200 OK */ Home;
 export type GetHomeApiArg = {
   elderId?: string;
+};
+export type GetBookingApiResponse = /** status 200 OK */ Booking;
+export type GetBookingApiArg = {
+  bookingId: string;
+};
+export type ListBookingsApiResponse = /** status 200 OK */ {
+  items: BookingSummary[];
+  nextCursor: string | null;
+};
+export type ListBookingsApiArg = {
+  cursor?: string;
+  limit?: number;
+  scope: "upcoming" | "past";
+  elderId?: string;
+};
+export type CreateBookingApiResponse = /** status 200 OK */ Booking;
+export type CreateBookingApiArg = {
+  newBooking: NewBooking;
+};
+export type GetBookingOptionsApiResponse = /** status 200 OK */ BookingOptions;
+export type GetBookingOptionsApiArg = {
+  elderId?: string;
+  date?: string;
+  bookingId?: string;
+};
+export type GetBookingQuoteApiResponse = /** status 200 OK */ Quote;
+export type GetBookingQuoteApiArg = {
+  elderId: string;
+  service: Service;
+  date: string;
+  slot?: Slot;
+  appointmentTime?: string;
+  carerKind: CarerKind;
+};
+export type ChangeBookingMatchingApiResponse = /** status 200 OK */ Booking;
+export type ChangeBookingMatchingApiArg = {
+  bookingId: string;
+  matchingChange: MatchingChange;
+};
+export type CancelBookingApiResponse = /** status 200 OK */ Booking;
+export type CancelBookingApiArg = {
+  bookingId: string;
+};
+export type SearchCarersApiResponse = /** status 200 OK */ CarerMatchPage;
+export type SearchCarersApiArg = {
+  cursor?: string;
+  limit?: number;
+  elderId: string;
+  service: Service;
+  date: string;
+  slot?: Slot;
+  appointmentTime?: string;
+  carerKind: CarerKind;
+  traits?: Trait[];
+  languages?: SpokenLanguage[];
+  preferredCarerId?: string;
+  bookingId?: string;
+};
+export type GetCarerProfileApiResponse = /** status 200 OK */ CarerProfile;
+export type GetCarerProfileApiArg = {
+  carerId: string;
+};
+export type ListOffersApiResponse = /** status 200 OK */ {
+  items: Offer[];
+  nextCursor: string | null;
+};
+export type ListOffersApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type AcceptOfferApiResponse = /** status 200 OK */ Job;
+export type AcceptOfferApiArg = {
+  offerId: string;
+};
+export type DeclineOfferApiResponse = unknown;
+export type DeclineOfferApiArg = {
+  offerId: string;
+};
+export type WithdrawFromJobApiResponse = unknown;
+export type WithdrawFromJobApiArg = {
+  bookingId: string;
+  body: {
+    reason: string;
+  };
+};
+export type ListJobsApiResponse = /** status 200 OK */ {
+  items: Job[];
+  nextCursor: string | null;
+};
+export type ListJobsApiArg = {
+  cursor?: string;
+  limit?: number;
+  scope: "upcoming" | "past";
+};
+export type GetJobApiResponse = /** status 200 OK */ Job;
+export type GetJobApiArg = {
+  bookingId: string;
+};
+export type RecordStepApiResponse = /** status 200 OK */ Job;
+export type RecordStepApiArg = {
+  bookingId: string;
+  newStep: NewStep;
+};
+export type RequestRescheduleApiResponse = /** status 200 OK */ Booking;
+export type RequestRescheduleApiArg = {
+  bookingId: string;
+  newReschedule: NewReschedule;
+};
+export type DismissRescheduleApiResponse = unknown;
+export type DismissRescheduleApiArg = {
+  bookingId: string;
+  rescheduleId: string;
+};
+export type RematchRescheduleApiResponse = unknown;
+export type RematchRescheduleApiArg = {
+  bookingId: string;
+  rescheduleId: string;
+};
+export type AcceptRescheduleApiResponse = unknown;
+export type AcceptRescheduleApiArg = {
+  bookingId: string;
+  rescheduleId: string;
+};
+export type DeclineRescheduleApiResponse = unknown;
+export type DeclineRescheduleApiArg = {
+  bookingId: string;
+  rescheduleId: string;
+};
+export type CreateReviewApiResponse = /** status 200 OK */ Booking;
+export type CreateReviewApiArg = {
+  bookingId: string;
+  newReview: NewReview;
+};
+export type ListCarerReviewsApiResponse = /** status 200 OK */ {
+  items: Review[];
+  nextCursor: string | null;
+};
+export type ListCarerReviewsApiArg = {
+  carerId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type ListStaffBookingsApiResponse = /** status 200 OK */ {
+  items: BookingSummary[];
+  nextCursor: string | null;
+};
+export type ListStaffBookingsApiArg = {
+  cursor?: string;
+  limit?: number;
+  search?: string;
+  status?: BookingStatus;
+};
+export type GetStaffBookingApiResponse = /** status 200 OK */ StaffBooking;
+export type GetStaffBookingApiArg = {
+  bookingId: string;
+};
+export type ListEligibleCarersApiResponse = /** status 200 OK */ {
+  items: CarerMatch[];
+  nextCursor: string | null;
+};
+export type ListEligibleCarersApiArg = {
+  bookingId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type DirectBookingApiResponse = unknown;
+export type DirectBookingApiArg = {
+  bookingId: string;
+  body: {
+    carerId: string;
+  };
+};
+export type CancelStaffBookingApiResponse = unknown;
+export type CancelStaffBookingApiArg = {
+  bookingId: string;
+  body: {
+    reason: string;
+  };
+};
+export type EndJobApiResponse = unknown;
+export type EndJobApiArg = {
+  bookingId: string;
+  jobEnd: JobEnd;
 };
 export type ExportAccountApiResponse = /** status 200 OK */ DataExport;
 export type ExportAccountApiArg = void;
@@ -1971,6 +2473,365 @@ export type Home = {
   selected: ElderDay | null;
   unreadCount: number;
 };
+export type StepOutcome = "done" | "not_needed";
+export type TimelineStep = {
+  step: Step;
+  outcome: StepOutcome | null;
+  at: string | null;
+  note: string | null;
+};
+export type RefundStatus = "open" | "refunded" | "declined";
+export type RefundSummary = {
+  id: string;
+  status: RefundStatus;
+  amount: number | null;
+  transferReference: string | null;
+  note: string | null;
+  createdAt: string;
+  settledAt: string | null;
+};
+export type ReviewTag =
+  | "punctual"
+  | "gentle"
+  | "attentive"
+  | "skilled"
+  | "good_communication"
+  | "friendly"
+  | "clean"
+  | "would_book_again";
+export type Booking = {
+  id: string;
+  reference: string;
+  status: BookingStatus;
+  service: Service;
+  date: string;
+  slot: Slot | null;
+  appointmentTime: string | null;
+  startsAt: string;
+  endsAt: string;
+  hospital: BookingHospital | null;
+  department: Department | null;
+  price: number;
+  currentStep: Step | null;
+  currentStepAt: string | null;
+  recordedStepCount: number;
+  stepCount: number;
+  isLate: boolean;
+  hasReport: boolean;
+  cancelReason: CancelReason | null;
+  reschedule: Reschedule | null;
+  elder: NamedPerson;
+  carerKind: CarerKind;
+  carer: BookingCarer | null;
+  matching: Matching | null;
+  openPayment: PaymentSummary | null;
+  actions: BookingActions;
+  traits: Trait[];
+  languages: SpokenLanguage[];
+  deposit: number;
+  adjustment: number;
+  balance: number;
+  endReason: string | null;
+  steps: TimelineStep[];
+  payments: PaymentSummary[];
+  refund: RefundSummary | null;
+  cancellationOpensRefund: boolean;
+  review: {
+    stars: number;
+    text: string | null;
+    tags: ReviewTag[];
+  } | null;
+  bookedByName: string;
+  cancelledByName: string | null;
+  createdAt: string;
+};
+export type NewBooking = {
+  id: string;
+  elderId: string;
+  service: Service;
+  date: string;
+  slot?: Slot;
+  appointmentTime?: string;
+  carerKind: CarerKind;
+  hospitalId?: string;
+  department?: Department;
+  traits?: Trait[];
+  languages?: SpokenLanguage[];
+  carerId?: string;
+  expectedPrice: number;
+};
+export type SlotOption = {
+  slot: Slot;
+  startTime: string;
+  endTime: string;
+  unavailableReason: ("too_soon" | "too_far" | "overlap") | null;
+};
+export type PriceOption = {
+  service: Service;
+  slot: Slot | null;
+  carerKind: CarerKind;
+  price: number;
+  deposit: number;
+};
+export type BookingOptions = {
+  minDate: string;
+  maxDate: string;
+  earliestAppointmentAt: string;
+  latestAppointmentAt: string;
+  slots: SlotOption[];
+  prices: PriceOption[];
+  minLeadHours: number;
+  maxLeadDays: number;
+  escortLeadHours: number;
+  escortDurationHours: number;
+  depositPercent: number;
+  depositDueHours: number;
+  reviewMaxCharacters: number;
+};
+export type Quote = {
+  startsAt: string;
+  endsAt: string;
+  rate: number;
+  blockCount: number;
+  travelFee: number;
+  price: number;
+  deposit: number;
+  balance: number;
+};
+export type MatchingChange = {
+  carerId?: string;
+  traits?: Trait[];
+  languages?: SpokenLanguage[];
+};
+export type CarerMatch = {
+  id: string;
+  name: string;
+  photoFileId: string | null;
+  kind: CarerKind;
+  yearsExperience: number;
+  specialties: Specialty[];
+  traits: Trait[];
+  languages: SpokenLanguage[];
+  ratingAverage: number;
+  ratingCount: number;
+  distanceKm: number | null;
+  hasVisitedBefore: boolean;
+  isBestMatch: boolean;
+};
+export type SearchChange =
+  | {
+      type: "remove_trait";
+      trait: Trait;
+    }
+  | {
+      type: "add_language";
+      language: SpokenLanguage;
+    }
+  | {
+      type: "change_kind";
+      carerKind: CarerKind;
+    }
+  | {
+      type: "change_date";
+      date: string;
+    };
+export type SearchSuggestion = {
+  change: SearchChange;
+  carerCount: number;
+  isCountCapped: boolean;
+};
+export type CarerMatchPage = {
+  items: CarerMatch[];
+  nextCursor: string | null;
+  totalCount: number;
+  isCountCapped: boolean;
+  suggestions: SearchSuggestion[];
+};
+export type CarerProfile = {
+  id: string;
+  name: string;
+  photoFileId: string | null;
+  kind: CarerKind;
+  yearsExperience: number;
+  specialties: Specialty[];
+  traits: Trait[];
+  languages: SpokenLanguage[];
+  ratingAverage: number;
+  ratingCount: number;
+};
+export type OfferSource = "best_match" | "chosen" | "staff";
+export type Offer = {
+  id: string;
+  bookingId: string;
+  source: OfferSource;
+  service: Service;
+  date: string;
+  slot: Slot | null;
+  appointmentTime: string | null;
+  startsAt: string;
+  endsAt: string;
+  hospital: BookingHospital | null;
+  distanceKm: number | null;
+  price: number;
+  createdAt: string;
+};
+export type NextStep = {
+  step: Step;
+  isSkippable: boolean;
+  blocker: ("deposit_not_approved" | "departure_too_early") | null;
+};
+export type Job = {
+  id: string;
+  reference: string;
+  status: BookingStatus;
+  service: Service;
+  date: string;
+  slot: Slot | null;
+  appointmentTime: string | null;
+  startsAt: string;
+  endsAt: string;
+  hospital: BookingHospital | null;
+  department: Department | null;
+  price: number;
+  currentStep: Step | null;
+  currentStepAt: string | null;
+  recordedStepCount: number;
+  stepCount: number;
+  isLate: boolean;
+  hasReport: boolean;
+  cancelReason: CancelReason | null;
+  reschedule: Reschedule | null;
+  elder: NamedPerson | null;
+  steps: TimelineStep[];
+  nextStep: NextStep | null;
+  departureOpensAt: string;
+  canWithdraw: boolean;
+};
+export type NewStep = {
+  step: Step;
+  outcome?: StepOutcome;
+  note?: string;
+};
+export type NewReschedule = {
+  id: string;
+  date: string;
+  slot?: Slot;
+  appointmentTime?: string;
+};
+export type NewReview = {
+  id: string;
+  stars: number;
+  text?: string;
+  tags?: ReviewTag[];
+};
+export type Review = {
+  id: string;
+  authorName: string | null;
+  stars: number;
+  text: string | null;
+  tags: ReviewTag[];
+  createdAt: string;
+};
+export type BookingContact = {
+  id: string;
+  name: string;
+  role: Role;
+  phone: string | null;
+};
+export type BookingHistoryEntry = {
+  status: BookingStatus;
+  by: BookingContact | null;
+  note: string | null;
+  at: string;
+};
+export type OfferStatus =
+  | "open"
+  | "accepted"
+  | "declined"
+  | "carer_withdrew"
+  | "taken"
+  | "unavailable"
+  | "cancelled";
+export type BookingOfferEntry = {
+  id: string;
+  carer: BookingContact;
+  source: OfferSource;
+  status: OfferStatus;
+  createdAt: string;
+  closedAt: string | null;
+};
+export type BookingRescheduleEntry = {
+  id: string;
+  status: "pending" | "declined" | "applied" | "dismissed";
+  date: string;
+  slot: Slot | null;
+  appointmentTime: string | null;
+  startsAt: string;
+  endsAt: string;
+  createdAt: string;
+};
+export type StaffBooking = {
+  id: string;
+  reference: string;
+  status: BookingStatus;
+  service: Service;
+  date: string;
+  slot: Slot | null;
+  appointmentTime: string | null;
+  startsAt: string;
+  endsAt: string;
+  hospital: BookingHospital | null;
+  department: Department | null;
+  price: number;
+  currentStep: Step | null;
+  currentStepAt: string | null;
+  recordedStepCount: number;
+  stepCount: number;
+  isLate: boolean;
+  hasReport: boolean;
+  cancelReason: CancelReason | null;
+  reschedule: Reschedule | null;
+  elder: NamedPerson;
+  carerKind: CarerKind;
+  carer: BookingCarer | null;
+  matching: Matching | null;
+  openPayment: PaymentSummary | null;
+  traits: Trait[];
+  languages: SpokenLanguage[];
+  deposit: number;
+  adjustment: number;
+  balance: number;
+  endReason: string | null;
+  steps: TimelineStep[];
+  payments: PaymentSummary[];
+  refund: RefundSummary | null;
+  cancellationOpensRefund: boolean;
+  review: {
+    stars: number;
+    text: string | null;
+    tags: ReviewTag[];
+  } | null;
+  bookedByName: string;
+  cancelledByName: string | null;
+  createdAt: string;
+  province: Province;
+  family: BookingContact[];
+  carerContact: BookingContact | null;
+  history: BookingHistoryEntry[];
+  offers: BookingOfferEntry[];
+  reschedules: BookingRescheduleEntry[];
+  isOverrun: boolean;
+  minAdjustment: number;
+  actions: {
+    canDirect: boolean;
+    canCancel: boolean;
+    canEnd: boolean;
+  };
+};
+export type JobEnd = {
+  reason: string;
+  adjustment: number;
+};
 export type DataExport = {
   exportedAt: string;
   account: {
@@ -2037,16 +2898,6 @@ export type Payment = {
   canUploadSlip: boolean;
   canCancel: boolean;
   slips: Slip[];
-};
-export type RefundStatus = "open" | "refunded" | "declined";
-export type RefundSummary = {
-  id: string;
-  status: RefundStatus;
-  amount: number | null;
-  transferReference: string | null;
-  note: string | null;
-  createdAt: string;
-  settledAt: string | null;
 };
 export type BookingPayments = {
   booking: PaymentBooking;
@@ -2300,6 +3151,48 @@ export const {
   useRedeemLinkCodeMutation,
   useGetHomeQuery,
   useLazyGetHomeQuery,
+  useGetBookingQuery,
+  useLazyGetBookingQuery,
+  useListBookingsQuery,
+  useLazyListBookingsQuery,
+  useCreateBookingMutation,
+  useGetBookingOptionsQuery,
+  useLazyGetBookingOptionsQuery,
+  useGetBookingQuoteQuery,
+  useLazyGetBookingQuoteQuery,
+  useChangeBookingMatchingMutation,
+  useCancelBookingMutation,
+  useSearchCarersQuery,
+  useLazySearchCarersQuery,
+  useGetCarerProfileQuery,
+  useLazyGetCarerProfileQuery,
+  useListOffersQuery,
+  useLazyListOffersQuery,
+  useAcceptOfferMutation,
+  useDeclineOfferMutation,
+  useWithdrawFromJobMutation,
+  useListJobsQuery,
+  useLazyListJobsQuery,
+  useGetJobQuery,
+  useLazyGetJobQuery,
+  useRecordStepMutation,
+  useRequestRescheduleMutation,
+  useDismissRescheduleMutation,
+  useRematchRescheduleMutation,
+  useAcceptRescheduleMutation,
+  useDeclineRescheduleMutation,
+  useCreateReviewMutation,
+  useListCarerReviewsQuery,
+  useLazyListCarerReviewsQuery,
+  useListStaffBookingsQuery,
+  useLazyListStaffBookingsQuery,
+  useGetStaffBookingQuery,
+  useLazyGetStaffBookingQuery,
+  useListEligibleCarersQuery,
+  useLazyListEligibleCarersQuery,
+  useDirectBookingMutation,
+  useCancelStaffBookingMutation,
+  useEndJobMutation,
   useExportAccountMutation,
   useGetBookingPaymentsQuery,
   useLazyGetBookingPaymentsQuery,

@@ -61,6 +61,28 @@ export const carers = pgTable(
     index('carers_license_index')
       .on(table.licenseExpiresOn)
       .where(sql`${table.status} = 'verified' AND ${table.kind} = 'nurse'`),
+    index('carers_ranking_index')
+      .on(
+        table.kind,
+        table.ratingAverage.desc().nullsFirst(),
+        table.lat,
+        table.lng,
+        table.radiusKm,
+        table.traits,
+        table.languages,
+        table.userId,
+      )
+      .where(sql`${table.status} = 'verified'`),
+    index('carers_province_ranking_index')
+      .on(
+        table.kind,
+        table.province,
+        table.ratingAverage.desc().nullsFirst(),
+        table.userId,
+        table.traits,
+        table.languages,
+      )
+      .where(sql`${table.status} = 'verified'`),
     index('carers_photo_index').on(table.photoFileId),
   ],
 );

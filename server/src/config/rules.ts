@@ -39,6 +39,7 @@ export const rulesSchema = z.object({
 
   defaultRadiusKm: defineInteger(30),
   maxRadiusKm: defineInteger(50),
+  carerCountLimit: defineInteger(50),
   offerIntervalMinutes: defineInteger(60),
   offerRetryMinutes: defineInteger(1),
   noMatchNoticeHours: defineInteger(12),

@@ -5,6 +5,7 @@ import { getDatabaseError } from '../database/errors.js';
 import { ApiError } from './api-error.js';
 
 const UNIQUE_VIOLATION = '23505';
+const EXCLUSION_VIOLATION = '23P01';
 // SQLSTATE classes: connection failure, deadlock, insufficient resources, timeout or shutdown.
 const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
 
@@ -30,6 +31,11 @@ function convertToApiError(error: unknown): ApiError {
   if (status < 500) return new ApiError('malformed_request', 'The URL or body cannot be parsed');
 
   const databaseError = getDatabaseError(error);
+  if (databaseError?.code === EXCLUSION_VIOLATION) {
+    const isCarer = databaseError.constraint === 'bookings_carer_overlap';
+    const code = isCarer ? 'carer_schedule_conflict' : 'booking_overlap';
+    return new ApiError(code, 'Another booking overlaps this one');
+  }
   if (databaseError?.code === UNIQUE_VIOLATION && databaseError.constraint?.endsWith('_pkey')) {
     return new ApiError('id_conflict', 'Another record already has this id');
   }

@@ -1,9 +1,18 @@
 import { deleteExpiredCodes } from '../auth/auth.service.js';
 import { endExpiredSessions } from '../auth/sessions.service.js';
+import {
+  alertLateArrivals,
+  alertOverruns,
+  cancelUnmatchedBookings,
+  releaseUnavailableOffers,
+  sendDueOffers,
+  sendNoMatchNotices,
+} from '../bookings/deadlines.service.js';
 import type { Context } from '../context.js';
 import { processMissedDoses } from '../doses/missed-doses.service.js';
 import { deleteOldLinkCodes } from '../links/link-codes.service.js';
 import { expireDeposits, sendPaymentReminders } from '../payments/payment-deadlines.service.js';
+import { expireReschedules } from '../reschedules/reschedules.service.js';
 import { releaseAbandonedJobs } from './job-queue.js';
 
 /** Every process runs these in order on each tick, so each must be idempotent and lock its rows. */
@@ -15,4 +24,11 @@ export const periodicTasks: ((context: Context) => Promise<void>)[] = [
   releaseAbandonedJobs,
   expireDeposits,
   sendPaymentReminders,
+  cancelUnmatchedBookings,
+  releaseUnavailableOffers,
+  sendDueOffers,
+  sendNoMatchNotices,
+  expireReschedules,
+  alertLateArrivals,
+  alertOverruns,
 ];
