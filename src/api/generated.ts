@@ -3040,6 +3040,7 @@ export type Adherence = {
 };
 export type DoseCalendar = {
   month: string;
+  hasMedications: boolean;
   adherence: Adherence;
   days: {
     date: string;

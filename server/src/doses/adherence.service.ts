@@ -3,6 +3,7 @@ import type { Context } from '../context.js';
 import { getOnlyRow } from '../database/rows.js';
 import { elders } from '../elders/elders.tables.js';
 import { listCurrentMedications } from '../medications/medications.queries.js';
+import { medications } from '../medications/medications.tables.js';
 import { getThaiDate, getWeekday, shiftDate } from '../time/thai-time.js';
 import { calculateAdherence, getDayStatus, getDoseStatus } from './dose-rules.js';
 import { getDatePeriod, getMonthPeriod, type Period } from './dose-schedule.js';
@@ -47,6 +48,9 @@ export async function getDoseCalendar(
   const dates = [...new Set(doses.map(dose => dose.date))];
   return {
     month,
+    hasMedications:
+      doses.length > 0 ||
+      (await context.database.$count(medications, eq(medications.elderId, elderId))) > 0,
     adherence: calculateAdherence(selectStatuses(doses)),
     days: dates.map(date => ({
       date,
@@ -85,7 +89,7 @@ export async function getDoctorSummary(
   const elder = getOnlyRow(
     await context.database.select().from(elders).where(eq(elders.id, elderId)),
   );
-  const medications = await listCurrentMedications(context, elderId);
+  const currentMedications = await listCurrentMedications(context, elderId);
   const doses = await listStatuses(context, elderId, period);
   return {
     date,
@@ -94,7 +98,7 @@ export async function getDoctorSummary(
     health: context.cipher.decryptNullable(elder.health),
     adherenceDayCount,
     adherence: calculateAdherence(selectStatuses(doses)),
-    medications: medications.map(medication => ({
+    medications: currentMedications.map(medication => ({
       medication,
       adherence: calculateAdherence(
         selectStatuses(doses, dose => dose.medicationId === medication.id),

@@ -69,9 +69,9 @@ async function insertLog(
   user: CurrentUser,
   dose: StoredDose,
   { outcome, note }: DoseConfirmation,
+  now: Date,
 ): Promise<void> {
-  const { database, cipher, clock, config } = transaction;
-  const now = clock.now();
+  const { database, cipher, config } = transaction;
   const opensAt = getOpeningTime(dose, config.rules);
   if (now < opensAt) {
     throw new ApiError('dose_too_early', `The dose opens at ${opensAt.toISOString()}`, {
@@ -116,7 +116,8 @@ export function confirmDoses(
     const openDoses = doses.filter(
       ({ log }) => log?.outcome !== 'taken' && log?.outcome !== outcome,
     );
-    for (const dose of openDoses) await insertLog(transaction, user, dose, confirmation);
+    const now = transaction.clock.now();
+    for (const dose of openDoses) await insertLog(transaction, user, dose, confirmation, now);
     if (outcome === 'missed') {
       const doseTimes = openDoses.map(dose => dose.scheduledAt);
       await sendMissedDoseAlerts(transaction, elderId, doseTimes);

@@ -132,6 +132,8 @@ export type WeeklyAdherence = z.output<typeof weeklyAdherenceSchema>;
 export const doseCalendarSchema = z
   .object({
     month: z.string(),
+    /** Whether the elder has ever had a medicine. */
+    hasMedications: z.boolean(),
     adherence: adherenceSchema,
     /** Only the days that have doses. */
     days: z.array(z.object({ date: z.string(), status: doseStatusSchema })),

@@ -2,6 +2,7 @@ import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
 import type { Context } from '../context.js';
 import { getOnlyRow } from '../database/rows.js';
 import { runTransaction, type Transaction } from '../database/transaction.js';
+import { publishElderChange } from '../elders/elders.service.js';
 import { elders } from '../elders/elders.tables.js';
 import { medicationVersions } from '../medications/medications.tables.js';
 import { notifyFamily } from '../notifications/notify.service.js';
@@ -99,9 +100,10 @@ async function processAlertBatch(transaction: Transaction): Promise<number> {
       .filter(dose => !dose.log)
       .map(dose => dose.scheduledAt);
     if (missedTimes.length > 0) {
-      await runTransaction(transaction, savepoint =>
-        sendMissedDoseAlerts(savepoint, elderId, missedTimes),
-      ).catch(error => logger.error({ err: error, elderId }, 'Missed-dose alert failed'));
+      await runTransaction(transaction, async savepoint => {
+        await sendMissedDoseAlerts(savepoint, elderId, missedTimes);
+        await publishElderChange(savepoint, elderId, ['Doses']);
+      }).catch(error => logger.error({ err: error, elderId }, 'Missed-dose alert failed'));
     }
     movedCursors.push({ elderId, checkFrom: findNextDoseTime(elderVersions, until) });
   }
