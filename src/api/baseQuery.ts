@@ -33,6 +33,7 @@ export const baseQuery: BaseQueryFn<string | FetchArgs, unknown, FetchBaseQueryE
     timeout: REQUEST_TIMEOUT_MS,
     responseHandler: 'content-type',
   });
+  const startedAt = Date.now();
   const result = await sendRequest(args, queryApi, extraOptions);
 
   const serverTime = result.meta?.response?.headers.get('X-Server-Time');
@@ -42,6 +43,10 @@ export const baseQuery: BaseQueryFn<string | FetchArgs, unknown, FetchBaseQueryE
   // A late 401 for a previous token must not end the session that replaced it.
   if (result.error?.status === 401 && session.token && session.token === getState().session.token) {
     queryApi.dispatch(sessionExpired());
+  }
+  // Expo's fetch rejects an aborted request with a generic error, which hides the timeout.
+  if (result.error?.status === 'FETCH_ERROR' && Date.now() - startedAt >= REQUEST_TIMEOUT_MS) {
+    return { error: { status: 'TIMEOUT_ERROR', error: result.error.error } };
   }
   return result;
 };

@@ -86,6 +86,11 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       style={styles.container}
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      <LinearGradient
+        colors={[`${colors.page}00`, colors.page]}
+        locations={[0, 0.7]}
+        style={styles.backdrop}
+      />
       {!isKeyboardVisible && (
         <View
           role="tablist"
@@ -110,18 +115,21 @@ const styles = StyleSheet.create({
   container: {
     position: 'absolute',
     bottom: 0,
-    left: spacing.md,
-    right: spacing.md,
+    left: 0,
+    right: 0,
     pointerEvents: 'box-none',
   },
+  // Fades the content that would otherwise show in the gap below the bar.
+  backdrop: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   bar: {
     flexDirection: 'row',
+    marginHorizontal: spacing.md,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.hero,
     backgroundColor: colors.card,
     ...shadows.floating,
   },
-  tab: { flex: 1, alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.sm },
+  tab: { flex: 1, alignItems: 'center', paddingVertical: spacing.sm },
   tile: {
     width: 42,
     height: 36,

@@ -6,24 +6,34 @@ export type Destination = {
   [Name in StackName]: { name: Name; params?: StackParams[Name] };
 }[StackName];
 
+const CARER_SCREENS: ScreenTarget['screen'][] = [
+  'booking',
+  'carerWeek',
+  'emergencyCard',
+  'job',
+  'notifications',
+  'privacy',
+  'settings',
+  'visitReport',
+];
+
 function toTab(tab: TabName): Destination {
   return { name: 'Tabs', params: { screen: tab } };
 }
 
-/** A target that is unknown, or that lacks the ID its screen needs, leads to the first tab. */
+/** A target that is unknown, is another role's or lacks a needed ID leads to the first tab. */
 export function getDestination(target: ScreenTarget, role: PhoneRole): Destination {
   const { screen, bookingId, elderId } = target;
   const firstTab = toTab(role === 'carer' ? 'Jobs' : 'Home');
   const toBookingScreen = (
     name: 'BookingDetail' | 'Job' | 'Payment' | 'Review' | 'VisitReport',
   ): Destination => (bookingId ? { name, params: { bookingId } } : firstTab);
-  const bookingList = toTab(role === 'carer' ? 'Jobs' : 'Bookings');
   const booking = toBookingScreen(role === 'carer' ? 'Job' : 'BookingDetail');
 
   const destinations: Record<ScreenTarget['screen'], Destination> = {
     home: firstTab,
-    bookings: bookingList,
-    jobs: bookingList,
+    bookings: toTab('Bookings'),
+    jobs: toTab('Bookings'),
     booking,
     job: booking,
     newBooking: { name: 'NewBooking', params: { elderId } },
@@ -47,5 +57,6 @@ export function getDestination(target: ScreenTarget, role: PhoneRole): Destinati
     assistant: toTab('Assistant'),
     attention: firstTab,
   };
-  return Object.hasOwn(destinations, screen) ? destinations[screen] : firstTab;
+  const isAvailable = role === 'carer' ? CARER_SCREENS.includes(screen) : screen !== 'carerWeek';
+  return isAvailable && Object.hasOwn(destinations, screen) ? destinations[screen] : firstTab;
 }

@@ -48,6 +48,10 @@ export function createAccountHandlers(tables: AccountTables): Router {
     })
     .post('/auth/signout', (_request, response) => response.sendStatus(204))
     .get('/me', (_request, response) => response.json(tables.user))
+    .patch('/me', (request, response) => {
+      tables.user = createUser({ ...tables.user, ...request.body });
+      response.json(tables.user);
+    })
     .post('/me', (request, response) => {
       tables.user = createUser(request.body);
       response.json(tables.user);

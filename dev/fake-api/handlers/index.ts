@@ -1,11 +1,13 @@
 import { Router } from 'express';
 
 import { createAccountHandlers, createAccountTables } from './account';
+import { createNotificationHandlers, createNotificationTables } from './notifications';
 import { createFamilyHandlers, createFamilyTables } from './family';
 
 export function createTables() {
   return {
     ...createAccountTables(),
+    ...createNotificationTables(),
     ...createFamilyTables(),
   };
 }
@@ -15,6 +17,7 @@ export type Tables = ReturnType<typeof createTables>;
 export function createHandlers(tables: Tables): Router {
   const router = Router();
   router.use(createAccountHandlers(tables));
+  router.use(createNotificationHandlers(tables));
   router.use(createFamilyHandlers(tables));
   return router;
 }

@@ -5,16 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { useGetUnreadCountQuery } from '../../api/generated';
 import { IconButton } from '../../components';
 
-export function NotificationBell(): ReactElement {
+interface NotificationBellProps {
+  /** Pass it when the screen's own read carries the count, which saves a request. */
+  unreadCount?: number;
+}
+
+export function NotificationBell({ unreadCount }: NotificationBellProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { currentData } = useGetUnreadCountQuery();
+  const { currentData } = useGetUnreadCountQuery(undefined, { skip: unreadCount !== undefined });
 
   return (
     <IconButton
       icon="bell"
       label={t('notifications.title')}
-      badgeCount={currentData?.unreadCount}
+      badgeCount={unreadCount ?? currentData?.unreadCount}
       onPress={() => navigation.navigate('Notifications')}
     />
   );

@@ -26,7 +26,8 @@ export function NotificationPermissionBanner({
   if (state === undefined || state === 'granted') {
     return null;
   }
-  return state === 'undetermined' ? (
+  // Android 13 reports `denied` before it has ever asked.
+  return state !== 'blocked' ? (
     <Notice
       icon="bell"
       title={t('notifications.permission.askTitle')}

@@ -15,17 +15,27 @@ const COMPRESSION_STEPS = [
 
 type GetFileSize = (uri: string) => Promise<number>;
 
-async function compressToJpeg(uri: string, getFileSize: GetFileSize): Promise<PickedImage> {
+/** Releases the decoded bitmap at once: a camera photo takes about 50 MB of native memory. */
+async function saveResizedJpeg(
+  uri: string,
+  maxSide: number,
+  quality: number,
+): Promise<PickedImage> {
+  const context = ImageManipulator.manipulate(uri);
   // The picker's own width and height can be 0, or precede the EXIF rotation.
-  const { width, height } = await ImageManipulator.manipulate(uri).renderAsync();
+  const original = await context.renderAsync();
+  const scale = Math.min(1, maxSide / Math.max(original.width, original.height));
+  const resized = await context.resize({ width: Math.round(original.width * scale) }).renderAsync();
+  const jpeg = await resized.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+  [context, original, resized].forEach(sharedObject => sharedObject.release());
+  return { uri: jpeg.uri, width: jpeg.width, height: jpeg.height };
+}
+
+async function compressToJpeg(uri: string, getFileSize: GetFileSize): Promise<PickedImage> {
   for (const { maxSide, quality } of COMPRESSION_STEPS) {
-    const scale = Math.min(1, maxSide / Math.max(width, height));
-    const image = await ImageManipulator.manipulate(uri)
-      .resize({ width: Math.round(width * scale) })
-      .renderAsync();
-    const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    const jpeg = await saveResizedJpeg(uri, maxSide, quality);
     if ((await getFileSize(jpeg.uri)) <= MAX_JPEG_BYTES) {
-      return { uri: jpeg.uri, width: jpeg.width, height: jpeg.height };
+      return jpeg;
     }
   }
   throw new Error(`The image exceeds ${MAX_JPEG_BYTES} bytes at the lowest quality.`);

@@ -5,17 +5,20 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { WelcomeIllustration } from '../../../assets/WelcomeIllustration';
 import { Button, Icon, Screen, Text } from '../../../components';
 import type { AuthScreenProps } from '../../../navigation/types';
-import { colors, spacing } from '../../../theme';
+import { colors, spacing, useTheme } from '../../../theme';
 import { LanguageToggle } from '../LanguageToggle';
 import { SessionExpiredNotice } from '../SessionExpiredNotice';
 
 /** The height of everything but the illustration, at the standard text size. */
 const TEXT_AND_CONTROLS_HEIGHT = 400;
+const MIN_ILLUSTRATION_WIDTH = 160;
 
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const illustrationWidth = Math.min(width - 2 * spacing.screen, height - TEXT_AND_CONTROLS_HEIGHT);
+  const { isStacked } = useTheme();
+  const availableSize = Math.min(width - 2 * spacing.screen, height - TEXT_AND_CONTROLS_HEIGHT);
+  const illustrationWidth = Math.max(isStacked ? 0 : availableSize, MIN_ILLUSTRATION_WIDTH);
 
   return (
     <Screen
@@ -40,7 +43,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
     >
       <SessionExpiredNotice />
       <View style={styles.hero}>
-        <WelcomeIllustration width={Math.max(illustrationWidth, 160)} />
+        <WelcomeIllustration width={illustrationWidth} />
         <Text role="heading" variant="display" color="primary" align="center">
           {t('common.appName')}
         </Text>

@@ -1,0 +1,73 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { renderScreen } from '../../dev/testing';
+import openApi from '../../server/openapi.json';
+import { createRoleLinking } from './linking';
+import { FAMILY_ROLES } from './roles';
+import { listStackRoutes, listTabRoutes } from './routes';
+import { getDestination } from './screenTargets';
+
+jest.mock('expo-linking', () => ({ createURL: () => 'klaijai://' }));
+
+const FAMILY_TABS = ['Home', 'Bookings', 'Medicines', 'Assistant', 'Settings'];
+const IDS = { bookingId: 'booking-1', elderId: 'elder-1' };
+
+describe('tabs', () => {
+  it.each([
+    ['relative', FAMILY_TABS],
+    ['elder', FAMILY_TABS],
+    ['carer', ['Jobs', 'Week', 'Profile', 'Settings']],
+  ])('lists the tabs of the %s in order', (role, expectedTabs) => {
+    expect(listTabRoutes(role).map(route => route.tab)).toEqual(expectedTabs);
+  });
+
+  it('hides the bar while the keyboard is open', async () => {
+    await renderScreen('Settings');
+    const keyboardEvent = { endCoordinates: { height: 300, screenY: 500 } };
+
+    await act(async () => {
+      DeviceEventEmitter.emit(
+        Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow',
+        keyboardEvent,
+      );
+    });
+
+    expect(screen.queryByRole('tab')).toBeNull();
+  });
+});
+
+describe('screen targets', () => {
+  it.each([...FAMILY_ROLES, 'carer'])('leads every target to a screen of the %s', role => {
+    const routeNames = [
+      ...listTabRoutes(role).map(route => route.tab),
+      ...listStackRoutes(role).map(route => route.name),
+    ];
+
+    for (const screenName of openApi.components.schemas.ScreenName.enum) {
+      const { name, params } = getDestination({ screen: screenName, ...IDS }, role);
+      expect(routeNames).toContain(name === 'Tabs' ? params.screen : name);
+    }
+  });
+
+  it("opens a booking as the carer's job", () => {
+    expect(getDestination({ screen: 'booking', ...IDS }, 'carer').name).toBe('Job');
+  });
+
+  it.each(['payment', 'fromNewerServer', 'constructor'])('opens home for %s alone', screenName => {
+    expect(getDestination({ screen: screenName }, 'relative').params).toEqual({ screen: 'Home' });
+  });
+});
+
+describe('deep links', () => {
+  it('opens a screen above the tabs', () => {
+    const state = getStateFromPath('notifications', createRoleLinking('relative').config);
+
+    expect(state.routes.map(route => route.name)).toEqual(['Tabs', 'Notifications']);
+  });
+
+  it("ignores a link to another role's screen", () => {
+    expect(getStateFromPath('medicines', createRoleLinking('carer').config)).toBeUndefined();
+  });
+});
