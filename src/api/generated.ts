@@ -906,6 +906,14 @@ const injectedRtkApi = api
         }),
         providesTags: ["Refunds"],
       }),
+      getRefundCase: build.query<GetRefundCaseApiResponse, GetRefundCaseApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff-api/refunds/${encodeURIComponent(String(queryArg.refundId))}`,
+          }),
+          providesTags: ["Refunds"],
+        },
+      ),
       settleRefund: build.mutation<SettleRefundApiResponse, SettleRefundApiArg>(
         {
           query: (queryArg) => ({
@@ -1614,6 +1622,10 @@ export type ListRefundCasesApiArg = {
   cursor?: string;
   limit?: number;
   state?: "open" | "settled";
+};
+export type GetRefundCaseApiResponse = /** status 200 OK */ RefundCase;
+export type GetRefundCaseApiArg = {
+  refundId: string;
 };
 export type SettleRefundApiResponse = unknown;
 export type SettleRefundApiArg = {
@@ -3209,6 +3221,8 @@ export const {
   useRejectSlipMutation,
   useListRefundCasesQuery,
   useLazyListRefundCasesQuery,
+  useGetRefundCaseQuery,
+  useLazyGetRefundCaseQuery,
   useSettleRefundMutation,
   useExportPaymentsQuery,
   useLazyExportPaymentsQuery,

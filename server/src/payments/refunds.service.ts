@@ -1,5 +1,5 @@
-import { and, desc, eq, getTableColumns, isNotNull, isNull, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, desc, eq, getTableColumns, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 import { recordAuditEntry } from '../audit/audit.service.js';
 import type { CurrentUser } from '../auth/sessions.service.js';
 import { publishBookingChange } from '../bookings/booking-status.service.js';
@@ -21,24 +21,12 @@ import type { RefundCase, RefundQuery, RefundSettlement } from './staff-payments
 
 const settlers = alias(users, 'settlers');
 
-/** Open cases are listed oldest first, and settled cases newest first. */
-export async function listRefundCases(
+async function selectRefundCases(
   context: Context,
-  { state, cursor, limit }: RefundQuery,
-): Promise<Page<RefundCase>> {
-  const sortKey = decodeCursor(cursor, instantCursorSchema);
-  const { createdAt, settledAt, id } = refunds;
-  const { condition, order } =
-    state === 'open'
-      ? {
-          condition: and(isNull(settledAt), sortKey && sql`(${createdAt}, ${id}) > ${sortKey}`),
-          order: [createdAt, id],
-        }
-      : {
-          condition: and(isNotNull(settledAt), sortKey && sql`(${settledAt}, ${id}) < ${sortKey}`),
-          order: [desc(settledAt), desc(id)],
-        };
-
+  condition: SQL | undefined,
+  order: (SQL | PgColumn)[],
+  limit: number,
+): Promise<RefundCase[]> {
   const rows = await context.database
     .select({
       refund: refunds,
@@ -57,15 +45,42 @@ export async function listRefundCases(
     .leftJoin(settlers, eq(settlers.id, refunds.settledBy))
     .where(condition)
     .orderBy(...order)
-    .limit(limit + 1);
+    .limit(limit);
 
-  const items = rows.map(({ refund, payment, slip, ...row }) => ({
+  return rows.map(({ refund, payment, slip, ...row }) => ({
     ...summarizeRefund(context, refund),
     ...row,
     slip: decryptSlip(context, slip),
     depositAmount: payment.amount,
     maxAmount: calculateMaxRefund(payment, row.booking),
   }));
+}
+
+export async function getRefundCase(context: Context, refundId: string): Promise<RefundCase> {
+  const [refundCase] = await selectRefundCases(context, eq(refunds.id, refundId), [], 1);
+  if (!refundCase) throw new ApiError('not_found', `Refund ${refundId} does not exist`);
+  return refundCase;
+}
+
+/** Open cases are listed oldest first, and settled cases newest first. */
+export async function listRefundCases(
+  context: Context,
+  { state, cursor, limit }: RefundQuery,
+): Promise<Page<RefundCase>> {
+  const sortKey = decodeCursor(cursor, instantCursorSchema);
+  const { createdAt, settledAt, id } = refunds;
+  const { condition, order } =
+    state === 'open'
+      ? {
+          condition: and(isNull(settledAt), sortKey && sql`(${createdAt}, ${id}) > ${sortKey}`),
+          order: [createdAt, id],
+        }
+      : {
+          condition: and(isNotNull(settledAt), sortKey && sql`(${settledAt}, ${id}) < ${sortKey}`),
+          order: [desc(settledAt), desc(id)],
+        };
+
+  const items = await selectRefundCases(context, condition, order, limit + 1);
   return buildPage(items, limit, item => [item.settledAt ?? item.createdAt, item.id]);
 }
 

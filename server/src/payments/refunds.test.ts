@@ -88,6 +88,16 @@ describe('settling a refund', () => {
     });
   });
 
+  it('records who settled it', async () => {
+    const refundCase = await createRefundCase(server);
+    const { staff, refund } = refundCase;
+
+    await settleRefund(server, refundCase, TRANSFER);
+
+    const { body } = await server.request(staff).get(`/staff-api/refunds/${refund.id}`);
+    expect(body).toMatchObject({ status: 'refunded', settlerName: staff.displayName });
+  });
+
   it('requires a note to decline', async () => {
     const refundCase = await createRefundCase(server);
 

@@ -3,7 +3,7 @@ import { createPageSchema, pageQuerySchema } from '../http/pagination.js';
 import { defineRoute } from '../http/route.js';
 import { idSchema } from '../http/schemas.js';
 import { exportPayments } from './payments-export.service.js';
-import { listRefundCases, settleRefund } from './refunds.service.js';
+import { getRefundCase, listRefundCases, settleRefund } from './refunds.service.js';
 import { decideSlip } from './slip-decisions.service.js';
 import { getSlipReview, listSlipQueue } from './slip-queue.service.js';
 import {
@@ -17,6 +17,7 @@ import {
 } from './staff-payments.schemas.js';
 
 const slipParamsSchema = z.strictObject({ slipId: idSchema });
+const refundParamsSchema = z.strictObject({ refundId: idSchema });
 
 export const staffPaymentRoutes = [
   defineRoute({
@@ -76,13 +77,24 @@ export const staffPaymentRoutes = [
     handle: ({ context, query }) => listRefundCases(context, query),
   }),
   defineRoute({
+    operationId: 'getRefundCase',
+    summary: 'Returns a refund case with its slip',
+    method: 'get',
+    path: '/staff-api/refunds/{refundId}',
+    tags: ['Refunds'],
+    access: ['staff'],
+    params: refundParamsSchema,
+    response: refundCaseSchema,
+    handle: ({ context, params }) => getRefundCase(context, params.refundId),
+  }),
+  defineRoute({
     operationId: 'settleRefund',
     summary: 'Records a refund transfer or declines the refund',
     method: 'post',
     path: '/staff-api/refunds/{refundId}/settle',
     tags: ['Refunds', 'Attention'],
     access: ['staff'],
-    params: z.strictObject({ refundId: idSchema }),
+    params: refundParamsSchema,
     body: refundSettlementSchema,
     handle: ({ context, user, params, body }) => settleRefund(context, user, params.refundId, body),
   }),
