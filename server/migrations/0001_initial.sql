@@ -203,6 +203,16 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "incidents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"carer_id" uuid NOT NULL,
+	"details" "encrypted_text" NOT NULL,
+	"reported_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	"resolution" "encrypted_text"
+);
+--> statement-breakpoint
 CREATE TABLE "link_attempts" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"failed_attempt_count" integer NOT NULL,
@@ -310,6 +320,20 @@ CREATE TABLE "slips" (
 	"decided_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "appointment_cards" (
+	"booking_id" uuid PRIMARY KEY NOT NULL,
+	"file_id" uuid NOT NULL,
+	CONSTRAINT "appointment_cards_fileId_unique" UNIQUE("file_id")
+);
+--> statement-breakpoint
+CREATE TABLE "visit_reports" (
+	"booking_id" uuid PRIMARY KEY NOT NULL,
+	"elder_id" uuid NOT NULL,
+	"content" "encrypted_text" NOT NULL,
+	"remind_at" timestamp (3) with time zone,
+	"submitted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reschedules" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"booking_id" uuid NOT NULL,
@@ -375,6 +399,8 @@ ALTER TABLE "elders" ADD CONSTRAINT "elders_owner_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "elders" ADD CONSTRAINT "elders_elder_user_id_users_id_fk" FOREIGN KEY ("elder_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "elders" ADD CONSTRAINT "elders_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents_carer_id_users_id_fk" FOREIGN KEY ("carer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_attempts" ADD CONSTRAINT "link_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_codes" ADD CONSTRAINT "link_codes_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -395,6 +421,10 @@ ALTER TABLE "slips" ADD CONSTRAINT "slips_payment_id_payments_id_fk" FOREIGN KEY
 ALTER TABLE "slips" ADD CONSTRAINT "slips_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slips" ADD CONSTRAINT "slips_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slips" ADD CONSTRAINT "slips_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointment_cards" ADD CONSTRAINT "appointment_cards_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointment_cards" ADD CONSTRAINT "appointment_cards_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visit_reports" ADD CONSTRAINT "visit_reports_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visit_reports" ADD CONSTRAINT "visit_reports_elder_id_elders_id_fk" FOREIGN KEY ("elder_id") REFERENCES "public"."elders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reschedules" ADD CONSTRAINT "reschedules_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reschedules" ADD CONSTRAINT "reschedules_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -428,6 +458,8 @@ CREATE INDEX "consents_elder_index" ON "consents" USING btree ("elder_id","id");
 CREATE INDEX "elder_links_elder_index" ON "elder_links" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "files_elder_index" ON "files" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "hospitals_province_index" ON "hospitals" USING btree ("province","name_th");--> statement-breakpoint
+CREATE INDEX "incidents_booking_index" ON "incidents" USING btree ("booking_id","reported_at");--> statement-breakpoint
+CREATE INDEX "incidents_open_index" ON "incidents" USING btree ("reported_at") WHERE "incidents"."resolved_at" IS NULL;--> statement-breakpoint
 CREATE INDEX "link_codes_elder_index" ON "link_codes" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "link_codes_expiry_index" ON "link_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "offers_booking_index" ON "offers" USING btree ("booking_id");--> statement-breakpoint
@@ -451,6 +483,8 @@ CREATE INDEX "slips_file_index" ON "slips" USING btree ("file_id");--> statement
 CREATE INDEX "slips_file_hash_index" ON "slips" USING btree ("file_hash");--> statement-breakpoint
 CREATE INDEX "slips_reference_index" ON "slips" USING btree ("transaction_reference");--> statement-breakpoint
 CREATE UNIQUE INDEX "slips_pending_unique" ON "slips" USING btree ("payment_id") WHERE "slips"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "visit_reports_elder_index" ON "visit_reports" USING btree ("elder_id","submitted_at","booking_id");--> statement-breakpoint
+CREATE INDEX "visit_reports_reminder_index" ON "visit_reports" USING btree ("remind_at") WHERE "visit_reports"."remind_at" IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "reschedules_booking_index" ON "reschedules" USING btree ("booking_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reschedules_open_unique" ON "reschedules" USING btree ("booking_id") WHERE "reschedules"."closed_at" IS NULL;--> statement-breakpoint
 CREATE INDEX "reviews_carer_index" ON "reviews" USING btree ("carer_id","created_at","id");--> statement-breakpoint

@@ -17,6 +17,8 @@ export const addTagTypes = [
   "Doses",
   "Medications",
   "MedicationWarnings",
+  "Reports",
+  "Availability",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -1085,6 +1087,192 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Doses"],
       }),
+      getJobReports: build.query<GetJobReportsApiResponse, GetJobReportsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/jobs/${encodeURIComponent(String(queryArg.bookingId))}/reports`,
+          }),
+          providesTags: ["Reports", "Elders"],
+        },
+      ),
+      submitReport: build.mutation<SubmitReportApiResponse, SubmitReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/jobs/${encodeURIComponent(String(queryArg.bookingId))}/report`,
+            method: "PUT",
+            body: queryArg.reportInput,
+          }),
+          invalidatesTags: ["Reports", "Bookings"],
+        },
+      ),
+      uploadAppointmentCard: build.mutation<
+        UploadAppointmentCardApiResponse,
+        UploadAppointmentCardApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/jobs/${encodeURIComponent(String(queryArg.bookingId))}/appointment-card`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Reports"],
+      }),
+      deleteAppointmentCard: build.mutation<
+        DeleteAppointmentCardApiResponse,
+        DeleteAppointmentCardApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/jobs/${encodeURIComponent(String(queryArg.bookingId))}/appointment-card`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Reports"],
+      }),
+      getVisitReport: build.query<
+        GetVisitReportApiResponse,
+        GetVisitReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/report`,
+        }),
+        providesTags: ["Reports", "Bookings", "Doses"],
+      }),
+      setBookingReminder: build.mutation<
+        SetBookingReminderApiResponse,
+        SetBookingReminderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/report/reminder`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["Reports"],
+      }),
+      cancelBookingReminder: build.mutation<
+        CancelBookingReminderApiResponse,
+        CancelBookingReminderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/report/reminder`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Reports"],
+      }),
+      listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/reports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Reports"],
+      }),
+      getWellbeing: build.query<GetWellbeingApiResponse, GetWellbeingApiArg>({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/wellbeing`,
+        }),
+        providesTags: ["Reports", "Doses"],
+      }),
+      getEmergencyCard: build.query<
+        GetEmergencyCardApiResponse,
+        GetEmergencyCardApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/elders/${encodeURIComponent(String(queryArg.elderId))}/emergency-card`,
+        }),
+        providesTags: ["Elders", "Links", "Medications"],
+      }),
+      reportIncident: build.mutation<
+        ReportIncidentApiResponse,
+        ReportIncidentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/jobs/${encodeURIComponent(String(queryArg.bookingId))}/incidents`,
+          method: "POST",
+          body: queryArg.newIncident,
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      listIncidents: build.query<ListIncidentsApiResponse, ListIncidentsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/incidents`,
+          }),
+          providesTags: ["Bookings"],
+        },
+      ),
+      resolveIncident: build.mutation<
+        ResolveIncidentApiResponse,
+        ResolveIncidentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/incidents/${encodeURIComponent(String(queryArg.incidentId))}/resolve`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Attention", "Bookings", "Audit"],
+      }),
+      getCarerAccount: build.query<
+        GetCarerAccountApiResponse,
+        GetCarerAccountApiArg
+      >({
+        query: () => ({ url: `/me/carer` }),
+        providesTags: ["Carers", "Me"],
+      }),
+      listAgendaDays: build.query<
+        ListAgendaDaysApiResponse,
+        ListAgendaDaysApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/carer/agenda`,
+          params: {
+            startDate: queryArg.startDate,
+            dayCount: queryArg.dayCount,
+          },
+        }),
+        providesTags: ["Bookings", "Availability"],
+      }),
+      listWorkMonths: build.query<
+        ListWorkMonthsApiResponse,
+        ListWorkMonthsApiArg
+      >({
+        query: () => ({ url: `/me/carer/months` }),
+        providesTags: ["Bookings"],
+      }),
+      getAvailability: build.query<
+        GetAvailabilityApiResponse,
+        GetAvailabilityApiArg
+      >({
+        query: () => ({ url: `/me/carer/availability` }),
+        providesTags: ["Availability", "Bookings"],
+      }),
+      setWorkingWeekdays: build.mutation<
+        SetWorkingWeekdaysApiResponse,
+        SetWorkingWeekdaysApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/carer/weekdays`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Availability"],
+      }),
+      addTimeOff: build.mutation<AddTimeOffApiResponse, AddTimeOffApiArg>({
+        query: (queryArg) => ({
+          url: `/me/carer/time-off`,
+          method: "POST",
+          body: queryArg.newTimeOff,
+        }),
+        invalidatesTags: ["Availability"],
+      }),
+      deleteTimeOff: build.mutation<
+        DeleteTimeOffApiResponse,
+        DeleteTimeOffApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/carer/time-off/${encodeURIComponent(String(queryArg.timeOffId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Availability"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1725,6 +1913,100 @@ export type SetDoseRemindersApiArg = {
     isEnabled: boolean;
   };
 };
+export type GetJobReportsApiResponse = /** status 200 OK */ JobReports;
+export type GetJobReportsApiArg = {
+  bookingId: string;
+};
+export type SubmitReportApiResponse = unknown;
+export type SubmitReportApiArg = {
+  bookingId: string;
+  reportInput: ReportInput;
+};
+export type UploadAppointmentCardApiResponse = unknown;
+export type UploadAppointmentCardApiArg = {
+  bookingId: string;
+  body: {
+    file: Blob;
+  };
+};
+export type DeleteAppointmentCardApiResponse = unknown;
+export type DeleteAppointmentCardApiArg = {
+  bookingId: string;
+};
+export type GetVisitReportApiResponse = /** status 200 OK */ VisitReport;
+export type GetVisitReportApiArg = {
+  bookingId: string;
+};
+export type SetBookingReminderApiResponse = unknown;
+export type SetBookingReminderApiArg = {
+  bookingId: string;
+};
+export type CancelBookingReminderApiResponse = unknown;
+export type CancelBookingReminderApiArg = {
+  bookingId: string;
+};
+export type ListReportsApiResponse = /** status 200 OK */ {
+  items: ReportSummary[];
+  nextCursor: string | null;
+};
+export type ListReportsApiArg = {
+  elderId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type GetWellbeingApiResponse = /** status 200 OK */ Wellbeing;
+export type GetWellbeingApiArg = {
+  elderId: string;
+};
+export type GetEmergencyCardApiResponse = /** status 200 OK */ EmergencyCard;
+export type GetEmergencyCardApiArg = {
+  elderId: string;
+};
+export type ReportIncidentApiResponse = unknown;
+export type ReportIncidentApiArg = {
+  bookingId: string;
+  newIncident: NewIncident;
+};
+export type ListIncidentsApiResponse = /** status 200 OK */ IncidentList;
+export type ListIncidentsApiArg = {
+  bookingId: string;
+};
+export type ResolveIncidentApiResponse = unknown;
+export type ResolveIncidentApiArg = {
+  incidentId: string;
+  body: {
+    note: string;
+  };
+};
+export type GetCarerAccountApiResponse = /** status 200 OK */ CarerAccount;
+export type GetCarerAccountApiArg = void;
+export type ListAgendaDaysApiResponse = /** status 200 OK */ {
+  items: AgendaDay[];
+};
+export type ListAgendaDaysApiArg = {
+  startDate: string;
+  dayCount: number;
+};
+export type ListWorkMonthsApiResponse = /** status 200 OK */ {
+  items: WorkMonth[];
+};
+export type ListWorkMonthsApiArg = void;
+export type GetAvailabilityApiResponse = /** status 200 OK */ Availability;
+export type GetAvailabilityApiArg = void;
+export type SetWorkingWeekdaysApiResponse = unknown;
+export type SetWorkingWeekdaysApiArg = {
+  body: {
+    weekdays: number[];
+  };
+};
+export type AddTimeOffApiResponse = unknown;
+export type AddTimeOffApiArg = {
+  newTimeOff: NewTimeOff;
+};
+export type DeleteTimeOffApiResponse = unknown;
+export type DeleteTimeOffApiArg = {
+  timeOffId: string;
+};
 export type ErrorCode =
   | "invalid_input"
   | "malformed_request"
@@ -1765,6 +2047,11 @@ export type ErrorCode =
   | "review_not_allowed"
   | "review_exists"
   | "adjustment_too_low"
+  | "time_off_in_past"
+  | "time_off_order"
+  | "time_off_too_far"
+  | "time_off_overlap"
+  | "time_off_has_jobs"
   | "carer_phone_in_use"
   | "carer_radius_too_large"
   | "carer_checks_incomplete"
@@ -1822,7 +2109,14 @@ export type ErrorCode =
   | "slip_already_decided"
   | "refund_already_settled"
   | "refund_amount_too_large"
-  | "date_range_reversed";
+  | "date_range_reversed"
+  | "report_required"
+  | "report_before_arrival"
+  | "report_consent_required"
+  | "reading_impossible"
+  | "reading_unusual"
+  | "appointment_not_in_future"
+  | "reminder_not_needed";
 export type ErrorBody = {
   code: ErrorCode;
   message: string;
@@ -3096,6 +3390,192 @@ export type ElderReminders = {
   isEnabled: boolean;
   times: string[];
 };
+export type Mood =
+  "cheerful" | "calm" | "tired" | "low" | "anxious" | "confused";
+export type Meals =
+  "ate_well" | "ate_some" | "ate_little" | "refused" | "no_meal";
+export type Help =
+  | "bathing"
+  | "dressing"
+  | "toileting"
+  | "meals"
+  | "mobility"
+  | "exercise"
+  | "medicine"
+  | "wound_care"
+  | "housework"
+  | "company";
+export type Readings = {
+  systolic?: number;
+  diastolic?: number;
+  pulse?: number;
+  temperature?: number;
+  glucose?: number;
+};
+export type NextAppointment = {
+  date: string;
+  time: string | null;
+  department: Department | null;
+};
+export type ReportContent = {
+  mood: Mood;
+  meals: Meals | null;
+  help: Help[];
+  readings: Readings;
+  note: string;
+  doctorInstructions: string;
+  nextAppointment: NextAppointment | null;
+};
+export type ReportSummary = {
+  bookingId: string;
+  service: Service;
+  carerName: string;
+  submittedAt: string;
+  content: ReportContent;
+  appointmentCardFileId: string | null;
+};
+export type JobReports = {
+  elderId: string;
+  content: ReportContent | null;
+  appointmentCardFileId: string | null;
+  lastReport: ReportSummary | null;
+  canRecordHealth: boolean;
+  offlineExpiresAt: string | null;
+};
+export type ReportInput = {
+  mood: Mood;
+  meals?: Meals | null;
+  help?: Help[];
+  readings?: Readings;
+  note?: string;
+  doctorInstructions?: string;
+  nextAppointment?: NextAppointment | null;
+  areReadingsConfirmed?: boolean;
+};
+export type FollowUp = {
+  status:
+    "bookable" | "too_soon" | "too_far" | "reminder_set" | "booked" | "past";
+  reminderDate: string | null;
+  bookingId: string | null;
+};
+export type VisitReport = {
+  bookingId: string;
+  service: Service;
+  carerName: string;
+  submittedAt: string;
+  content: ReportContent;
+  appointmentCardFileId: string | null;
+  elder: NamedPerson;
+  carerId: string | null;
+  carerPhotoFileId: string | null;
+  carerKind: CarerKind;
+  traits: Trait[];
+  languages: SpokenLanguage[];
+  hospital: BookingHospital | null;
+  doses: Dose[];
+  followUp: FollowUp | null;
+};
+export type Measurement = {
+  at: string;
+  readings: Readings;
+};
+export type WeeklyAdherence = {
+  takenCount: number;
+  lateCount: number;
+  missedCount: number;
+  percent: number | null;
+  weekStart: string;
+};
+export type Wellbeing = {
+  elderName: string;
+  measurements: Measurement[];
+  weeks: WeeklyAdherence[];
+};
+export type EmergencyContact = {
+  userId: string;
+  name: string;
+  phone: string;
+  role: Role;
+};
+export type EmergencyCard = {
+  name: string;
+  birthDate: string;
+  sex: Sex;
+  address: string;
+  province: Province;
+  pin: Pin | null;
+  health: HealthProfile | null;
+  offlineExpiresAt: string | null;
+  elderId: string;
+  medications: Medication[];
+  contacts: EmergencyContact[];
+};
+export type IncidentKind =
+  "fall" | "illness" | "injury" | "medicine" | "no_answer" | "safety" | "other";
+export type NewIncident = {
+  id: string;
+  kind: IncidentKind;
+  note?: string;
+};
+export type Incident = {
+  id: string;
+  bookingId: string;
+  kind: IncidentKind;
+  note: string;
+  reportedAt: string;
+  resolvedAt: string | null;
+  resolution: string | null;
+};
+export type IncidentList = {
+  elderId: string;
+  items: Incident[];
+  offlineExpiresAt: string | null;
+};
+export type CarerAccount = {
+  id: string;
+  name: string;
+  photoFileId: string | null;
+  kind: CarerKind;
+  yearsExperience: number;
+  specialties: Specialty[];
+  traits: Trait[];
+  languages: SpokenLanguage[];
+  ratingAverage: number;
+  ratingCount: number;
+  status: CarerStatus;
+  statusReason: string | null;
+  isIdentityChecked: boolean;
+  isBackgroundChecked: boolean;
+  licenseExpiresOn: string | null;
+  province: Province;
+  radiusKm: number;
+};
+export type AgendaDay = {
+  date: string;
+  availability: "working" | "day_off" | "time_off";
+  jobs: Job[];
+};
+export type WorkMonth = {
+  month: string;
+  jobCount: number;
+  totalAmount: number;
+};
+export type TimeOff = {
+  id: string;
+  startDate: string;
+  endDate: string;
+  jobCount: number;
+};
+export type Availability = {
+  workingWeekdays: number[];
+  timeOff: TimeOff[];
+};
+export type NewTimeOff = {
+  id: string;
+  startDate: string;
+  endDate: string;
+  areJobsAcknowledged?: boolean;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -3247,4 +3727,34 @@ export const {
   useListDoseRemindersQuery,
   useLazyListDoseRemindersQuery,
   useSetDoseRemindersMutation,
+  useGetJobReportsQuery,
+  useLazyGetJobReportsQuery,
+  useSubmitReportMutation,
+  useUploadAppointmentCardMutation,
+  useDeleteAppointmentCardMutation,
+  useGetVisitReportQuery,
+  useLazyGetVisitReportQuery,
+  useSetBookingReminderMutation,
+  useCancelBookingReminderMutation,
+  useListReportsQuery,
+  useLazyListReportsQuery,
+  useGetWellbeingQuery,
+  useLazyGetWellbeingQuery,
+  useGetEmergencyCardQuery,
+  useLazyGetEmergencyCardQuery,
+  useReportIncidentMutation,
+  useListIncidentsQuery,
+  useLazyListIncidentsQuery,
+  useResolveIncidentMutation,
+  useGetCarerAccountQuery,
+  useLazyGetCarerAccountQuery,
+  useListAgendaDaysQuery,
+  useLazyListAgendaDaysQuery,
+  useListWorkMonthsQuery,
+  useLazyListWorkMonthsQuery,
+  useGetAvailabilityQuery,
+  useLazyGetAvailabilityQuery,
+  useSetWorkingWeekdaysMutation,
+  useAddTimeOffMutation,
+  useDeleteTimeOffMutation,
 } = injectedRtkApi;

@@ -123,6 +123,18 @@ export function assertAssignedCarer(
   if (booking.carerId !== user.id) throw createForbiddenError(user, `booking ${booking.id}`);
 }
 
+/** Throws 403 unless `booking` is one of the jobs through which the carer `user` has access. */
+export async function assertJobAccess(
+  context: Context,
+  user: CurrentUser,
+  booking: { id: string; elderId: string },
+): Promise<void> {
+  const jobs = await listCarerAccessJobs(context, user.id, booking.elderId);
+  if (!jobs.some(job => job.id === booking.id)) {
+    throw createForbiddenError(user, `booking ${booking.id}`);
+  }
+}
+
 /** Returns the booking if `user` may join its socket room. */
 export async function findWatchableBooking(
   context: Context,

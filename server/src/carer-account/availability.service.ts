@@ -74,7 +74,8 @@ function assertValidPeriod(context: Context, { startDate, endDate }: Period): vo
   if (startDate < limits.startDate) {
     throw createDateError('time_off_in_past', 'startDate', `is before ${limits.startDate}`);
   }
-  if (endDate < startDate) throw createDateError('time_off_order', 'endDate', 'is before startDate');
+  if (endDate < startDate)
+    throw createDateError('time_off_order', 'endDate', 'is before startDate');
   if (endDate > limits.endDate) {
     throw createDateError('time_off_too_far', 'endDate', `is after ${limits.endDate}`);
   }

@@ -7,6 +7,7 @@ export type CacheTag =
   | 'Attention'
   | 'Audit'
   | 'Auth'
+  | 'Availability'
   | 'Bookings'
   | 'Carers'
   | 'Doses'

@@ -67,6 +67,10 @@ export const rulesSchema = z.object({
   doctorSummaryDays: defineInteger(30),
   maxCurrentMedications: defineInteger(50),
 
+  wellbeingReportCount: defineInteger(20, 100),
+  wellbeingWeekCount: defineInteger(6, 26),
+  timeOffMaxLeadDays: defineInteger(365),
+
   assistantMaxCharacters: defineInteger(1000),
 
   // A mobile carrier puts many phones behind one address, so limits by address are high.

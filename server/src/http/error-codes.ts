@@ -1,6 +1,7 @@
 import { assistantErrors } from '../assistant/assistant.errors.js';
 import { authErrors } from '../auth/auth.errors.js';
 import { bookingErrors } from '../bookings/bookings.errors.js';
+import { carerAccountErrors } from '../carer-account/carer-account.errors.js';
 import { carerErrors } from '../carers/carers.errors.js';
 import { elderErrors } from '../elders/elders.errors.js';
 import { fileErrors } from '../files/files.errors.js';
@@ -24,6 +25,7 @@ export const ERROR_STATUSES = {
   ...assistantErrors,
   ...authErrors,
   ...bookingErrors,
+  ...carerAccountErrors,
   ...carerErrors,
   ...elderErrors,
   ...fileErrors,

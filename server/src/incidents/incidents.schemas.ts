@@ -6,7 +6,11 @@ const incidentKindSchema = z
   .meta({ id: 'IncidentKind' });
 
 export const newIncidentSchema = z
-  .strictObject({ id: idSchema, kind: incidentKindSchema, note: createTextSchema(1000).default('') })
+  .strictObject({
+    id: idSchema,
+    kind: incidentKindSchema,
+    note: createTextSchema(1000).default(''),
+  })
   .meta({ id: 'NewIncident' });
 export type NewIncident = z.output<typeof newIncidentSchema>;
 export type IncidentDetails = Omit<NewIncident, 'id'>;

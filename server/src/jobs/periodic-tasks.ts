@@ -12,6 +12,7 @@ import type { Context } from '../context.js';
 import { processMissedDoses } from '../doses/missed-doses.service.js';
 import { deleteOldLinkCodes } from '../links/link-codes.service.js';
 import { expireDeposits, sendPaymentReminders } from '../payments/payment-deadlines.service.js';
+import { sendBookingReminders } from '../reports/follow-up.service.js';
 import { expireReschedules } from '../reschedules/reschedules.service.js';
 import { releaseAbandonedJobs } from './job-queue.js';
 
@@ -31,4 +32,5 @@ export const periodicTasks: ((context: Context) => Promise<void>)[] = [
   expireReschedules,
   alertLateArrivals,
   alertOverruns,
+  sendBookingReminders,
 ];

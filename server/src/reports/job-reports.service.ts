@@ -38,7 +38,10 @@ async function hasHealthConsent({ database }: Context, elderId: string): Promise
 
 async function assertHealthConsent(context: Context, elderId: string): Promise<void> {
   if (!(await hasHealthConsent(context, elderId))) {
-    throw new ApiError('consent_required', `Elder ${elderId} has no consent for health data`);
+    throw new ApiError(
+      'report_consent_required',
+      `Elder ${elderId} has no consent for health data`,
+    );
   }
 }
 
