@@ -6,6 +6,7 @@ import type { Dose, DoseLog } from '../../../api/generated';
 import { ListRow, Pill, Text } from '../../../components';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { colors, radii, spacing } from '../../../theme';
+import { getShortName } from '../../../utils/shortName';
 import { joinDetails } from '../../../utils/text';
 import { isDoseDue, STATUS_STYLES } from './doses';
 import { PackThumbnail } from './PackPhoto';
@@ -43,7 +44,7 @@ export function DoseRow({ dose, listDate }: DoseRowProps): ReactElement {
     const key = status === 'missed' ? 'recordedBy' : 'confirmedBy';
     return doseLog.isOwn
       ? t(`medication.dose.${key}You`)
-      : t(`medication.dose.${key}`, { name: getAuthorName(doseLog) });
+      : t(`medication.dose.${key}`, { name: getShortName(getAuthorName(doseLog), []) });
   }
 
   return (

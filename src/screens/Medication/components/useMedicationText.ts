@@ -12,6 +12,8 @@ interface MedicationText {
   describeSchedule: (medication: Pick<Medication, 'times' | 'weekdays'>) => string;
   /** The amount, then the schedule. */
   describeMedication: (medication: Medication) => string;
+  /** "Since 4 Jan 2027 · Until 18 Jan 2027" */
+  describeDates: (medication: Medication) => string;
   /** "08:00", or "Yesterday 23:00" for a dose outside `listDate`. */
   describeDoseTime: (dose: Dose, listDate?: string) => string;
   getAuthorName: (log: DoseLog) => string;
@@ -19,7 +21,7 @@ interface MedicationText {
 
 export function useMedicationText(): MedicationText {
   const { t } = useTranslation();
-  const { formatTime, formatDateTime, weekdayNames } = useFormat();
+  const { formatDate, formatTime, formatDateTime, weekdayNames } = useFormat();
 
   const describeAmount: MedicationText['describeAmount'] = ({ dose, mealTiming }) =>
     mealTiming ? `${dose} ${t(`medication.mealTiming.${mealTiming}`)}` : dose;
@@ -38,6 +40,17 @@ export function useMedicationText(): MedicationText {
     describeSchedule,
     describeMedication: medication =>
       joinDetails(describeAmount(medication), describeSchedule(medication)),
+    describeDates: ({ status, startDate, endDate }) =>
+      joinDetails(
+        status !== 'ended' &&
+          t(`medication.schedule.${status === 'upcoming' ? 'starts' : 'since'}`, {
+            date: formatDate(startDate),
+          }),
+        endDate &&
+          t(`medication.schedule.${status === 'ended' ? 'ended' : 'until'}`, {
+            date: formatDate(endDate),
+          }),
+      ),
     describeDoseTime: ({ scheduledAt }, listDate) =>
       listDate && toThaiDate(scheduledAt) !== listDate
         ? formatDateTime(scheduledAt)

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useGetDoctorSummaryQuery } from '../../../api/generated';
+import { Button, QueryView, Screen, useToast } from '../../../components';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useFormat } from '../../../hooks/useFormat';
+import { useSelectedElder } from '../../../hooks/useSelectedElder';
+import type { ScreenProps } from '../../../navigation/types';
+import { useServices } from '../../../services';
+import { NoElderState } from '../components/NoElderState';
+import { SummaryContent } from './SummaryContent';
+import { useSummaryText } from './useSummaryText';
+
+/** A carer can show the summary, and only the family can share it. */
+function ElderSummary({ elderId }: { elderId: string }): ReactElement {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { share } = useServices();
+  const { formatDate } = useFormat();
+  const describeSummary = useSummaryText();
+  const canShare = useCurrentUser().role !== 'carer';
+  const query = useGetDoctorSummaryQuery({ elderId });
+  const summary = query.currentData;
+
+  return (
+    <Screen
+      title={t('medication.summary.title')}
+      subtitle={summary && t('medication.summary.asOf', { date: formatDate(summary.date) })}
+      query={query}
+      footer={
+        summary &&
+        canShare && (
+          <Button
+            label={t('medication.summary.share')}
+            icon="share"
+            onPress={() =>
+              share
+                .shareText(describeSummary(summary).message)
+                .catch(() => toast.showError(t('medication.summary.shareFailed')))
+            }
+          />
+        )
+      }
+    >
+      <QueryView query={query}>{data => <SummaryContent summary={data} />}</QueryView>
+    </Screen>
+  );
+}
+
+function SelectedElderSummary(): ReactElement {
+  const { t } = useTranslation();
+  const { elder, query } = useSelectedElder();
+  return elder ? (
+    <ElderSummary elderId={elder.id} />
+  ) : (
+    <Screen title={t('medication.summary.title')} query={query}>
+      <QueryView query={query}>{() => <NoElderState />}</QueryView>
+    </Screen>
+  );
+}
+
+export function DoctorSummaryScreen({ route }: ScreenProps<'DoctorSummary'>): ReactElement {
+  const elderId = route.params?.elderId;
+  return elderId ? <ElderSummary elderId={elderId} /> : <SelectedElderSummary />;
+}

@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useListMedicationsQuery, type Medication } from '../../../api/generated';
+import { EmptyState, QueryView, Screen } from '../../../components';
+import type { ScreenProps } from '../../../navigation/types';
+import { MedicationForm } from './MedicationForm';
+
+interface MedicationEditorProps {
+  elderId: string;
+  medicationId: string;
+}
+
+/** Holds the version that editing began with, so that a live update cannot overwrite typing. */
+function MedicationEditor({ elderId, medicationId }: MedicationEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useListMedicationsQuery({ elderId });
+  const latest = query.currentData?.items.find(medication => medication.id === medicationId);
+  const [original, setOriginal] = useState<Medication>();
+  if (latest && !original) {
+    setOriginal(latest);
+  }
+
+  return original ? (
+    <MedicationForm
+      key={original.version}
+      elderId={elderId}
+      original={original}
+      onReload={() => setOriginal(latest)}
+    />
+  ) : (
+    <Screen title={t('medication.form.editTitle')} query={query}>
+      <QueryView query={query}>
+        {() => <EmptyState illustration="medicine" title={t('medication.form.goneTitle')} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+export function MedicationFormScreen({ route }: ScreenProps<'MedicationForm'>): ReactElement {
+  const { elderId, medicationId } = route.params;
+  return medicationId ? (
+    <MedicationEditor elderId={elderId} medicationId={medicationId} />
+  ) : (
+    <MedicationForm elderId={elderId} />
+  );
+}

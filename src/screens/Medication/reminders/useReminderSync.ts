@@ -1,0 +1,48 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useListDoseRemindersQuery } from '../../../api/generated';
+import { useToast } from '../../../components';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useForegroundEffect } from '../../../hooks/useForegroundEffect';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePhoneServices } from '../../../services';
+import { useAppSelector } from '../../../store/hooks';
+import { planReminders } from './planReminders';
+
+/**
+ * Makes the phone's scheduled reminders match the server's dose times: at launch, on foreground,
+ * and when the times, the language or the clock change. Sign-out clears them with the other data.
+ */
+export function useReminderSync(): void {
+  const { t } = useTranslation();
+  const { formatTime } = useFormat();
+  const toast = useToast();
+  const { role } = useCurrentUser();
+  const { notifications } = usePhoneServices();
+  const clockOffsetMs = useAppSelector(state => state.serverClock.offsetMs);
+  const { currentData } = useListDoseRemindersQuery(undefined, { skip: role === 'carer' });
+
+  function reconcileReminders(): void {
+    if (!currentData) {
+      return;
+    }
+    const reminders = planReminders(currentData.items, {
+      now: new Date(Date.now() + clockOffsetMs),
+      clockOffsetMs,
+      isOwnAccount: role === 'elder',
+      t,
+      formatTime,
+    });
+    notifications.replaceScheduled(reminders).catch(async () => {
+      // iOS can refuse to schedule without the permission, which a banner already asks for.
+      if ((await notifications.getPermission()) === 'granted') {
+        toast.showError(t('medication.reminders.scheduleFailed'));
+      }
+    });
+  }
+
+  const handleChange = useEffectEvent(reconcileReminders);
+  useEffect(() => handleChange(), [currentData, clockOffsetMs, formatTime]);
+  useForegroundEffect(reconcileReminders);
+}
