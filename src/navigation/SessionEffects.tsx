@@ -1,5 +1,6 @@
 import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useReadExpiry } from '../hooks/useReadExpiry';
+import { useReminderSync } from '../screens/Medication/reminders/useReminderSync';
 import { usePushNotifications } from '../screens/Notifications/usePushNotifications';
 
 /** Runs the work that lasts as long as a user is signed in on the phone. */
@@ -7,5 +8,6 @@ export function SessionEffects(): null {
   useLanguageSync();
   usePushNotifications();
   useReadExpiry();
+  useReminderSync();
   return null;
 }

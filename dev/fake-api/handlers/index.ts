@@ -3,12 +3,14 @@ import { Router } from 'express';
 import { createAccountHandlers, createAccountTables } from './account';
 import { createNotificationHandlers, createNotificationTables } from './notifications';
 import { createFamilyHandlers, createFamilyTables } from './family';
+import { createMedicationHandlers, createMedicationTables } from './medication';
 
 export function createTables() {
   return {
     ...createAccountTables(),
     ...createNotificationTables(),
     ...createFamilyTables(),
+    ...createMedicationTables(),
   };
 }
 
@@ -19,5 +21,6 @@ export function createHandlers(tables: Tables): Router {
   router.use(createAccountHandlers(tables));
   router.use(createNotificationHandlers(tables));
   router.use(createFamilyHandlers(tables));
+  router.use(createMedicationHandlers(tables));
   return router;
 }
