@@ -4,3 +4,4 @@ export * from './api';
 export * from './auth';
 export * from './device';
 export * from './fixtures';
+export * from './payment';

@@ -6,6 +6,7 @@ import { ApiError } from '../src/http/api-error.js';
 import { parseInput } from '../src/http/input.js';
 import type { AdjustableClock } from './clocks.js';
 import type { FakePushGateway, FakeSmsGateway } from './fake-gateways.js';
+import { createSampleReference, drawSampleSlip } from './seed/sample-slip.js';
 
 interface DevDependencies {
   clock: AdjustableClock;
@@ -16,6 +17,7 @@ interface DevDependencies {
 
 const smsQuerySchema = z.object({ phone: phoneSchema });
 const pushQuerySchema = z.object({ userId: z.uuid() });
+const slipQuerySchema = z.object({ amount: z.coerce.number().int().positive().default(450) });
 const clockBodySchema = z.object({ now: z.coerce.date() });
 
 /** Serves the `/dev` routes, and lets Expo's dev server call the API from another origin. */
@@ -37,6 +39,13 @@ export function createDevRouter({
 
   router.get('/dev/pushes', (request, response) => {
     response.json(pushGateway.listPushes(parseInput(pushQuerySchema, request.query).userId));
+  });
+
+  router.get('/dev/slip', async (request, response) => {
+    const { amount } = parseInput(slipQuerySchema, request.query);
+    const transferredAt = clock.now();
+    const reference = createSampleReference(transferredAt);
+    response.type('jpeg').send(await drawSampleSlip({ amount, transferredAt, reference }));
   });
 
   router.post('/dev/clock', express.json(), async (request, response) => {

@@ -6,8 +6,7 @@ import { updatePayment } from '../../src/payments/payment-lifecycle.service.js';
 import { insertSlip } from '../../src/payments/payments.service.js';
 import { slips, type PaymentRow } from '../../src/payments/payments.tables.js';
 import type { SlipReference } from '../../src/payments/slip-qr.js';
-import { getThaiDate } from '../../src/time/thai-time.js';
-import { drawSampleSlip } from './sample-slip.js';
+import { createSampleReference, drawSampleSlip } from './sample-slip.js';
 import { TEST_LOGINS } from './test-logins.js';
 
 interface SeedSlip {
@@ -18,16 +17,6 @@ interface SeedSlip {
   reference?: SlipReference;
 }
 
-const BANK_CODES = ['002', '004', '014'];
-
-function createReference(payment: PaymentRow, transferredAt: Date): SlipReference {
-  const serial = payment.id.slice(-10).toUpperCase();
-  return {
-    bankCode: BANK_CODES[Number.parseInt(serial, 16) % BANK_CODES.length] ?? '014',
-    transactionReference: `${getThaiDate(transferredAt).replaceAll('-', '')}${serial}`,
-  };
-}
-
 /** Gives `payment` a drawn slip at the transaction's clock time. The booking is unchanged. */
 export async function seedSlip(
   transaction: Transaction,
@@ -36,7 +25,7 @@ export async function seedSlip(
   const id = randomUUID();
   const now = transaction.clock.now();
   const isRejected = outcome === 'rejected';
-  const reference = reusedReference ?? createReference(payment, now);
+  const reference = reusedReference ?? createSampleReference(now);
   const amount = isRejected ? payment.amount - 50 : payment.amount;
   const image = await drawSampleSlip({ amount, transferredAt: now, reference });
   const booking = await lockBooking(transaction, payment.bookingId);

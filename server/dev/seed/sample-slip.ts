@@ -1,3 +1,4 @@
+import { randomBytes, randomInt } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { generate } from 'promptparse';
@@ -5,6 +6,7 @@ import sharp from 'sharp';
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 import type { SlipReference } from '../../src/payments/slip-qr.js';
 import { formatDateTime } from '../../src/time/format.js';
+import { getThaiDate } from '../../src/time/thai-time.js';
 
 interface SampleSlip {
   amount: number;
@@ -23,6 +25,15 @@ const BANK_COLORS: Record<string, string> = {
 
 const wasmPath = createRequire(import.meta.url).resolve('zxing-wasm/writer/zxing_writer.wasm');
 prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(readFileSync(wasmPath)).buffer } });
+
+export function createSampleReference(transferredAt: Date): SlipReference {
+  const bankCodes = Object.keys(BANK_COLORS);
+  const serial = randomBytes(5).toString('hex').toUpperCase();
+  return {
+    bankCode: String(bankCodes[randomInt(bankCodes.length)]),
+    transactionReference: `${getThaiDate(transferredAt).replaceAll('-', '')}${serial}`,
+  };
+}
 
 async function drawQrCode({ bankCode, transactionReference }: SlipReference): Promise<Buffer> {
   const payload = generate.slipVerify({ sendingBank: bankCode, transRef: transactionReference });
