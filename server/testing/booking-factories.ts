@@ -23,17 +23,29 @@ function getBody(response) {
 /** The input of an escort for 09:30, which runs from 07:30 to 15:30. */
 export async function buildEscort(server, overrides = {}) {
   const hospital = await createHospital(server);
-  return { service: 'escort', appointmentTime: '09:30', hospitalId: hospital.id, department: 'cardiology', ...overrides };
+  return {
+    service: 'escort',
+    appointmentTime: '09:30',
+    hospitalId: hospital.id,
+    department: 'cardiology',
+    ...overrides,
+  };
 }
 
 export function submitBooking(server, { relative, elder }, overrides = {}) {
   const input = { id: randomUUID(), elderId: elder.id, ...FULL_DAY, ...overrides };
   const expectedPrice = calculatePrice(server.context.config.rules, input).price;
-  return server.request(relative).post('/bookings').send({ expectedPrice, ...input });
+  return server
+    .request(relative)
+    .post('/bookings')
+    .send({ expectedPrice, ...input });
 }
 
 export function searchCarers(server, { relative, elder }, overrides = {}) {
-  return server.request(relative).get('/carers').query({ elderId: elder.id, ...FULL_DAY, ...overrides });
+  return server
+    .request(relative)
+    .get('/carers')
+    .query({ elderId: elder.id, ...FULL_DAY, ...overrides });
 }
 
 export async function getBooking(server, { relative, booking }) {
@@ -55,15 +67,25 @@ export async function answerOffer(server, carer, answer, offer?) {
 }
 
 export function withdrawFromJob(server, { carer, booking }) {
-  return server.request(carer).post(`/jobs/${booking.id}/withdraw`).send({ reason: 'I have a fever' });
+  return server
+    .request(carer)
+    .post(`/jobs/${booking.id}/withdraw`)
+    .send({ reason: 'I have a fever' });
 }
 
 export function recordStep(server, { carer, booking }, step, details = {}) {
-  return server.request(carer).post(`/jobs/${booking.id}/steps`).send({ step, ...details });
+  return server
+    .request(carer)
+    .post(`/jobs/${booking.id}/steps`)
+    .send({ step, ...details });
 }
 
 export async function listStatusHistory(server, { booking }) {
-  const rows = await server.database.select().from(bookingHistory).where(eq(bookingHistory.bookingId, booking.id)).orderBy(bookingHistory.id);
+  const rows = await server.database
+    .select()
+    .from(bookingHistory)
+    .where(eq(bookingHistory.bookingId, booking.id))
+    .orderBy(bookingHistory.id);
   return rows.map(row => row.status);
 }
 
@@ -71,7 +93,11 @@ export async function listStatusHistory(server, { booking }) {
 
 export async function createPendingBooking(server, { family, ...input } = {}) {
   const { relative, elder } = family ?? (await createFamily(server));
-  return { relative, elder, booking: getBody(await submitBooking(server, { relative, elder }, input)) };
+  return {
+    relative,
+    elder,
+    booking: getBody(await submitBooking(server, { relative, elder }, input)),
+  };
 }
 
 export async function createAcceptedBooking(server, { carer: givenCarer, ...input } = {}) {
@@ -91,7 +117,10 @@ export async function createConfirmedBooking(server, input = {}) {
 
 /** Satisfies the rule that `done` needs a visit report. */
 export async function markReported(server, { booking }) {
-  await server.database.update(bookings).set({ reportedAt: server.clock.now() }).where(eq(bookings.id, booking.id));
+  await server.database
+    .update(bookings)
+    .set({ reportedAt: server.clock.now() })
+    .where(eq(bookings.id, booking.id));
 }
 
 /** Moves the clock to the job's start and records every step up to `lastStep`. */

@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { CurrentUser } from '../../src/auth/sessions.service.js';
 import type { NewBooking } from '../../src/bookings/booking-input.schemas.js';
-import { changeBookingStatus, lockBooking, updateBooking } from '../../src/bookings/booking-status.service.js';
+import {
+  changeBookingStatus,
+  lockBooking,
+  updateBooking,
+} from '../../src/bookings/booking-status.service.js';
 import { cancelFamilyBooking, createBooking } from '../../src/bookings/bookings.service.js';
 import { statusEvents } from '../../src/bookings/bookings.tables.js';
 import { calculatePrice } from '../../src/bookings/pricing.js';
@@ -25,7 +29,11 @@ import { seedSlip } from './payments.js';
 import type { ReviewText } from './review-texts.js';
 import { TEST_LOGINS } from './test-logins.js';
 
-export type ScenarioJob = Omit<NewBooking, 'id' | 'elderId' | 'expectedPrice' | 'traits' | 'languages'> & Partial<NewBooking>;
+export type ScenarioJob = Omit<
+  NewBooking,
+  'id' | 'elderId' | 'expectedPrice' | 'traits' | 'languages'
+> &
+  Partial<NewBooking>;
 
 const STEP_MINUTES_AFTER_START = {
   departed: -28,
@@ -52,7 +60,10 @@ export class BookingScenario {
     this.id = job.id ?? randomUUID();
     this.transaction = { ...transaction, clock: { now: () => this.now } };
     this.schedule = calculateSchedule(transaction.config.rules, job);
-    const earliestTimes = [addDays(this.schedule.startsAt, -3), addHours(transaction.clock.now(), -1)];
+    const earliestTimes = [
+      addDays(this.schedule.startsAt, -3),
+      addHours(transaction.clock.now(), -1),
+    ];
     this.now = new Date(Math.min(...earliestTimes.map(Number)));
   }
 
@@ -71,18 +82,30 @@ export class BookingScenario {
   async answerOffer(answer: 'accept' | 'decline'): Promise<void> {
     this.now = addMinutes(this.now, 12);
     const offer = getOnlyRow(
-      await this.transaction.database.select().from(offers).where(and(eq(offers.bookingId, this.id), eq(offers.status, 'open'))),
+      await this.transaction.database
+        .select()
+        .from(offers)
+        .where(and(eq(offers.bookingId, this.id), eq(offers.status, 'open'))),
     );
     const respond = answer === 'accept' ? acceptOffer : declineOffer;
     await respond(this.transaction, await this.getUser(offer.carerId), offer.id);
   }
 
-  async pay(part: PaymentPart, outcome: 'pending' | 'approved' | 'rejected', reference?: SlipReference): Promise<SlipReference> {
+  async pay(
+    part: PaymentPart,
+    outcome: 'pending' | 'approved' | 'rejected',
+    reference?: SlipReference,
+  ): Promise<SlipReference> {
     this.now = addMinutes(this.now, 17);
     const payment = await findCurrentPayment(this.transaction, this.id, part);
     if (!payment) throw new Error(`Booking ${this.id} has no ${part}`);
     const uploadedBy = this.family.relative.id;
-    const slipReference = await seedSlip(this.transaction, { payment, uploadedBy, outcome, reference });
+    const slipReference = await seedSlip(this.transaction, {
+      payment,
+      uploadedBy,
+      outcome,
+      reference,
+    });
     if (outcome === 'approved') {
       await changeBookingStatus(this.transaction, await lockBooking(this.transaction, this.id), {
         status: part === 'deposit' ? 'confirmed' : 'closed',
@@ -100,7 +123,11 @@ export class BookingScenario {
     for (const step of steps.slice(0, steps.indexOf(lastStep) + 1)) {
       if (step === 'done') return this.complete(carerId);
       this.now = addMinutes(this.schedule.startsAt, STEP_MINUTES_AFTER_START[step]);
-      await recordStep(this.transaction, carer, this.id, { step, outcome: 'done', note: notes[step] });
+      await recordStep(this.transaction, carer, this.id, {
+        step,
+        outcome: 'done',
+        note: notes[step],
+      });
     }
   }
 
@@ -118,13 +145,20 @@ export class BookingScenario {
   private async complete(carerId: string): Promise<void> {
     const { transaction, schedule } = this;
     this.now = this.job.service === 'escort' ? addMinutes(this.now, 15) : schedule.endsAt;
-    await transaction.database.insert(statusEvents).values({ bookingId: this.id, step: 'done', byUserId: carerId, at: this.now });
+    await transaction.database
+      .insert(statusEvents)
+      .values({ bookingId: this.id, step: 'done', byUserId: carerId, at: this.now });
     const booking = await lockBooking(transaction, this.id);
-    await completeJob(transaction, await updateBooking(transaction, booking, { currentStep: 'done' }), carerId);
+    await completeJob(
+      transaction,
+      await updateBooking(transaction, booking, { currentStep: 'done' }),
+      carerId,
+    );
   }
 
   private async getUser(userId: string): Promise<CurrentUser> {
-    const user = getOnlyRow(await this.transaction.database.select().from(users).where(eq(users.id, userId)));
-    return { ...user, phone: user.phone ?? '' };
+    return getOnlyRow(
+      await this.transaction.database.select().from(users).where(eq(users.id, userId)),
+    );
   }
 }

@@ -2,7 +2,13 @@ import { lt } from 'drizzle-orm';
 import type { Slot } from '../../src/codes/booking.codes.js';
 import type { Transaction } from '../../src/database/transaction.js';
 import { notifications } from '../../src/notifications/notifications.tables.js';
-import { addDays, addHours, addMinutes, getThaiDate, getThaiTime } from '../../src/time/thai-time.js';
+import {
+  addDays,
+  addHours,
+  addMinutes,
+  getThaiDate,
+  getThaiTime,
+} from '../../src/time/thai-time.js';
 import { BookingScenario, type ScenarioJob } from './booking-scenario.js';
 import { RATED_SEED_CARERS } from './carers.js';
 import { seedCustomers, type SeedFamily } from './customers.js';
@@ -21,7 +27,12 @@ function chooseCarer(carerIndex: number): Pick<ScenarioJob, 'carerId' | 'carerKi
   return { carerId: id, carerKind: kind };
 }
 
-function buildHomeCare({ clock }: Transaction, dayOffset: number, slot: Slot, carerIndex: number): ScenarioJob {
+function buildHomeCare(
+  { clock }: Transaction,
+  dayOffset: number,
+  slot: Slot,
+  carerIndex: number,
+): ScenarioJob {
   const date = getThaiDate(addDays(clock.now(), dayOffset));
   return { service: 'home_care', date, slot, ...chooseCarer(carerIndex) };
 }
@@ -39,29 +50,50 @@ function buildEscort(instant: Date, carerIndex: number): ScenarioJob {
   };
 }
 
-function buildMorningEscort({ clock }: Transaction, dayOffset: number, carerIndex: number): ScenarioJob {
+function buildMorningEscort(
+  { clock }: Transaction,
+  dayOffset: number,
+  carerIndex: number,
+): ScenarioJob {
   return { ...buildEscort(addDays(clock.now(), dayOffset), carerIndex), appointmentTime: '09:00' };
 }
 
-async function submit(transaction: Transaction, family: SeedFamily, job: ScenarioJob, submittedAt?: Date): Promise<BookingScenario> {
+async function submit(
+  transaction: Transaction,
+  family: SeedFamily,
+  job: ScenarioJob,
+  submittedAt?: Date,
+): Promise<BookingScenario> {
   const scenario = new BookingScenario(transaction, family, job);
   await scenario.submit(submittedAt);
   return scenario;
 }
 
-async function accept(transaction: Transaction, family: SeedFamily, job: ScenarioJob): Promise<BookingScenario> {
+async function accept(
+  transaction: Transaction,
+  family: SeedFamily,
+  job: ScenarioJob,
+): Promise<BookingScenario> {
   const scenario = await submit(transaction, family, job);
   await scenario.answerOffer('accept');
   return scenario;
 }
 
-async function confirm(transaction: Transaction, family: SeedFamily, job: ScenarioJob): Promise<BookingScenario> {
+async function confirm(
+  transaction: Transaction,
+  family: SeedFamily,
+  job: ScenarioJob,
+): Promise<BookingScenario> {
   const scenario = await accept(transaction, family, job);
   await scenario.pay('deposit', 'approved');
   return scenario;
 }
 
-async function complete(transaction: Transaction, family: SeedFamily, job: ScenarioJob): Promise<BookingScenario> {
+async function complete(
+  transaction: Transaction,
+  family: SeedFamily,
+  job: ScenarioJob,
+): Promise<BookingScenario> {
   const scenario = await confirm(transaction, family, job);
   await scenario.runUntil('done');
   return scenario;
@@ -88,37 +120,83 @@ async function seedLoginBookings(transaction: Transaction): Promise<void> {
   const live = await confirm(transaction, MALEE, { ...liveEscort, id: ids.live });
   await live.runUntil('seeing_doctor', { registered: 'ได้คิวที่ 14 คุณมาลีทานข้าวเช้าแล้วค่ะ' });
 
-  await confirm(transaction, MALEE, { ...buildHomeCare(transaction, 3, 'morning', 0), id: ids.confirmed });
-  await accept(transaction, MALEE, { ...buildHomeCare(transaction, 5, 'full_day', 1), id: ids.awaitingDeposit });
-  await submit(transaction, SOMCHAI, { ...buildMorningEscort(transaction, 8, 0), hospitalId: SEED_HOSPITAL_IDS.chulalongkorn, department: 'orthopedics', id: ids.offered });
-  await complete(transaction, SOMCHAI, { ...buildHomeCare(transaction, -2, 'evening', 2), id: ids.awaitingBalance });
+  await confirm(transaction, MALEE, {
+    ...buildHomeCare(transaction, 3, 'morning', 0),
+    id: ids.confirmed,
+  });
+  await accept(transaction, MALEE, {
+    ...buildHomeCare(transaction, 5, 'full_day', 1),
+    id: ids.awaitingDeposit,
+  });
+  await submit(transaction, SOMCHAI, {
+    ...buildMorningEscort(transaction, 8, 0),
+    hospitalId: SEED_HOSPITAL_IDS.chulalongkorn,
+    department: 'orthopedics',
+    id: ids.offered,
+  });
+  await complete(transaction, SOMCHAI, {
+    ...buildHomeCare(transaction, -2, 'evening', 2),
+    id: ids.awaitingBalance,
+  });
 
-  const declined = await submit(transaction, SOMCHAI, { ...buildHomeCare(transaction, 12, 'afternoon', 3), id: ids.declined });
+  const declined = await submit(transaction, SOMCHAI, {
+    ...buildHomeCare(transaction, 12, 'afternoon', 3),
+    id: ids.declined,
+  });
   await declined.answerOffer('decline');
-  const cancelled = await confirm(transaction, SOMCHAI, { ...buildHomeCare(transaction, 1, 'full_day', 4), id: ids.cancelled });
+  const cancelled = await confirm(transaction, SOMCHAI, {
+    ...buildHomeCare(transaction, 1, 'full_day', 4),
+    id: ids.cancelled,
+  });
   await cancelled.cancel();
 }
 
 /** Gives the console's queues, and the carer login's offers, something of every kind. */
-async function seedCustomerBookings(transaction: Transaction, families: SeedFamily[]): Promise<void> {
+async function seedCustomerBookings(
+  transaction: Transaction,
+  families: SeedFamily[],
+): Promise<void> {
   const getFamily = (index: number): SeedFamily => getCyclic(families, index);
   const now = transaction.clock.now();
 
-  const paidBalance = await complete(transaction, getFamily(0), buildHomeCare(transaction, -2, 'full_day', 5));
+  const paidBalance = await complete(
+    transaction,
+    getFamily(0),
+    buildHomeCare(transaction, -2, 'full_day', 5),
+  );
   const reusedReference = await paidBalance.pay('balance', 'pending');
-  await (await complete(transaction, getFamily(1), buildMorningEscort(transaction, -1, 6))).pay('balance', 'pending');
+  await (
+    await complete(transaction, getFamily(1), buildMorningEscort(transaction, -1, 6))
+  ).pay('balance', 'pending');
   await complete(transaction, getFamily(2), buildHomeCare(transaction, -5, 'morning', 7));
 
-  for (const [index, slot] of (['morning', 'full_day', 'afternoon', 'evening'] as const).entries()) {
-    const deposit = await accept(transaction, getFamily(index), buildHomeCare(transaction, 3 + index, slot, 8 + index));
+  for (const [index, slot] of (
+    ['morning', 'full_day', 'afternoon', 'evening'] as const
+  ).entries()) {
+    const deposit = await accept(
+      transaction,
+      getFamily(index),
+      buildHomeCare(transaction, 3 + index, slot, 8 + index),
+    );
     await deposit.pay('deposit', 'pending', index === 0 ? reusedReference : undefined);
   }
-  await (await accept(transaction, getFamily(4), buildMorningEscort(transaction, 6, 12))).pay('deposit', 'rejected');
+  await (
+    await accept(transaction, getFamily(4), buildMorningEscort(transaction, 6, 12))
+  ).pay('deposit', 'rejected');
 
-  await (await confirm(transaction, getFamily(5), buildEscort(addMinutes(now, 80), 13))).runUntil('departed');
-  await (await confirm(transaction, getFamily(6), buildEscort(addHours(now, -7), 14))).runUntil('medicine');
+  await (
+    await confirm(transaction, getFamily(5), buildEscort(addMinutes(now, 80), 13))
+  ).runUntil('departed');
+  await (
+    await confirm(transaction, getFamily(6), buildEscort(addHours(now, -7), 14))
+  ).runUntil('medicine');
 
-  const unmatchedJob: ScenarioJob = { ...buildHomeCare(transaction, 2, 'full_day', 0), carerId: undefined, traits: ['overnight', 'own_vehicle'], languages: ['khmer'] };
+  const unmatchedJob: ScenarioJob = {
+    ...buildHomeCare(transaction, 2, 'full_day', 0),
+    carerId: undefined,
+    traits: ['overnight', 'own_vehicle'],
+    languages: ['khmer'],
+  };
   await submit(transaction, getFamily(7), unmatchedJob, addHours(now, -14));
   await submit(transaction, getFamily(8), buildHomeCare(transaction, 4, 'full_day', 0));
   await confirm(transaction, getFamily(9), buildHomeCare(transaction, 2, 'afternoon', 0));
@@ -126,10 +204,16 @@ async function seedCustomerBookings(transaction: Transaction, families: SeedFami
 
 export async function seedBookings(transaction: Transaction): Promise<void> {
   const now = transaction.clock.now();
-  const families = await seedCustomers({ ...transaction, clock: { now: () => addDays(now, -240) } });
+  const families = await seedCustomers({
+    ...transaction,
+    clock: { now: () => addDays(now, -240) },
+  });
   await seedWorkHistory(transaction, families);
   await seedPastVisits(transaction);
   await seedLoginBookings(transaction);
   await seedCustomerBookings(transaction, families);
-  await transaction.database.update(notifications).set({ readAt: now }).where(lt(notifications.createdAt, addHours(now, -2)));
+  await transaction.database
+    .update(notifications)
+    .set({ readAt: now })
+    .where(lt(notifications.createdAt, addHours(now, -2)));
 }

@@ -26,15 +26,17 @@ const PEOPLE: [relativeName: string, elderName: string, sex: Sex, address: strin
 export async function seedCustomers(transaction: Transaction): Promise<SeedFamily[]> {
   const families: SeedFamily[] = [];
   for (const [index, [displayName, name, sex, address]] of PEOPLE.entries()) {
-    const relative: CurrentUser = {
+    const relative = {
       id: `00000000-0000-4000-8000-000000000${200 + index}`,
       phone: `+66830000${200 + index}`,
       role: 'relative',
       displayName,
       language: 'th',
-    };
+    } as const;
     const elderId = `00000000-0000-4000-8000-000000000${300 + index}`;
-    await transaction.database.insert(users).values({ ...relative, createdAt: transaction.clock.now() });
+    await transaction.database
+      .insert(users)
+      .values({ ...relative, createdAt: transaction.clock.now() });
     await createElder(transaction, relative, {
       id: elderId,
       name,

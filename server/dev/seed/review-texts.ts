@@ -5,7 +5,10 @@ export type ReviewText = [text: string | null, tags: ReviewTag[]];
 /** Model-written sample reviews, by star count. */
 export const REVIEW_TEXTS: Record<3 | 4 | 5, ReviewText[]> = {
   5: [
-    ['มาตรงเวลา ใจเย็นมาก คุณแม่ชมไม่หยุดเลย ครั้งหน้าจะจองอีกแน่นอน', ['punctual', 'gentle', 'would_book_again']],
+    [
+      'มาตรงเวลา ใจเย็นมาก คุณแม่ชมไม่หยุดเลย ครั้งหน้าจะจองอีกแน่นอน',
+      ['punctual', 'gentle', 'would_book_again'],
+    ],
     ['แจ้งความคืบหน้าตลอด ลูกหลานที่ทำงานอยู่สบายใจขึ้นเยอะ', ['good_communication', 'attentive']],
     ['พยุงเดินถูกวิธี และสอนคนที่บ้านให้ทำตามได้ด้วย ขอบคุณมากค่ะ', ['skilled', 'gentle']],
     [null, ['punctual', 'friendly']],

@@ -1,6 +1,7 @@
 import type { Context } from '../../src/context.js';
 import { runTransaction, type Transaction } from '../../src/database/transaction.js';
 import { users } from '../../src/users/users.tables.js';
+import { seedBookings } from './bookings.js';
 import { seedCarers } from './carers.js';
 import { seedFamilies } from './families.js';
 import { seedHospitals } from './hospitals.js';
@@ -20,6 +21,7 @@ const seedSteps: ((transaction: Transaction) => Promise<void>)[] = [
   seedHospitals,
   seedCarers,
   seedFamilies,
+  seedBookings,
   seedMedications,
 ];
 

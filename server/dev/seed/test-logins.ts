@@ -36,3 +36,15 @@ export const SEED_ELDER_IDS = {
   malee: '00000000-0000-4000-8000-000000000011',
   somchai: '00000000-0000-4000-8000-000000000012',
 };
+
+/** The relative login's bookings. The carer login has `live`, `confirmed`, `closed` and the offer. */
+export const SEED_BOOKING_IDS = {
+  live: '00000000-0000-4000-8000-000000000021',
+  confirmed: '00000000-0000-4000-8000-000000000022',
+  awaitingDeposit: '00000000-0000-4000-8000-000000000023',
+  offered: '00000000-0000-4000-8000-000000000024',
+  declined: '00000000-0000-4000-8000-000000000025',
+  awaitingBalance: '00000000-0000-4000-8000-000000000026',
+  closed: '00000000-0000-4000-8000-000000000027',
+  cancelled: '00000000-0000-4000-8000-000000000028',
+};
