@@ -5,20 +5,24 @@ import type { Transaction } from '../database/transaction.js';
 import type { Encrypted } from '../encryption/cipher.js';
 
 /** How one table's rows about a subject, an elder or an account, are exported and erased. */
-export interface DataRule<Table extends PgTable = PgTable> {
-  table: Table;
+export interface DataRule<ColumnName = string, Values = Record<string, unknown>> {
+  table: PgTable;
   getCondition: (subjectId: string) => SQL;
   /** Only these columns are exported, so a new column stays private until it is listed. */
-  exportedColumns: (keyof Table['$inferSelect'] & string)[];
+  exportedColumns: ColumnName[];
   /** `keep` is for rows that hold nothing personal once the subject is anonymous. */
-  erasure: 'delete' | 'keep' | Partial<Table['$inferInsert']>;
+  erasure: 'delete' | 'keep' | Values;
 }
 
 /** Rows by table name. */
-export type ExportedTables = Record<string, Record<string, unknown>[]>;
+type ExportedTables = Record<string, Record<string, unknown>[]>;
 
 /** Checks the column names and values of `rule` against its table. */
-export function defineDataRule<Table extends PgTable>(rule: DataRule<Table>): DataRule {
+export function defineDataRule<Table extends PgTable>(
+  rule: DataRule<keyof Table['$inferSelect'] & string, Partial<Table['$inferInsert']>> & {
+    table: Table;
+  },
+): DataRule {
   return rule;
 }
 

@@ -107,12 +107,12 @@ export const family = {
       message:
         'The health profile, medicines and visit reports are erased for everyone in the family. This can’t be undone.',
       done: 'Profile deleted',
+      blockedTitle: 'This profile can’t be deleted yet',
       seeBookings: 'See bookings',
     },
   },
   members: {
     title: 'Family',
-    linkedAccounts: 'Linked accounts',
     self: '{{name}} (you)',
     manager: 'Manages the profile',
     linkedOn: 'Linked {{date}}',
@@ -157,7 +157,6 @@ export const family = {
     linked: '{{name}} is now linked',
     linkedMessage: 'They can now see the profile, book care and follow visits.',
     showAnother: 'Invite another relative',
-    notManager: 'Someone else manages this profile',
   },
   scan: {
     claimTitle: 'Find my profile',
@@ -178,7 +177,6 @@ export const family = {
     refused: 'The camera is turned off for Klaijai. Type the code instead.',
     openSettings: 'Open settings',
     foreignQr: 'This isn’t a Klaijai QR code. Scan the one shown in the Klaijai app.',
-    checking: 'Checking the code',
     scanAgain: 'Scan again',
     confirm: {
       relative: {

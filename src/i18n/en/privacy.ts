@@ -24,7 +24,6 @@ export const privacy = {
   },
   withdraw: {
     label: 'Withdraw consent',
-    hint: 'Erases the health profile',
     title: 'Erase {{name}}’s health profile?',
     message:
       'Conditions, drug allergies, blood group, self-care and devices are erased for everyone, and carers won’t see them. Medicines and visit reports stay until you delete the whole profile.',
@@ -89,7 +88,7 @@ export const privacy = {
       },
       payments: {
         title: 'Payment records are kept',
-        body: 'Without your name or number.',
+        body: 'Without your name or number, so wait for any refund first.',
       },
     },
     submit: 'Delete my account',

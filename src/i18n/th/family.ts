@@ -104,12 +104,12 @@ export const family: typeof en = {
       title: 'ลบโปรไฟล์ของ {{name}} ใช่ไหม',
       message: 'ข้อมูลสุขภาพ ยา และรายงานการดูแลจะถูกลบสำหรับทุกคนในครอบครัว และกู้คืนไม่ได้',
       done: 'ลบโปรไฟล์แล้ว',
+      blockedTitle: 'ยังลบโปรไฟล์นี้ไม่ได้',
       seeBookings: 'ดูการจอง',
     },
   },
   members: {
     title: 'ครอบครัว',
-    linkedAccounts: 'บัญชีที่เชื่อมกัน',
     self: '{{name}} (คุณ)',
     manager: 'ผู้จัดการโปรไฟล์',
     linkedOn: 'เชื่อมเมื่อ {{date}}',
@@ -152,7 +152,6 @@ export const family: typeof en = {
     linked: 'เชื่อมบัญชีกับ {{name}} แล้ว',
     linkedMessage: 'ตอนนี้ดูโปรไฟล์ จองผู้ดูแล และติดตามการดูแลได้แล้ว',
     showAnother: 'เชิญญาติอีกคน',
-    notManager: 'มีคนอื่นจัดการโปรไฟล์นี้อยู่',
   },
   scan: {
     claimTitle: 'ค้นหาโปรไฟล์ของฉัน',
@@ -171,7 +170,6 @@ export const family: typeof en = {
     refused: 'ใกล้ใจไม่ได้รับอนุญาตให้ใช้กล้อง พิมพ์รหัสแทนได้เลย',
     openSettings: 'เปิดการตั้งค่า',
     foreignQr: 'QR นี้ไม่ใช่ของใกล้ใจ กรุณาสแกน QR ที่แสดงในแอปใกล้ใจ',
-    checking: 'กำลังตรวจสอบรหัส',
     scanAgain: 'สแกนอีกครั้ง',
     confirm: {
       relative: {

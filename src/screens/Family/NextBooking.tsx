@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 import type { BookingSummary } from '../../api/generated';
 import { HeroCard, Stack, Text } from '../../components';
 import { useTheme } from '../../theme';
+import { NextJobCard } from '../Booking/NextJobCard';
 
 interface NextBookingProps {
   booking: BookingSummary | null;
 }
 
-export function NextBooking({ booking }: NextBookingProps): ReactElement | null {
+export function NextBooking({ booking }: NextBookingProps): ReactElement {
   const { t } = useTranslation();
   const { isElder } = useTheme();
   if (booking) {
-    return null;
+    return <NextJobCard booking={booking} />;
   }
   return (
     <HeroCard>

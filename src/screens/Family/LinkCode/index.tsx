@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useGetFamilyQuery, useIssueLinkCodeMutation } from '../../../api/generated';
+import type { Family, LinkCodeKind } from '../../../api/generated';
+import {
+  Button,
+  Notice,
+  QueryError,
+  QueryView,
+  Screen,
+  Skeleton,
+  StatusDisc,
+  Text,
+} from '../../../components';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import type { ScreenProps } from '../../../navigation/types';
+import { ElderGate } from '../ElderGate';
+import { AskManagerNotice } from '../Members/MemberList';
+import { CodeCard } from './CodeCard';
+
+interface InvitationProps {
+  elderId: string;
+  kind: LinkCodeKind;
+}
+
+interface LinkedResultProps {
+  name: string;
+  onInviteAgain?: () => void;
+}
+
+const skeleton = <Skeleton heroHeight={400} cardCount={0} />;
+
+function LinkedResult({ name, onInviteAgain }: LinkedResultProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const title = t('family.code.linked', { name });
+  useAnnouncement(title);
+  return (
+    <>
+      <StatusDisc
+        icon="check"
+        tone="success"
+        title={title}
+        message={t('family.code.linkedMessage')}
+      />
+      <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      {onInviteAgain && (
+        <Button label={t('family.code.showAnother')} variant="secondary" onPress={onInviteAgain} />
+      )}
+    </>
+  );
+}
+
+function CurrentCode({
+  elderId,
+  kind,
+  family,
+}: InvitationProps & { family: Family }): ReactElement {
+  const { t } = useTranslation();
+  const [issueLinkCode, { data: linkCode, error, isLoading }] = useIssueLinkCodeMutation();
+  const [isManager] = useState(family.codeKinds.includes(kind));
+  const issueCode = useCallback(
+    () => void issueLinkCode({ elderId, body: { kind } }),
+    [issueLinkCode, elderId, kind],
+  );
+  useEffect(() => {
+    if (isManager) {
+      issueCode();
+    }
+  }, [isManager, issueCode]);
+
+  if (!isManager) {
+    return <AskManagerNotice family={family} />;
+  }
+  if (!linkCode) {
+    return error ? (
+      <QueryError query={{ error, isFetching: isLoading, refetch: issueCode }} />
+    ) : (
+      skeleton
+    );
+  }
+  const newMember = family.members.find(({ linkedAt }) => linkedAt > linkCode.issuedAt);
+  return newMember ? (
+    <LinkedResult
+      name={newMember.displayName}
+      onInviteAgain={kind === 'link' ? issueCode : undefined}
+    />
+  ) : (
+    <>
+      <Text align="center">{t(`family.code.instructions.${kind}`)}</Text>
+      <CodeCard linkCode={linkCode} onExpire={issueCode} />
+      <Notice tone="neutral" icon="lock" message={t('family.code.warning')} />
+    </>
+  );
+}
+
+function Invitation({ elderId, kind, title }: InvitationProps & { title: string }): ReactElement {
+  const query = useGetFamilyQuery({ elderId });
+  return (
+    <Screen title={title} subtitle={query.currentData?.elderName}>
+      <QueryView query={query} skeleton={skeleton}>
+        {family => <CurrentCode elderId={elderId} kind={kind} family={family} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+export function LinkCodeScreen({ route }: ScreenProps<'LinkCode'>): ReactElement {
+  const { t } = useTranslation();
+  const { role } = useCurrentUser();
+  const kind = route.params?.kind === 'claim' ? 'claim' : 'link';
+  const title = t(role === 'elder' ? 'home.elder.myQr' : `family.members.invite.${kind}`);
+  return (
+    <ElderGate title={title} elderId={route.params?.elderId}>
+      {elderId => <Invitation elderId={elderId} kind={kind} title={title} />}
+    </ElderGate>
+  );
+}
