@@ -25,7 +25,7 @@ it('selects no elder for a new account', async () => {
 it("returns the first elder's next booking and today's doses", async () => {
   const family = await createFamily(server);
   const booking = await insertBooking(server, family);
-  await postMedication(server, family);
+  await postMedication(server, family, { times: ['18:00'] });
 
   const { selected } = await getHome(family.relative);
 

@@ -20,6 +20,7 @@ import { useOpenTarget } from '../../../navigation/useOpenTarget';
 import { getShortName } from '../../../utils/shortName';
 import { HomeWelcome } from '../../Family/HomeWelcome';
 import { NextBooking } from '../../Family/NextBooking';
+import { ElderDoseCard } from '../../Medication/components';
 import { NotificationBell } from '../../Notifications/NotificationBell';
 import { NotificationPermissionBanner } from '../../Notifications/NotificationPermissionBanner';
 
@@ -49,6 +50,7 @@ function OwnDay({ elder: { id: elderId }, nextBooking, dayDoses }: ElderDay): Re
   return (
     <>
       <NextBooking booking={nextBooking} />
+      <ElderDoseCard elderId={elderId} dayDoses={dayDoses} />
       <Grid>
         <ActionTile
           label={t('home.elder.book')}

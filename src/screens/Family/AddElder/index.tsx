@@ -2,9 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { createId } from '../../../api/createId';
 import { getApiError } from '../../../api/errors';
-import { useCreateElderMutation } from '../../../api/generated';
 import {
   Button,
   ConfirmDialog,
@@ -20,16 +18,16 @@ import type { ScreenProps } from '../../../navigation/types';
 import { HealthErrorSummary, SectionFields } from '../ElderForm';
 import { EMPTY_VALUES, SECTIONS, toElderFields, type Section } from '../ElderForm/formValues';
 import { setServerErrors, useElderForm } from '../ElderForm/useElderForm';
+import { useCreateElder } from './useCreateElder';
 
 export function AddElderScreen({ navigation }: ScreenProps<'AddElder'>): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
   const { role } = useCurrentUser();
   const { selectElder } = useSelectedElder();
-  const [id] = useState(createId);
   const [section, setSection] = useState<Section>('about');
   const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
-  const [createElder, { isLoading, error }] = useCreateElderMutation();
+  const { elderId, createElder, isLoading, error } = useCreateElder();
   const form = useElderForm(section, EMPTY_VALUES);
   const { dialog, allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
   const scrollRef = useRef<ScrollView>(null);
@@ -46,14 +44,13 @@ export function AddElderScreen({ navigation }: ScreenProps<'AddElder'>): ReactEl
   }
 
   async function saveElder(includesHealth: boolean): Promise<void> {
-    const fields = toElderFields(form.getValues(), includesHealth);
-    const result = await createElder({ newElder: { id, ...fields } });
+    const result = await createElder(toElderFields(form.getValues(), includesHealth));
     setIsConfirmingSkip(false);
     if (result.error) {
       setSection(setServerErrors(result.error, form) ?? section);
       return;
     }
-    selectElder(id);
+    selectElder(elderId);
     toast.showSuccess(t('family.form.saved'));
     allowLeaving();
     navigation.goBack();

@@ -9,6 +9,7 @@ import { getShortName } from '../../../utils/shortName';
 import { ElderSwitcher } from '../../Family/ElderSwitcher';
 import { HomeWelcome } from '../../Family/HomeWelcome';
 import { NextBooking } from '../../Family/NextBooking';
+import { TodayDoses } from '../../Medication/components';
 import { NotificationPermissionBanner } from '../../Notifications/NotificationPermissionBanner';
 import { HomeHeader } from './HomeHeader';
 import { Shortcuts } from './Shortcuts';
@@ -41,6 +42,7 @@ function SelectedElderDay({ elder, nextBooking, dayDoses }: ElderDay): ReactElem
     <>
       <NextBooking booking={nextBooking} />
       <Shortcuts elderId={elder.id} />
+      <TodayDoses elderId={elder.id} dayDoses={dayDoses} />
       <Button
         label={t('home.bookFor', { name: getShortName(elder.name, names) })}
         icon="plus"
