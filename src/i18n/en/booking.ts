@@ -25,16 +25,21 @@ export const booking = {
     upcoming: 'Upcoming',
     past: 'Past',
     paymentHistory: 'Payment history',
-    emptyUpcomingTitle: 'No visits planned',
-    emptyUpcomingMessage: 'Book a verified carer for a visit at home or a trip to the hospital.',
-    emptyPastTitle: 'No past bookings',
-    emptyPastMessage: 'Finished and cancelled bookings will be kept here.',
-    amountDue: '{{amount}} to pay',
+    empty: {
+      upcoming: {
+        title: 'No visits planned',
+        message: 'Book a verified carer for a visit at home or a trip to the hospital.',
+      },
+      past: {
+        title: 'No past bookings',
+        message: 'Finished and cancelled bookings will be kept here.',
+      },
+    },
     awaitingReview: 'Not reviewed yet',
+    newBooking: 'New booking',
   },
   detail: {
     title: 'Booking',
-    reference: 'Booking {{reference}}',
     headline: {
       searching: 'Looking for a carer',
       offered: 'Waiting for a reply',
@@ -42,6 +47,7 @@ export const booking = {
       accepted: '{{name}} accepted',
       confirmed: 'You’re all set',
       finished: 'The visit is complete',
+      late: 'Waiting for your carer',
     },
     cancelled: 'Booking cancelled',
     cancelledBy: 'Cancelled by {{name}}',
@@ -73,7 +79,6 @@ export const booking = {
       'Your booking still stands. Please check the appointment with the hospital.',
     endedByStaff: 'Our staff ended this visit',
     payBy: 'Pay by {{time}}',
-    depositDue: 'Without the deposit, the booking is cancelled.',
     slipUnderReview: 'Our staff are checking it. There is nothing more to do.',
     slipRejected: 'Open the payment to see why and upload a new slip.',
     overdue: 'You can still pay it in the usual way.',
@@ -88,8 +93,13 @@ export const booking = {
     payments: 'Payments and receipts',
     report: 'Visit report',
     reportHint: 'What your carer noted',
-    viewCarer: 'See the profile of {{name}}',
     yourReview: 'Your review',
+    viewCarer: 'Opens the carer’s profile',
+    slipReceived: 'We have your slip',
+    timeLeft: {
+      deposit: '{{remainingTime}} left. After that, the booking is cancelled.',
+      balance: '{{remainingTime}} left',
+    },
   },
   facts: {
     title: 'Details',
@@ -101,10 +111,10 @@ export const booking = {
     pickup: 'Pick-up',
     hospital: 'Hospital',
     department: 'Department',
-    carer: 'Carer',
     requirements: 'Requirements',
     bookedBy: 'Booked by',
     reference: 'Reference',
+    deletedAccount: 'A former member',
   },
   price: {
     title: 'Price',
@@ -165,7 +175,6 @@ export const booking = {
   },
   rematch: {
     requested: 'Request updated',
-    ask: 'Ask {{name}}',
     keepLooking: 'Keep looking',
     showCarers: 'Show carers',
   },

@@ -1,5 +1,4 @@
 export const bookingWizard = {
-  progress: 'Step {{current}} of {{total}}',
   serviceFor: '{{service}} for {{name}}',
   noElderTitle: 'Who needs care?',
   noElderMessage: 'Add their profile once, then book in a minute.',
@@ -9,7 +8,6 @@ export const bookingWizard = {
     elder: 'Who is it for?',
     home_care: 'A carer comes to the home for a morning, an afternoon, an evening or a full day.',
     escort: 'A carer goes along to the appointment, from pick-up to drop-off at home.',
-    required: 'Choose a service',
     verified: 'Every carer is screened and identity-checked.',
     live: 'You can follow each step of the visit live.',
     payLater: 'You pay nothing until a carer accepts.',
@@ -33,7 +31,6 @@ export const bookingWizard = {
     viewExisting: 'See that booking',
     dateRequired: 'Choose a date',
     timeRequired: 'Choose a time',
-    timeUnavailable: 'Choose another time',
     hospitalRequired: 'Choose the hospital',
     departmentRequired: 'Choose the department',
   },
@@ -60,7 +57,6 @@ export const bookingWizard = {
     count_other: '{{count}} carers are free',
     filters: 'Change requirements',
     bestMatch: 'Best match',
-    chosen: 'Your choice',
     visitedBefore: 'Visited before',
     continueBestMatch: 'Continue with best match',
     continueWith: 'Continue with {{name}}',
@@ -76,14 +72,14 @@ export const bookingWizard = {
       language: '{{carers}} if you add {{value}}',
       other: '{{carers}} if you choose {{value}}',
     },
+    cappedCount: 'Over {{count}} carers are free',
+    cappedCarerCount: 'Over {{count}} carers',
   },
   summary: {
     title: 'Check and send',
     bestMatchHint: 'We ask the best-rated carer first, then the next.',
     health: 'What the carer will see',
     healthHint: 'Shared only after a carer accepts, until the visit ends.',
-    noHealth: 'There is no health profile yet. Adding one helps the carer prepare.',
-    editProfile: 'Open the profile',
     submit: 'Send booking request',
     nothingNow: 'Nothing to pay now',
     sent: 'Request sent',
@@ -93,5 +89,6 @@ export const bookingWizard = {
     priceChangedMessage:
       'It is now {{price}}, with a {{deposit}} deposit. Nothing has been booked yet.',
     acceptPrice: 'Book for {{price}}',
+    editHealth: 'Update the health profile',
   },
 };

@@ -26,16 +26,21 @@ export const booking: typeof en = {
     upcoming: 'กำลังจะมาถึง',
     past: 'ที่ผ่านมา',
     paymentHistory: 'ประวัติการชำระเงิน',
-    emptyUpcomingTitle: 'ยังไม่มีนัดดูแล',
-    emptyUpcomingMessage: 'จองผู้ดูแลที่ผ่านการตรวจสอบแล้ว ให้มาดูแลที่บ้านหรือพาไปโรงพยาบาล',
-    emptyPastTitle: 'ยังไม่มีประวัติการจอง',
-    emptyPastMessage: 'การจองที่เสร็จสิ้นหรือยกเลิกแล้วจะอยู่ที่นี่',
-    amountDue: 'รอชำระ {{amount}}',
+    empty: {
+      upcoming: {
+        title: 'ยังไม่มีนัดดูแล',
+        message: 'จองผู้ดูแลที่ผ่านการตรวจสอบแล้ว ให้มาดูแลที่บ้านหรือพาไปโรงพยาบาล',
+      },
+      past: {
+        title: 'ยังไม่มีประวัติการจอง',
+        message: 'การจองที่เสร็จสิ้นหรือยกเลิกแล้วจะอยู่ที่นี่',
+      },
+    },
     awaitingReview: 'ยังไม่ได้รีวิว',
+    newBooking: 'จองใหม่',
   },
   detail: {
     title: 'การจอง',
-    reference: 'การจอง {{reference}}',
     headline: {
       searching: 'กำลังหาผู้ดูแล',
       offered: 'รอผู้ดูแลตอบรับ',
@@ -43,6 +48,7 @@ export const booking: typeof en = {
       accepted: 'คุณ{{name}} รับงานแล้ว',
       confirmed: 'ทุกอย่างพร้อมแล้ว',
       finished: 'การดูแลเสร็จสิ้นแล้ว',
+      late: 'กำลังรอผู้ดูแล',
     },
     cancelled: 'การจองถูกยกเลิกแล้ว',
     cancelledBy: 'ยกเลิกโดย {{name}}',
@@ -72,7 +78,6 @@ export const booking: typeof en = {
     hospitalInactiveMessage: 'การจองของคุณยังคงอยู่ กรุณาตรวจสอบนัดกับโรงพยาบาลอีกครั้ง',
     endedByStaff: 'เจ้าหน้าที่เป็นผู้ปิดงานนี้',
     payBy: 'ชำระภายใน {{time}}',
-    depositDue: 'หากไม่ชำระมัดจำ การจองจะถูกยกเลิก',
     slipUnderReview: 'เจ้าหน้าที่กำลังตรวจสอบ คุณไม่ต้องทำอะไรเพิ่ม',
     slipRejected: 'เปิดหน้าชำระเงินเพื่อดูเหตุผลและส่งสลิปใหม่',
     overdue: 'คุณยังชำระได้ตามปกติ',
@@ -87,8 +92,13 @@ export const booking: typeof en = {
     payments: 'การชำระเงินและใบเสร็จ',
     report: 'รายงานการดูแล',
     reportHint: 'สิ่งที่ผู้ดูแลบันทึกไว้',
-    viewCarer: 'ดูประวัติของคุณ{{name}}',
     yourReview: 'รีวิวของคุณ',
+    viewCarer: 'เปิดดูประวัติผู้ดูแล',
+    slipReceived: 'ได้รับสลิปแล้ว',
+    timeLeft: {
+      deposit: 'เหลือเวลา {{remainingTime}} หากเลยกำหนด การจองจะถูกยกเลิก',
+      balance: 'เหลือเวลา {{remainingTime}}',
+    },
   },
   facts: {
     title: 'รายละเอียด',
@@ -100,10 +110,10 @@ export const booking: typeof en = {
     pickup: 'เวลาไปรับ',
     hospital: 'โรงพยาบาล',
     department: 'แผนก',
-    carer: 'ผู้ดูแล',
     requirements: 'เงื่อนไข',
     bookedBy: 'ผู้จอง',
     reference: 'เลขที่การจอง',
+    deletedAccount: 'ผู้ใช้ที่ลบบัญชีแล้ว',
   },
   price: {
     title: 'ค่าบริการ',
@@ -162,7 +172,6 @@ export const booking: typeof en = {
   },
   rematch: {
     requested: 'ปรับคำขอแล้ว',
-    ask: 'ส่งคำขอถึงคุณ{{name}}',
     keepLooking: 'ให้หาต่อไป',
     showCarers: 'ดูรายชื่อผู้ดูแล',
   },

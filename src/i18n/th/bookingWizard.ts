@@ -1,7 +1,6 @@
 import type { bookingWizard as en } from '../en/bookingWizard';
 
 export const bookingWizard: typeof en = {
-  progress: 'ขั้นตอน {{current}} จาก {{total}}',
   serviceFor: '{{service}} · {{name}}',
   noElderTitle: 'ต้องการให้ดูแลใคร',
   noElderMessage: 'เพิ่มข้อมูลผู้สูงอายุครั้งเดียว แล้วจองได้ทันที',
@@ -11,7 +10,6 @@ export const bookingWizard: typeof en = {
     elder: 'จองให้ใคร',
     home_care: 'ผู้ดูแลมาที่บ้าน เลือกได้ทั้งช่วงเช้า บ่าย เย็น หรือเต็มวัน',
     escort: 'ผู้ดูแลไปรับที่บ้าน พาพบแพทย์ รับยา และส่งกลับถึงบ้าน',
-    required: 'กรุณาเลือกบริการ',
     verified: 'ผู้ดูแลทุกคนผ่านการคัดกรองและยืนยันตัวตนแล้ว',
     live: 'ติดตามการดูแลได้ทุกขั้นตอน',
     payLater: 'ยังไม่ต้องชำระเงินจนกว่าผู้ดูแลจะรับงาน',
@@ -34,7 +32,6 @@ export const bookingWizard: typeof en = {
     viewExisting: 'ดูการจองนั้น',
     dateRequired: 'กรุณาเลือกวันที่',
     timeRequired: 'กรุณาเลือกเวลา',
-    timeUnavailable: 'กรุณาเลือกเวลาอื่น',
     hospitalRequired: 'กรุณาเลือกโรงพยาบาล',
     departmentRequired: 'กรุณาเลือกแผนก',
   },
@@ -61,7 +58,6 @@ export const bookingWizard: typeof en = {
     count_other: 'มีผู้ดูแลว่าง {{count}} คน',
     filters: 'ปรับเงื่อนไข',
     bestMatch: 'เหมาะที่สุด',
-    chosen: 'คุณเลือก',
     visitedBefore: 'เคยมาดูแล',
     continueBestMatch: 'ให้เราเลือกคนที่เหมาะที่สุด',
     continueWith: 'เลือกคุณ{{name}}',
@@ -77,14 +73,14 @@ export const bookingWizard: typeof en = {
       language: 'พบ {{carers}} หากเพิ่ม “{{value}}”',
       other: 'พบ {{carers}} หากเลือก “{{value}}”',
     },
+    cappedCount: 'มีผู้ดูแลว่างกว่า {{count}} คน',
+    cappedCarerCount: 'กว่า {{count}} คน',
   },
   summary: {
     title: 'ตรวจสอบและส่งคำขอ',
     bestMatchHint: 'เราจะถามผู้ดูแลที่คะแนนสูงสุดก่อน แล้วจึงถามคนถัดไป',
     health: 'ข้อมูลสุขภาพที่ผู้ดูแลจะเห็น',
     healthHint: 'ผู้ดูแลจะเห็นหลังรับงาน จนกว่าการดูแลจะเสร็จสิ้นเท่านั้น',
-    noHealth: 'ยังไม่มีข้อมูลสุขภาพ หากเพิ่มไว้จะช่วยให้ผู้ดูแลเตรียมตัวได้ดีขึ้น',
-    editProfile: 'เปิดข้อมูลผู้สูงอายุ',
     submit: 'ส่งคำขอจอง',
     nothingNow: 'ยังไม่ต้องชำระตอนนี้',
     sent: 'ส่งคำขอจองแล้ว',
@@ -93,5 +89,6 @@ export const bookingWizard: typeof en = {
     priceChangedTitle: 'ค่าบริการมีการเปลี่ยนแปลง',
     priceChangedMessage: 'ค่าบริการใหม่คือ {{price}} มัดจำ {{deposit}} ขณะนี้ยังไม่ได้ทำการจอง',
     acceptPrice: 'จองในราคา {{price}}',
+    editHealth: 'แก้ไขข้อมูลสุขภาพ',
   },
 };

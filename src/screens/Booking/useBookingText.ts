@@ -12,7 +12,7 @@ interface Schedule {
   appointmentTime?: string | null;
 }
 
-interface HospitalNames {
+export interface HospitalNames {
   nameTh: string;
   nameEn: string | null;
 }

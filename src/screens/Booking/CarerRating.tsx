@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CarerProfile } from '../../api/generated';
+import { AverageRating, Pill } from '../../components';
+
+interface CarerRatingProps {
+  carer: Pick<CarerProfile, 'ratingAverage' | 'ratingCount'>;
+  hasCount?: boolean;
+}
+
+/** The average rating, or "New" for a carer without reviews. */
+export function CarerRating({ carer, hasCount = true }: CarerRatingProps): ReactElement {
+  const { t } = useTranslation();
+  return carer.ratingCount === 0 ? (
+    <Pill tone="teal" label={t('booking.newCarer')} />
+  ) : (
+    <AverageRating
+      rating={carer.ratingAverage}
+      reviewCount={hasCount ? carer.ratingCount : undefined}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CarerSearch } from '../CarerSearch';
+import { getChangedFields } from '../CarerSearch/searchChange';
+import { useBookingText } from '../useBookingText';
+import { getJob, useWizard } from './draft';
+import type { StepProps } from './draft';
+import { useStepHeader } from './useStepHeader';
+
+export function CarersStep({ navigation }: StepProps<'Carers'>): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatSchedule } = useBookingText();
+  const { elder, draft, updateDraft } = useWizard();
+  const job = getJob(elder.id, draft);
+  const stepHeader = useStepHeader('Carers', job && formatSchedule(job));
+  if (!job) {
+    return null;
+  }
+
+  const { traits, languages, preferredCarerId } = draft;
+  return (
+    <CarerSearch
+      {...stepHeader}
+      search={{ ...job, traits, languages, preferredCarerId }}
+      keepLookingLabel={t('booking.wizard.carers.continueAnyway')}
+      onEditRequirements={navigation.goBack}
+      onApplyChange={change => updateDraft(getChangedFields(draft, change))}
+      onChoose={carer => navigation.navigate('Summary', { carer })}
+    />
+  );
+}

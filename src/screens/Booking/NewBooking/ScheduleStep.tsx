@@ -1,0 +1,115 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getApiError } from '../../../api/errors';
+import { useGetBookingQuoteQuery } from '../../../api/generated';
+import { Button, QueryView, Screen, SelectField, Skeleton } from '../../../components';
+import { useCodeOptions } from '../../../hooks/useCodeOptions';
+import { useFormat } from '../../../hooks/useFormat';
+import { formatBaht } from '../../../utils/text';
+import { RefusalNotice } from '../RefusalNotice';
+import { ScheduleFields } from '../ScheduleFields';
+import { useBookingOptions } from '../useBookingOptions';
+import { useBookingText } from '../useBookingText';
+import { getJob, useWizard } from './draft';
+import type { BookingDraft, StepProps } from './draft';
+import { FooterSummary } from './FooterSummary';
+import { HospitalField } from './HospitalField';
+import { findLowestPrice } from './prices';
+import { useStepHeader } from './useStepHeader';
+
+function findMissingField(
+  draft: BookingDraft,
+): 'date' | 'time' | 'hospital' | 'department' | undefined {
+  if (!draft.date) {
+    return 'date';
+  }
+  if (draft.service === 'home_care') {
+    return draft.slot ? undefined : 'time';
+  }
+  if (!draft.appointmentTime) {
+    return 'time';
+  }
+  if (!draft.hospital) {
+    return 'hospital';
+  }
+  return draft.department ? undefined : 'department';
+}
+
+export function ScheduleStep({ navigation }: StepProps<'Schedule'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormat();
+  const { formatSchedule } = useBookingText();
+  const { elder, draft, updateDraft } = useWizard();
+  const stepHeader = useStepHeader('Schedule');
+  const departmentOptions = useCodeOptions('department');
+  const optionsQuery = useBookingOptions({ elderId: elder.id, date: draft.date });
+  const job = getJob(elder.id, draft);
+  // The quote is also the server's check of the lead time and of overlaps.
+  const quoteQuery = useGetBookingQuoteQuery(job ?? skipToken);
+
+  const options = optionsQuery.currentData;
+  const refusal = job && !quoteQuery.isFetching ? quoteQuery.error : undefined;
+  const quote = refusal ? undefined : quoteQuery.currentData;
+  const missingField = findMissingField(draft);
+  const retryAction = { label: t('common.retry'), onPress: quoteQuery.refetch };
+
+  const footer = (
+    <>
+      <RefusalNotice error={refusal} action={getApiError(refusal) ? undefined : retryAction} />
+      {job && options && !refusal && (
+        <FooterSummary
+          label={formatSchedule(job)}
+          price={t('booking.price.from', {
+            amount: formatBaht(findLowestPrice(options, { service: job.service, slot: job.slot })),
+          })}
+        />
+      )}
+      <Button
+        label={t('common.continue')}
+        isLoading={!missingField && !quote && !refusal}
+        isDisabled={Boolean(refusal)}
+        disabledReason={
+          missingField && !refusal
+            ? t(`booking.wizard.schedule.${missingField}Required`)
+            : undefined
+        }
+        onPress={() => navigation.navigate('Requirements')}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      {...stepHeader}
+      title={t(`booking.wizard.schedule.title.${draft.service}`)}
+      footer={footer}
+    >
+      <QueryView query={optionsQuery} skeleton={<Skeleton heroHeight={340} cardCount={1} />}>
+        {loadedOptions => (
+          <ScheduleFields
+            service={draft.service}
+            options={loadedOptions}
+            value={draft}
+            timeHint={
+              quote && t('booking.wizard.schedule.pickup', { time: formatTime(quote.startsAt) })
+            }
+            onChange={updateDraft}
+          />
+        )}
+      </QueryView>
+      {draft.service === 'escort' && (
+        <>
+          <HospitalField />
+          <SelectField
+            label={t('booking.facts.department')}
+            options={departmentOptions}
+            value={draft.department}
+            onChange={department => updateDraft({ department })}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
