@@ -27,6 +27,7 @@ interface NoticeProps {
   trailing?: ReactNode;
   /** Has the screen reader speak the notice when it appears. */
   isAlert?: boolean;
+  children?: ReactNode;
 }
 
 export function Notice({
@@ -37,6 +38,7 @@ export function Notice({
   action,
   trailing,
   isAlert = false,
+  children,
 }: NoticeProps): ReactElement {
   const { touchTarget, isStacked, getFontStyle } = useTheme();
   const { foreground, background } = tones[tone];
@@ -62,6 +64,7 @@ export function Notice({
             {message}
           </Text>
         ) : null}
+        {children}
         {isStacked && trailing}
         {action && (
           <Touchable onPress={action.onPress} style={[styles.action, { minHeight: touchTarget }]}>
