@@ -2,6 +2,7 @@ import { Router } from 'express';
 
 import { createAccountHandlers, createAccountTables } from './account';
 import { createNotificationHandlers, createNotificationTables } from './notifications';
+import { createBookingHandlers, createBookingTables } from './booking';
 import { createFamilyHandlers, createFamilyTables } from './family';
 import { createMedicationHandlers, createMedicationTables } from './medication';
 
@@ -10,6 +11,7 @@ export function createTables() {
     ...createAccountTables(),
     ...createNotificationTables(),
     ...createFamilyTables(),
+    ...createBookingTables(),
     ...createMedicationTables(),
   };
 }
@@ -21,6 +23,7 @@ export function createHandlers(tables: Tables): Router {
   router.use(createAccountHandlers(tables));
   router.use(createNotificationHandlers(tables));
   router.use(createFamilyHandlers(tables));
+  router.use(createBookingHandlers(tables));
   router.use(createMedicationHandlers(tables));
   return router;
 }

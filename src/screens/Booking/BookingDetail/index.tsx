@@ -11,6 +11,7 @@ import { useTheme } from '../../../theme';
 import { getShortName } from '../../../utils/shortName';
 import { joinDetails } from '../../../utils/text';
 import { NotificationPermissionBanner } from '../../Notifications/NotificationPermissionBanner';
+import { RefundCard } from '../../Payment/RefundCard';
 import { BookingFacts } from '../BookingFacts';
 import { BookingLoader } from '../BookingLoader';
 import { CancelBookingDialog } from '../CancelBookingDialog';
@@ -39,7 +40,7 @@ function BookingView({ booking, query }: BookingViewProps): ReactElement {
   const [isCancelling, setIsCancelling] = useState(false);
   useBookingRoom(booking.id, query.refetch);
 
-  const { status, elder, carer, matching, reschedule, review } = booking;
+  const { status, elder, carer, matching, reschedule, refund, review } = booking;
   const isCancelled = status === 'cancelled';
   const expectsUpdates = booking.actions.canCancel || status === 'in_progress';
 
@@ -62,6 +63,7 @@ function BookingView({ booking, query }: BookingViewProps): ReactElement {
       {reschedule && (
         <RescheduleCard key={reschedule.id} bookingId={booking.id} reschedule={reschedule} />
       )}
+      {refund && <RefundCard refund={refund} />}
       {carer && !isCancelled && <CarerCard carer={carer} />}
       <Timeline booking={booking} />
       {expectsUpdates && <NotificationPermissionBanner />}
