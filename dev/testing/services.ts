@@ -37,6 +37,7 @@ function createKeyboard() {
       emitter.on(code, listener);
       return () => void emitter.off(code, listener);
     },
+    enableSpaceOnChoices: () => () => undefined,
     pressKey: (code: string) => void emitter.emit(code),
   };
 }

@@ -184,6 +184,8 @@ export interface KeyboardService {
    * auto-repeat, typing in a field, and presses while a dialog is open.
    */
   subscribe(code: string, listener: () => void): Unsubscribe;
+  /** Makes Space press the focused checkbox or radio button. */
+  enableSpaceOnChoices(): Unsubscribe;
 }
 
 export interface PickedDocument {

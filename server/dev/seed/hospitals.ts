@@ -1,5 +1,7 @@
+import { eq } from 'drizzle-orm';
 import type { Province } from '../../src/codes/province.codes.js';
 import type { Transaction } from '../../src/database/transaction.js';
+import { getHospitalNameKey } from '../../src/hospitals/hospital-name.js';
 import { hospitals } from '../../src/hospitals/hospitals.tables.js';
 
 export const SEED_HOSPITAL_IDS = {
@@ -44,13 +46,14 @@ const SEED_HOSPITALS: SeedHospital[] = [
   ['หาดใหญ่', 'Hat Yai', 'TH-90'],
 ];
 
+/** Reuses the hospitals of a list that was imported before the first start. */
 export async function seedHospitals({ database }: Transaction): Promise<void> {
-  await database.insert(hospitals).values(
-    SEED_HOSPITALS.map(([nameTh, nameEn, province, id]) => ({
-      id,
-      nameTh: `โรงพยาบาล${nameTh}`,
-      nameEn: `${nameEn} Hospital`,
-      province,
-    })),
-  );
+  const storedHospitals = await database.select().from(hospitals);
+  for (const [nameTh, nameEn, province, id] of SEED_HOSPITALS) {
+    const hospital = { id, nameTh: `โรงพยาบาล${nameTh}`, nameEn: `${nameEn} Hospital`, province };
+    const nameKey = getHospitalNameKey(hospital);
+    const stored = storedHospitals.find(other => getHospitalNameKey(other) === nameKey);
+    if (!stored) await database.insert(hospitals).values(hospital);
+    else if (id) await database.update(hospitals).set({ id }).where(eq(hospitals.id, stored.id));
+  }
 }

@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
+import { UNSTARTED_STATUSES } from '../bookings/bookings.codes.js';
 import type { Context } from '../context.js';
-import { UPCOMING_STATUSES } from '../hospitals/hospitals.service.js';
 import { addHours, addMinutes, getThaiDate, shiftDate } from '../time/thai-time.js';
 
 /** The list is ordered by rank, then by time. */
@@ -14,6 +14,12 @@ export const RANKS = {
 } as const;
 
 // Each source selects: kind, id, rank, at, booking_id, carer_id, amount.
+
+function selectOpenIncidents(): SQL {
+  return sql`
+    SELECT 'incident', id, ${RANKS.incident}::int, reported_at, booking_id, carer_id, NULL::int
+    FROM incidents WHERE resolved_at IS NULL`;
+}
 
 function selectRunningJobs({ config: { rules } }: Context, now: Date): SQL {
   const isLate = sql`(current_step IS NULL OR current_step = 'departed')
@@ -58,7 +64,7 @@ function selectInactiveHospitalBookings(): SQL {
   return sql`
     SELECT 'inactive_hospital', bookings.id, ${RANKS.blocked}::int, starts_at, bookings.id, carer_id, NULL::int
     FROM hospitals JOIN bookings ON hospital_id = hospitals.id
-    WHERE NOT active AND status IN ${UPCOMING_STATUSES}`;
+    WHERE NOT active AND status IN ${UNSTARTED_STATUSES}`;
 }
 
 function selectOverdueBalances(now: Date): SQL {
@@ -82,6 +88,7 @@ export function buildAttentionSource(context: Context): SQL {
   const now = context.clock.now();
   const soonLimit = addHours(now, context.config.rules.attentionLeadHours);
   const sources = [
+    selectOpenIncidents(),
     selectRunningJobs(context, now),
     selectUnmatchedBookings(soonLimit),
     selectUrgentSlips(soonLimit),

@@ -1,8 +1,8 @@
 import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import { recordAuditEntry } from '../audit/audit.service.js';
 import type { CurrentUser } from '../auth/sessions.service.js';
+import { UNSTARTED_STATUSES } from '../bookings/bookings.codes.js';
 import { bookings } from '../bookings/bookings.tables.js';
-import type { BookingStatus } from '../codes/booking.codes.js';
 import type { Context } from '../context.js';
 import type { Queryable } from '../database/connection.js';
 import { runTransaction, type Transaction } from '../database/transaction.js';
@@ -11,12 +11,6 @@ import { publishStaffChange } from '../realtime/realtime.service.js';
 import { getHospitalNameKey } from './hospital-name.js';
 import type { HospitalInput, StaffHospital } from './hospitals.schemas.js';
 import { hospitals } from './hospitals.tables.js';
-
-export const UPCOMING_STATUSES: BookingStatus[] = [
-  'pending_match',
-  'awaiting_deposit',
-  'confirmed',
-];
 
 /** Serialises writes to the list until commit. Reads and new bookings are not blocked. */
 export async function lockHospitals(transaction: Queryable): Promise<void> {
@@ -32,7 +26,7 @@ export async function getStaffHospital(
   if (!hospital) throw new ApiError('not_found', `Hospital ${hospitalId} does not exist`);
   const upcomingBookingCount = await database.$count(
     bookings,
-    and(eq(bookings.hospitalId, hospitalId), inArray(bookings.status, UPCOMING_STATUSES)),
+    and(eq(bookings.hospitalId, hospitalId), inArray(bookings.status, UNSTARTED_STATUSES)),
   );
   return { ...hospital, upcomingBookingCount };
 }

@@ -66,6 +66,15 @@ export const codes = {
     deposit_unpaid: 'The deposit wasn’t paid in time',
     slip_unreviewed: 'The slip wasn’t checked in time',
   },
+  incidentKind: {
+    fall: 'A fall',
+    illness: 'Sudden illness',
+    injury: 'An injury',
+    medicine: 'A medicine problem',
+    no_answer: 'Nobody answers the door',
+    safety: 'A safety concern',
+    other: 'Something else',
+  },
   carerKind: {
     carer: 'Carer',
     nursing_assistant: 'Nursing assistant',

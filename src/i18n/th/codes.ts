@@ -67,6 +67,15 @@ export const codes: typeof en = {
     deposit_unpaid: 'ไม่ได้ชำระมัดจำภายในกำหนด',
     slip_unreviewed: 'ตรวจสอบสลิปไม่ทันเวลา',
   },
+  incidentKind: {
+    fall: 'หกล้ม',
+    illness: 'ป่วยกะทันหัน',
+    injury: 'บาดเจ็บ',
+    medicine: 'ปัญหาเรื่องยา',
+    no_answer: 'ไม่มีคนเปิดประตู',
+    safety: 'กังวลเรื่องความปลอดภัย',
+    other: 'เรื่องอื่น',
+  },
   carerKind: {
     carer: 'ผู้ดูแล',
     nursing_assistant: 'ผู้ช่วยพยาบาล',

@@ -17,6 +17,8 @@ export interface HospitalNames {
   nameEn: string | null;
 }
 
+type StatusFields = Pick<BookingSummary, 'status' | 'matching' | 'openPayment' | 'isLate'>;
+
 interface StatusBadge {
   label: string;
   tone: Tone;
@@ -28,7 +30,7 @@ interface BookingText {
   /** "Thu 14 Jan · Full day" or "Tomorrow · appointment 09:30" */
   formatSchedule: (schedule: Schedule) => string;
   /** The status as the family needs it: an exception that needs attention replaces the plain status. */
-  getStatusBadge: (booking: BookingSummary) => StatusBadge;
+  getStatusBadge: (booking: StatusFields) => StatusBadge;
 }
 
 export const SERVICE_ICONS = { home_care: 'home', escort: 'plus-square' } as const satisfies Record<
@@ -52,7 +54,7 @@ export function useBookingText(): BookingText {
   const { t, i18n } = useTranslation();
   const { formatRelativeDay, formatTime } = useFormat();
 
-  function getStatusBadge({ status, matching, openPayment, isLate }: BookingSummary): StatusBadge {
+  function getStatusBadge({ status, matching, openPayment, isLate }: StatusFields): StatusBadge {
     if (matching) {
       return matching.state === 'choice_needed'
         ? { label: t('booking.status.choiceNeeded'), tone: 'warning' }

@@ -7,7 +7,26 @@ function isShortcut(event: KeyboardEvent): boolean {
   return !hasModifier && !isTyping && !isDialogOpen;
 }
 
+// react-native-web presses a button with Space or Enter, but other roles with Enter only.
+function pressChoiceOnSpace(event: KeyboardEvent): void {
+  const { code, target, repeat } = event;
+  if (
+    code === 'Space' &&
+    target instanceof HTMLElement &&
+    target.matches('[role=checkbox], [role=radio]')
+  ) {
+    event.preventDefault();
+    if (!repeat) {
+      target.click();
+    }
+  }
+}
+
 export const keyboard: KeyboardService = {
+  enableSpaceOnChoices() {
+    window.addEventListener('keydown', pressChoiceOnSpace);
+    return () => window.removeEventListener('keydown', pressChoiceOnSpace);
+  },
   subscribe(code, listener) {
     // `code` names the physical key, so a shortcut also works on the Thai layout.
     function handleKeyDown(event: KeyboardEvent): void {

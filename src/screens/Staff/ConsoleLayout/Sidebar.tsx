@@ -11,7 +11,9 @@ import { colors, spacing } from '../../../theme';
 import { LanguageToggle } from '../../Auth/LanguageToggle';
 import { SidebarItem } from './SidebarItem';
 
-const PAGES: { name: StaffScreenName; icon: IconName; queue?: keyof QueueCounts }[] = [
+type SidebarPage = Exclude<StaffScreenName, 'HospitalImport'>;
+
+const PAGES: { name: SidebarPage; icon: IconName; queue?: keyof QueueCounts }[] = [
   { name: 'Attention', icon: 'alert-circle', queue: 'attention' },
   { name: 'Slips', icon: 'file-text', queue: 'slips' },
   { name: 'Bookings', icon: 'calendar' },
@@ -46,11 +48,11 @@ export function Sidebar({ currentPage, onOpenPage }: SidebarProps): ReactElement
           {PAGES.map(({ name, icon, queue }) => (
             <SidebarItem
               key={name}
-              role="link"
+
               icon={icon}
               label={t(`staff.sidebar.pages.${name}`)}
               count={queue && counts?.[queue]}
-              isCurrent={name === currentPage}
+              isCurrent={name === (currentPage === 'HospitalImport' ? 'Hospitals' : currentPage)}
               onPress={() => onOpenPage(name)}
             />
           ))}
@@ -63,12 +65,7 @@ export function Sidebar({ currentPage, onOpenPage }: SidebarProps): ReactElement
             </Text>
           </Row>
           <LanguageToggle />
-          <SidebarItem
-            role="button"
-            icon="log-out"
-            label={t('staff.sidebar.signOut')}
-            onPress={signOut}
-          />
+          <SidebarItem icon="log-out" label={t('staff.sidebar.signOut')} onPress={signOut} />
         </Stack>
       </ScrollView>
     </View>

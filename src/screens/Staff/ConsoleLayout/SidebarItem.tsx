@@ -8,7 +8,6 @@ import { colors, radii, spacing } from '../../../theme';
 const MAX_SHOWN_COUNT = 999;
 
 interface SidebarItemProps {
-  role: 'link' | 'button';
   icon: IconName;
   label: string;
   count?: number;
@@ -17,7 +16,6 @@ interface SidebarItemProps {
 }
 
 export function SidebarItem({
-  role,
   icon,
   label,
   count = 0,
@@ -27,7 +25,6 @@ export function SidebarItem({
   const { t } = useTranslation();
   return (
     <Touchable
-      role={role}
       aria-label={count > 0 ? t('staff.sidebar.countLabel', { label, total: count }) : label}
       aria-current={isCurrent}
       onPress={onPress}

@@ -1,0 +1,37 @@
+export const staffHospitals = {
+  subtitle: 'Partners for escorts',
+  search: 'Name, province or code',
+  choose: 'Choose a hospital',
+  add: 'Add a hospital',
+  edit: 'Edit hospital',
+  active: 'Active',
+  inactive: 'Inactive',
+  emptyTitle: 'No hospitals found',
+  emptyMessage: 'Try another spelling, add a hospital or import a list.',
+  fields: {
+    code: 'Code',
+    nameTh: 'Thai name',
+    nameEn: 'English name',
+    province: 'Province',
+    lat: 'Latitude',
+    lng: 'Longitude',
+  },
+  location: 'Location',
+  upcoming: 'Upcoming bookings',
+  flagged_one: '{{count}} booking still goes to this hospital.',
+  flagged_other: '{{count}} bookings still go to this hospital.',
+  openFlagged: 'See them in Needs attention',
+  deactivate: {
+    title: 'Deactivate this hospital?',
+    message:
+      'Families can no longer choose it. Its upcoming bookings ({{total}}) stay, and are listed in Needs attention.',
+    submit: 'Deactivate',
+    done: 'Hospital deactivated',
+  },
+  activate: {
+    title: 'Reactivate this hospital?',
+    message: 'Families can choose it again.',
+    submit: 'Reactivate',
+    done: 'Hospital reactivated',
+  },
+};

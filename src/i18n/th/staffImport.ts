@@ -1,0 +1,62 @@
+import type { staffImport as en } from '../en/staffImport';
+
+export const staffImport: typeof en = {
+  open: 'นำเข้า',
+  title: 'นำเข้าโรงพยาบาล',
+  subtitle: 'ดูสิ่งที่จะเปลี่ยนได้ก่อนบันทึกจริง',
+  back: 'กลับไปที่รายชื่อ',
+  emptyTitle: 'เลือกไฟล์ CSV',
+  emptyMessage: 'บันทึกตารางเป็น CSV ขนาดไม่เกิน 10 MB มีแถวหัวเรื่องหรือคอลัมน์อื่นปนได้',
+  choose: 'เลือกไฟล์',
+  chooseAnother: 'เลือกไฟล์อื่น',
+  apply: 'นำเข้า',
+  format: 'ไฟล์ต้องมีอะไรบ้าง',
+  help: {
+    required: {
+      title: 'คอลัมน์ที่ต้องมี',
+      text: 'ชื่อโรงพยาบาล, จังหวัด',
+    },
+    optional: {
+      title: 'คอลัมน์เพิ่มเติม',
+      text: 'รหัส, ชื่อภาษาอังกฤษ, ละติจูด, ลองจิจูด',
+    },
+    matching: {
+      title: 'โรงพยาบาลที่มีอยู่แล้ว',
+      text: 'จับคู่ด้วยรหัส หรือชื่อภาษาไทยและจังหวัด',
+    },
+  },
+  encodings: {
+    'utf-8': 'อ่านแบบ UTF-8',
+    'windows-874': 'อ่านแบบ Windows ภาษาไทย (874)',
+  },
+  tooLarge: 'ไฟล์นี้ใหญ่เกิน 10 MB กรุณาแบ่งเป็นไฟล์เล็กลง',
+  notUtf8Title: 'ไฟล์นี้ไม่ใช่ UTF-8',
+  notUtf8Message: 'Excel ภาษาไทยบันทึก CSV เป็น Windows-874 หากไฟล์มาจากที่อื่น ให้บันทึกใหม่เป็น “CSV UTF-8”',
+  useWindows874: 'อ่านแบบ Windows-874',
+  counts: {
+    createdCount: 'เพิ่มใหม่',
+    updatedCount: 'เปลี่ยนแปลง',
+    unchangedCount: 'เหมือนเดิม',
+    problemCount: 'แถวที่ต้องแก้',
+  },
+  line: 'บรรทัด {{line}}',
+  shown: 'แสดง {{shownCount}} จาก {{total}} รายการ',
+  changesTitle: 'สิ่งที่จะเปลี่ยน',
+  problemsTitle: 'ต้องแก้ไขก่อน',
+  problemsMessage: 'จะนำเข้าได้เมื่อทุกแถวถูกต้อง กรุณาแก้บรรทัดเหล่านี้แล้วเลือกไฟล์อีกครั้ง',
+  upToDate: 'รายชื่อตรงกับไฟล์นี้อยู่แล้ว ไม่มีอะไรต้องนำเข้า',
+  result: 'เพิ่ม {{createdCount}} แห่ง แก้ไข {{updatedCount}} แห่ง',
+  problems: {
+    extra_cells: 'มีช่องมากกว่าหัวตาราง: “{{value}}” ชื่อที่มีจุลภาคต้องอยู่ในเครื่องหมายคำพูด',
+    name_missing: 'ไม่มีชื่อภาษาไทย',
+    name_too_long: 'ชื่อยาวเกินไป: “{{value}}…”',
+    name_garbled: 'ชื่ออ่านไม่ออก: “{{value}}” กรุณาบันทึกไฟล์เป็น “CSV UTF-8”',
+    province_missing: 'ไม่มีจังหวัด',
+    province_unknown: 'ไม่รู้จักจังหวัด “{{value}}”',
+    province_conflict: 'คอลัมน์จังหวัดไม่ตรงกัน: {{value}}',
+    code_invalid: '“{{value}}” ไม่ใช่รหัสสถานพยาบาล',
+    location_invalid: '“{{value}}” ไม่ใช่ละติจูดและลองจิจูดในประเทศไทย',
+    duplicate_row: 'บรรทัด {{value}} เป็นโรงพยาบาลเดียวกันแต่ข้อมูลไม่ตรงกัน',
+    match_ambiguous: 'จังหวัดนี้มี “{{value}}” หลายแห่ง กรุณาใส่รหัส',
+  },
+};

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { createId } from '../../../api/createId';
+import { useSaveHospitalMutation, type Hospital } from '../../../api/generated';
+import { FormTextField, Grid, SelectField } from '../../../components';
+import { useCodeOptions } from '../../../hooks/useCodeOptions';
+import { createResolver } from '../../../utils/forms';
+import { FormDialog, useFormSubmit } from '../components';
+import { nullableTextSchema, pinTextSchema, provinceSchema } from '../components/fieldSchemas';
+
+const hospitalFormSchema = z.object({
+  nameTh: z.string().trim().min(1),
+  nameEn: nullableTextSchema,
+  province: provinceSchema,
+  code: nullableTextSchema,
+  pin: nullableTextSchema.pipe(pinTextSchema.nullable()),
+});
+
+interface HospitalFormProps {
+  /** Undefined for a new hospital. */
+  hospital: Hospital | undefined;
+  onCreated: (hospitalId: string) => void;
+  onClose: () => void;
+}
+
+export function HospitalForm({ hospital, onCreated, onClose }: HospitalFormProps): ReactElement {
+  const { t } = useTranslation();
+  const [hospitalId] = useState(() => hospital?.id ?? createId());
+  const [saveHospital] = useSaveHospitalMutation();
+  const provinceOptions = useCodeOptions('province');
+  const form = useForm({
+    resolver: createResolver(hospitalFormSchema),
+    defaultValues: {
+      nameTh: hospital?.nameTh ?? '',
+      nameEn: hospital?.nameEn ?? '',
+      province: hospital?.province ?? null,
+      code: hospital?.code ?? '',
+      pin: hospital?.lat ? `${hospital.lat}, ${hospital.lng}` : '',
+    },
+  });
+  const { control } = form;
+  const submit = useFormSubmit(form, {
+    send: hospitalInput => saveHospital({ hospitalId, hospitalInput }),
+    successMessage: t('staff.saved'),
+    onSuccess() {
+      onClose();
+      if (!hospital) {
+        onCreated(hospitalId);
+      }
+    },
+  });
+
+  return (
+    <FormDialog
+      {...submit}
+      title={t(hospital ? 'staff.hospitals.edit' : 'staff.hospitals.add')}
+      onClose={onClose}
+    >
+      <FormTextField control={control} name="nameTh" label={t('staff.hospitals.fields.nameTh')} />
+      <FormTextField
+        control={control}
+        name="nameEn"
+        label={t('staff.hospitals.fields.nameEn')}
+        isOptional
+      />
+      <Grid>
+        <Controller
+          control={control}
+          name="province"
+          render={({ field, fieldState }) => (
+            <SelectField
+              label={t('staff.province')}
+              options={provinceOptions}
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <FormTextField
+          control={control}
+          name="code"
+          label={t('staff.hospitals.fields.code')}
+          isOptional
+        />
+      </Grid>
+      <FormTextField
+        control={control}
+        name="pin"
+        label={t('staff.hospitals.location')}
+        hint={t('staff.pinHint')}
+        isOptional
+      />
+    </FormDialog>
+  );
+}

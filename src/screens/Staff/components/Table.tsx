@@ -1,0 +1,105 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, PagedList, Text, Touchable } from '../../../components';
+import { colors, radii, shadows, spacing } from '../../../theme';
+
+const CHEVRON_SIZE = 20;
+
+export interface TableColumn<Item> {
+  title: string;
+  /** The column's share of the width. */
+  flex: number;
+  renderCell: (item: Item) => ReactNode;
+}
+
+interface TableProps<Item> extends Pick<
+  ComponentProps<typeof PagedList<Item>>,
+  'query' | 'getKey' | 'empty'
+> {
+  columns: TableColumn<Item>[];
+  /** Returns what pressing the row does, if anything. */
+  getAction: (item: Item) => (() => void) | undefined;
+}
+
+export function TableCell({ title, detail }: { title: string; detail?: string }): ReactElement {
+  return (
+    <View style={styles.cellText}>
+      <Text weight="medium" numberOfLines={1}>
+        {title}
+      </Text>
+      {detail ? (
+        <Text variant="caption" color="secondary" numberOfLines={1}>
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** A paged, virtualised list in columns, which fills the rest of a `ConsolePage`. */
+export function Table<Item>({ columns, getAction, ...listProps }: TableProps<Item>): ReactElement {
+  function renderRow(item: Item): ReactElement {
+    const onPress = getAction(item);
+    const cells = columns.map(({ title, flex, renderCell }) => (
+      <View key={title} style={[styles.cell, { flex }]}>
+        {renderCell(item)}
+      </View>
+    ));
+    return onPress ? (
+      <Touchable onPress={onPress} style={styles.row}>
+        {cells}
+        <Icon name="chevron-right" size={CHEVRON_SIZE} />
+      </Touchable>
+    ) : (
+      <View tabIndex={0} style={[styles.row, styles.withoutChevron]}>
+        {cells}
+      </View>
+    );
+  }
+
+  const hasRows = listProps.query.items.length > 0;
+  return (
+    <View style={styles.table}>
+      <View style={[styles.row, styles.withoutChevron, styles.header]}>
+        {columns.map(({ title, flex }) => (
+          <Text key={title} variant="caption" weight="semibold" color="secondary" style={{ flex }}>
+            {title}
+          </Text>
+        ))}
+      </View>
+      <PagedList
+        {...listProps}
+        renderItem={renderRow}
+        contentStyle={hasRows ? styles.rows : styles.emptyRows}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: {
+    ...shadows.card,
+    flex: 1,
+    marginBottom: spacing.xl,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  rows: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
+  emptyRows: { paddingTop: spacing.xl },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    height: 72,
+    paddingHorizontal: spacing.screen,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    outlineOffset: -2,
+  },
+  withoutChevron: { paddingRight: spacing.screen + spacing.lg + CHEVRON_SIZE },
+  header: { height: 44, backgroundColor: colors.muted },
+  cell: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  cellText: { flex: 1 },
+});
