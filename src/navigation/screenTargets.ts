@@ -38,7 +38,7 @@ export function getDestination(target: ScreenTarget, role: PhoneRole): Destinati
     job: booking,
     newBooking: { name: 'NewBooking', params: { elderId } },
     payment: toBookingScreen('Payment'),
-    paymentHistory: { name: 'PaymentHistory', params: { bookingId, elderId } },
+    paymentHistory: { name: 'PaymentHistory' },
     review: toBookingScreen('Review'),
     visitReport: toBookingScreen('VisitReport'),
     carerWeek: toTab('Week'),

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Payment } from '../../../api/generated';
+import { Countdown, Notice } from '../../../components';
+import { useFormat } from '../../../hooks/useFormat';
+
+interface DeadlineNoticeProps {
+  payment: Payment;
+  onDeadline: () => void;
+}
+
+export function DeadlineNotice({ payment, onDeadline }: DeadlineNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay, formatRelativeDay, formatTime } = useFormat();
+  const { dueAt, isOverdue } = payment;
+
+  if (!dueAt) {
+    return (
+      <Notice
+        icon="pause-circle"
+        title={t('payment.deadline.pausedTitle')}
+        message={t('payment.deadline.pausedMessage')}
+      />
+    );
+  }
+
+  const relativeDay = formatRelativeDay(dueAt);
+  // "Tomorrow" loses its capital inside a sentence; "Thu 14 Jan" does not.
+  const day = relativeDay === formatDay(dueAt) ? relativeDay : relativeDay.toLowerCase();
+  const deadline = { day, time: formatTime(dueAt) };
+
+  return isOverdue ? (
+    <Notice
+      tone="danger"
+      icon="clock"
+      title={t('payment.deadline.overdue')}
+      message={t('payment.deadline.overdueMessage', deadline)}
+    />
+  ) : (
+    <Notice
+      tone="warning"
+      icon="clock"
+      message={t('payment.deadline.payBy', deadline)}
+      trailing={<Countdown until={dueAt} color="warning" onExpire={onDeadline} />}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import {
+  createBookingPayments,
+  createPayment,
+  createSlip,
+} from '../../../../dev/fake-api/handlers/payment';
+import { fakeApi, renderScreen, services } from '../../../../dev/testing';
+
+const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
+const listUploads = () => services.uploads.uploadFile.mock.calls.map(([request]) => request);
+
+function respondWith(payment) {
+  fakeApi.respond(
+    'GET /bookings/booking-1/payments',
+    createBookingPayments({ payments: [payment] }),
+  );
+}
+
+async function openSheet() {
+  respondWith(createPayment());
+  await renderScreen('Payment', { params: { bookingId: 'booking-1' } });
+  await pressButton('Upload slip');
+}
+
+async function openPreview() {
+  await openSheet();
+  await pressButton(/Choose from photos/);
+  await screen.findByLabelText('The slip that you chose');
+}
+
+it.each([
+  [/Choose from photos/, 'gallery'],
+  [/Take a photo/, 'camera'],
+])('previews the picture from %s before sending it', async (name, source) => {
+  await openSheet();
+
+  await pressButton(name);
+
+  expect(await screen.findByLabelText('The slip that you chose')).toBeOnTheScreen();
+  expect(services.images.pickImage).toHaveBeenCalledWith(source);
+  expect(listUploads()).toEqual([]);
+});
+
+it('sends the slip and shows that it is under review', async () => {
+  await openPreview();
+  respondWith(createPayment({ status: 'slip_uploaded', slips: [createSlip()] }));
+
+  await pressButton('Send slip');
+
+  expect(await screen.findByText('We’re checking your slip')).toBeOnTheScreen();
+  expect(listUploads()).toMatchObject([
+    { url: `${fakeApi.url}/payments/payment-1/slips`, fileUri: 'file:///picked.jpg' },
+  ]);
+});
+
+it('shows the progress of the upload', async () => {
+  let finishUpload;
+  services.uploads.uploadFile.mockReturnValue(new Promise(resolve => (finishUpload = resolve)));
+  await openPreview();
+  await pressButton('Send slip');
+
+  act(() => listUploads()[0].onProgress(0.4));
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
+  await act(async () => finishUpload({ status: 200, body: '{}' }));
+});
+
+it('retries a failed upload with the same picture and ID', async () => {
+  services.uploads.uploadFile.mockRejectedValueOnce(new Error('Network request failed'));
+  await openPreview();
+  await pressButton('Send slip');
+
+  await pressButton('Try again');
+
+  await screen.findByText('Slip sent');
+  const [firstUpload, secondUpload] = listUploads();
+  expect(secondUpload).toMatchObject({ fileUri: firstUpload.fileUri, fields: firstUpload.fields });
+});
+
+it("names the cause of the server's refusal", async () => {
+  services.uploads.uploadFile.mockResolvedValue({ status: 400, body: '{"code":"image_corrupt"}' });
+  await openPreview();
+
+  await pressButton('Send slip');
+
+  expect(await screen.findByText(/This photo is damaged/)).toBeOnTheScreen();
+});
+
+it('leaves the gallery available when the camera is denied', async () => {
+  services.images.pickImage.mockResolvedValue({ status: 'denied' });
+  await openSheet();
+
+  await pressButton(/Take a photo/);
+
+  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Choose from photos/ })).toBeEnabled();
+});
+
+it("warns before replacing another relative's slip", async () => {
+  const slips = [createSlip({ uploadedBy: 'user-2', uploaderName: 'Ton' })];
+  respondWith(createPayment({ status: 'slip_uploaded', slips }));
+  await renderScreen('Payment', { params: { bookingId: 'booking-1' } });
+
+  await pressButton('Replace slip');
+
+  expect(screen.getByText('This will replace the slip that Ton sent.')).toBeOnTheScreen();
+});
