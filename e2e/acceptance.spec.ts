@@ -1,11 +1,16 @@
+import { buildLinkQr } from '../src/screens/Family/linkQr';
 import {
   advanceClock,
+  createAccount,
   createApiClient,
+  createFamily,
   createPhoneNumber,
   createWrongCode,
   expect,
   getSmsCode,
+  readLinkCode,
   requestCode,
+  scanQrCode,
   signUpThroughScreens,
   test,
 } from './support';
@@ -42,4 +47,26 @@ test('acceptance 2: five wrong codes block further tries for 15 minutes', async 
   expect(lateAttempt.body.code).toBe('phone_locked');
   await advanceClock({ minutes: 1 });
   expect((await api.send('POST', '/auth/code', { phone })).status).toBe(200);
+});
+
+test('acceptance 4: a scanned QR links the relative, and is expired afterwards', async ({
+  openApp,
+}) => {
+  const { account: elderAccount } = await createFamily('elder');
+  const elderPage = await openApp(elderAccount);
+  const page = await openApp(await createAccount('relative'));
+  await elderPage.getByRole('button', { name: 'My QR' }).click();
+  const qrText = buildLinkQr(await readLinkCode(elderPage));
+
+  await advanceClock({ minutes: 8 });
+  await page.getByRole('button', { name: 'Scan elder’s QR' }).click();
+  await scanQrCode(page, qrText);
+  await page.getByRole('button', { name: 'Link', exact: true }).click();
+
+  await expect(page.getByRole('radio', { name: 'Malee Wongsa' })).toBeChecked();
+  await expect(elderPage.getByText('Ploy is now linked', { exact: true })).toBeVisible();
+  await advanceClock({ minutes: 3 });
+  await page.getByRole('button', { name: 'Scan elder’s QR' }).click();
+  await scanQrCode(page, qrText);
+  await expect(page.getByText('This code has expired')).toBeVisible();
 });
