@@ -8,6 +8,7 @@ import swaggerUi from 'swagger-ui-express';
 import type { Config } from './config/config.js';
 import type { Context } from './context.js';
 import type { Database } from './database/connection.js';
+import { createDeletionPageRouter } from './deletion-page/deletion-page.router.js';
 import { Cipher } from './encryption/cipher.js';
 import type { PushGateway, SmsGateway } from './gateways/gateways.js';
 import { ApiError } from './http/api-error.js';
@@ -79,6 +80,7 @@ function createExpressApp(context: Context, middleware: RequestHandler[]): Expre
     next();
   });
   app.use(createRouter(context, routes));
+  app.use('/delete-account', createDeletionPageRouter(context));
   app.use('/api-docs', swaggerUi.serve, swaggerUi.setup(createOpenApiDocument(routes)));
   app.use(request => {
     throw new ApiError('not_found', `No ${request.method} route matches this path`);

@@ -2,15 +2,10 @@ import { z } from 'zod';
 import { defineRoute } from '../http/route.js';
 import { instantSchema } from '../http/schemas.js';
 import { userSchema } from '../users/users.schemas.js';
+import { signInCodeSchema } from './auth.schemas.js';
 import { sendSignInCode, verifySignInCode } from './auth.service.js';
-import { convertThaiDigits, phoneSchema } from './phone.js';
+import { phoneSchema } from './phone.js';
 import { endSession } from './sessions.service.js';
-
-const codeSchema = z
-  .string()
-  .max(20)
-  .transform(text => convertThaiDigits(text).replace(/[\s-]/g, ''))
-  .refine(code => /^\d{6}$/.test(code), { error: 'expected 6 digits' });
 
 export const authRoutes = [
   defineRoute({
@@ -33,7 +28,7 @@ export const authRoutes = [
     tags: ['Auth'],
     access: 'public',
     rateLimit: 'signIn',
-    body: z.strictObject({ phone: phoneSchema, code: codeSchema }),
+    body: z.strictObject({ phone: phoneSchema, code: signInCodeSchema }),
     response: z.object({ token: z.string(), user: userSchema.nullable() }),
     handle: ({ context, body }) => verifySignInCode(context, body.phone, body.code),
   }),

@@ -22,9 +22,10 @@ export function createDeletionPageRouter(context: Context): Router {
       const language = languageSchema
         .catch(request.acceptsLanguages('th', 'en') === 'en' ? 'en' : 'th')
         .parse(request.query.language);
-      const state = await getState(request).catch(
-        (error): PageState => ({ step: 'phone', errorCode: getErrorCode(error) }),
-      );
+      const state = await getState(request).catch((error): PageState => ({
+        step: 'phone',
+        errorCode: getErrorCode(error),
+      }));
       response.send(renderPage(language, context.config.supportPhone, state));
     };
   }
@@ -36,7 +37,10 @@ export function createDeletionPageRouter(context: Context): Router {
 
   const router = Router();
   router.use(express.urlencoded({ limit: '1kb' }));
-  router.get('/', createPageHandler(async () => ({ step: 'phone' })));
+  router.get(
+    '/',
+    createPageHandler(async () => ({ step: 'phone' })),
+  );
   router.post(
     '/code',
     createPageHandler(async request => {

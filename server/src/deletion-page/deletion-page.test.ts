@@ -1,10 +1,16 @@
 import { expect, it } from 'vitest';
-import { createFamily, createRelative, createStaff, insertBooking } from '../../testing/factories.js';
+import {
+  createFamily,
+  createRelative,
+  createStaff,
+  insertBooking,
+} from '../../testing/factories.js';
 import { useTestServer } from '../../testing/test-server.js';
 
 const server = useTestServer();
 
-const postForm = (action, form) => server.request().post(`/delete-account/${action}?language=en`).type('form').send(form);
+const postForm = (action, form) =>
+  server.request().post(`/delete-account/${action}?language=en`).type('form').send(form);
 const getAccountStatus = async user => (await server.request(user).get('/me')).status;
 
 async function submitDeletion(phone) {

@@ -5,7 +5,8 @@ const en = {
   brand: 'Klaijai',
   otherLanguage: 'ไทย',
   title: 'Delete your Klaijai account',
-  erased: 'We erase your name, phone number, notifications and messages, and every elder profile that only you can access, with its health data and medicines.',
+  erased:
+    'We erase your name, phone number, notifications and messages, and every elder profile that only you can access, with its health data and medicines.',
   kept: 'Profiles shared with other relatives stay with them. We keep records of bookings, payments, ratings and consent, without your name or contact details.',
   phoneLabel: 'The mobile number that you sign in with',
   sendCode: 'Send me a code',
@@ -27,7 +28,8 @@ const en = {
     code_expired: 'That code has expired. Get a new one.',
     code_resend_too_soon: 'We have just sent a code. Please wait a minute before asking again.',
     phone_locked: 'Too many wrong codes. Please try again later.',
-    ACTIVE: 'A booking is still open. Finish, pay for or cancel it first.',
+    carer_has_active_job: 'One of your jobs is still open. Please call us.',
+    account_has_active_job: 'A booking is still open. Finish, pay for or cancel it first.',
   } satisfies Partial<Record<ErrorCode, string>>,
 };
 
@@ -37,7 +39,8 @@ const th: PageText = {
   brand: 'ใกล้ใจ',
   otherLanguage: 'English',
   title: 'ลบบัญชีใกล้ใจ',
-  erased: 'เราจะลบชื่อ เบอร์มือถือ การแจ้งเตือน และข้อความของคุณ รวมถึงโปรไฟล์ผู้สูงอายุที่มีคุณเข้าถึงเพียงคนเดียว พร้อมข้อมูลสุขภาพและรายการยา',
+  erased:
+    'เราจะลบชื่อ เบอร์มือถือ การแจ้งเตือน และข้อความของคุณ รวมถึงโปรไฟล์ผู้สูงอายุที่มีคุณเข้าถึงเพียงคนเดียว พร้อมข้อมูลสุขภาพและรายการยา',
   kept: 'โปรไฟล์ที่ใช้ร่วมกับญาติคนอื่นจะยังอยู่กับญาติ เราเก็บบันทึกการจอง การชำระเงิน คะแนน และความยินยอมไว้ โดยไม่มีชื่อหรือข้อมูลติดต่อของคุณ',
   phoneLabel: 'เบอร์มือถือที่ใช้เข้าสู่ระบบ',
   sendCode: 'ส่งรหัสยืนยัน',
@@ -59,7 +62,8 @@ const th: PageText = {
     code_expired: 'รหัสหมดอายุแล้ว กรุณาขอรหัสใหม่',
     code_resend_too_soon: 'เราเพิ่งส่งรหัสไป กรุณารอสักครู่ก่อนขอรหัสใหม่',
     phone_locked: 'กรอกรหัสผิดหลายครั้ง กรุณาลองใหม่ภายหลัง',
-    ACTIVE: 'ยังมีการจองที่ไม่สิ้นสุด กรุณารอให้งานเสร็จ ชำระเงิน หรือยกเลิกก่อน',
+    carer_has_active_job: 'คุณยังมีงานที่ไม่สิ้นสุด กรุณาโทรหาเรา',
+    account_has_active_job: 'ยังมีการจองที่ไม่สิ้นสุด กรุณารอให้งานเสร็จ ชำระเงิน หรือยกเลิกก่อน',
   },
 };
 
