@@ -19,6 +19,7 @@ import { acceptOffer, declineOffer } from '../../src/matching/carer-offers.servi
 import { offers } from '../../src/matching/offers.tables.js';
 import { findCurrentPayment } from '../../src/payments/payment-lifecycle.service.js';
 import type { SlipReference } from '../../src/payments/slip-qr.js';
+import { requestReschedule } from '../../src/reschedules/reschedules.service.js';
 import { createReview } from '../../src/reviews/reviews.service.js';
 import { SERVICE_STEPS } from '../../src/steps/step-rules.js';
 import { completeJob, recordStep } from '../../src/steps/steps.service.js';
@@ -134,6 +135,11 @@ export class BookingScenario {
   review([text, tags]: ReviewText): Promise<void> {
     const review = { id: randomUUID(), stars: 5, text: text ?? undefined, tags };
     return createReview(this.transaction, this.family.relative, this.id, review);
+  }
+
+  requestReschedule(date: string): Promise<void> {
+    const request = { id: randomUUID(), date, slot: this.job.slot };
+    return requestReschedule(this.transaction, this.family.relative, this.id, request);
   }
 
   cancel(): Promise<void> {

@@ -101,11 +101,18 @@ async function complete(
 
 async function seedPastVisits(transaction: Transaction): Promise<void> {
   const jobs = [
+    buildHomeCare(transaction, -41, 'morning', 0),
     buildHomeCare(transaction, -35, 'morning', 1),
     buildMorningEscort(transaction, -28, 0),
     buildHomeCare(transaction, -21, 'full_day', 1),
+    buildHomeCare(transaction, -17, 'afternoon', 1),
     buildHomeCare(transaction, -13, 'morning', 0),
-    { ...buildHomeCare(transaction, -6, 'afternoon', 0), id: SEED_BOOKING_IDS.closed },
+    buildHomeCare(transaction, -10, 'afternoon', 0),
+    {
+      ...buildMorningEscort(transaction, -6, 0),
+      department: 'internal_medicine' as const,
+      id: SEED_BOOKING_IDS.closed,
+    },
   ];
   for (const [index, job] of jobs.entries()) {
     const visit = await complete(transaction, MALEE, job);
@@ -199,7 +206,12 @@ async function seedCustomerBookings(
   };
   await submit(transaction, getFamily(7), unmatchedJob, addHours(now, -14));
   await submit(transaction, getFamily(8), buildHomeCare(transaction, 4, 'full_day', 0));
-  await confirm(transaction, getFamily(9), buildHomeCare(transaction, 2, 'afternoon', 0));
+  const moving = await confirm(
+    transaction,
+    getFamily(9),
+    buildHomeCare(transaction, 2, 'afternoon', 0),
+  );
+  await moving.requestReschedule(getThaiDate(addDays(now, 6)));
 }
 
 export async function seedBookings(transaction: Transaction): Promise<void> {

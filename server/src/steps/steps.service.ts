@@ -18,6 +18,7 @@ import { ApiError } from '../http/api-error.js';
 import { notifyFamily } from '../notifications/notify.service.js';
 import { openBalance } from '../payments/payment-lifecycle.service.js';
 import { publishStatus } from '../realtime/realtime.service.js';
+import { assertReportSubmitted } from '../reports/job-reports.service.js';
 import { closeOpenReschedule } from '../reschedules/open-reschedule.service.js';
 import type { NewStep } from './carer-jobs.schemas.js';
 import { getDepartureOpensAt, getNextStep, getStepBlocker, isSkippable } from './step-rules.js';
@@ -47,7 +48,10 @@ async function assertStepAllowed(
       details: { opensAt: getDepartureOpensAt(rules, booking) },
     });
   }
-  if (step === 'done') await assertDosesResolved(transaction, booking);
+  if (step === 'done') {
+    await assertDosesResolved(transaction, booking);
+    assertReportSubmitted(booking);
+  }
 }
 
 /** Takes a locked job through `completed`, opens its balance and ends the carer's access. */

@@ -151,6 +151,11 @@ describe('a step that is not needed', () => {
 });
 
 describe('done', () => {
+  it('needs the visit report', async () => {
+    const { body } = await recordStep(server, await createJobAtStep(server, 'arrived'), 'done');
+    expect(body.code).toBe('report_required');
+  });
+
   it('passes through completed and opens the balance', async () => {
     const job = await createJobAtStep(server, 'done');
     expect((await listStatusHistory(server, job)).slice(-3)).toEqual([
