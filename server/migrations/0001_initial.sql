@@ -444,6 +444,7 @@ CREATE INDEX "bookings_elder_index" ON "bookings" USING btree ("elder_id","start
 CREATE INDEX "bookings_carer_index" ON "bookings" USING btree ("carer_id","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_start_index" ON "bookings" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_status_index" ON "bookings" USING btree ("status","starts_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_hospital_index" ON "bookings" USING btree ("hospital_id","status") WHERE "bookings"."hospital_id" IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "bookings_next_offer_index" ON "bookings" USING btree ("next_offer_at") WHERE "bookings"."status" = 'pending_match';--> statement-breakpoint
 CREATE INDEX "bookings_no_match_notice_index" ON "bookings" USING btree ("no_match_notice_at") WHERE "bookings"."status" = 'pending_match';--> statement-breakpoint
 CREATE INDEX "carer_time_off_carer_index" ON "carer_time_off" USING btree ("carer_id","end_date");--> statement-breakpoint

@@ -3012,6 +3012,7 @@ export type Job = {
   nextStep: NextStep | null;
   departureOpensAt: string;
   canWithdraw: boolean;
+  offlineExpiresAt: string | null;
 };
 export type NewStep = {
   step: Step;

@@ -76,6 +76,9 @@ export const bookings = pgTable(
     index('bookings_carer_index').on(table.carerId, table.startsAt),
     index('bookings_start_index').on(table.startsAt, table.id),
     index('bookings_status_index').on(table.status, table.startsAt, table.id),
+    index('bookings_hospital_index')
+      .on(table.hospitalId, table.status)
+      .where(sql`${table.hospitalId} IS NOT NULL`),
     index('bookings_next_offer_index')
       .on(table.nextOfferAt)
       .where(sql`${table.status} = 'pending_match'`),

@@ -28,6 +28,8 @@ export const jobSchema = z
     nextStep: nextStepSchema.nullable(),
     departureOpensAt: instantSchema,
     canWithdraw: z.boolean(),
+    /** When the phone deletes its copy. Null once the job holds nothing about the elder. */
+    offlineExpiresAt: instantSchema.nullable(),
   })
   .meta({ id: 'Job' });
 export type Job = z.output<typeof jobSchema>;

@@ -11,6 +11,7 @@ import type { Context } from '../context.js';
 import { definePreparedQuery } from '../database/prepared-query.js';
 import { ApiError } from '../http/api-error.js';
 import type { Page } from '../http/pagination.js';
+import { addHours } from '../time/thai-time.js';
 import type { Job } from './carer-jobs.schemas.js';
 import { getDepartureOpensAt, getNextStep, getStepBlocker, isSkippable } from './step-rules.js';
 
@@ -40,13 +41,14 @@ export function buildJob(context: Context, record: BookingRecord): Job {
     },
     departureOpensAt: getDepartureOpensAt(rules, booking),
     canWithdraw: ACCEPTED_STATUSES.includes(booking.status),
+    offlineExpiresAt: addHours(booking.endsAt, rules.offlineProfileHours),
   };
   const hasAccess =
     CARER_ACCESS_STATUSES.includes(booking.status) && record.carer?.status === 'verified';
   if (hasAccess) return job;
 
   const steps = job.steps.map(timelineStep => ({ ...timelineStep, note: null }));
-  return { ...job, elder: null, department: null, steps, nextStep: null };
+  return { ...job, elder: null, department: null, steps, nextStep: null, offlineExpiresAt: null };
 }
 
 export async function getJob(context: Context, user: CurrentUser, bookingId: string): Promise<Job> {
