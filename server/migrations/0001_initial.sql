@@ -457,6 +457,7 @@ CREATE INDEX "carers_photo_index" ON "carers" USING btree ("photo_file_id");--> 
 CREATE INDEX "dose_alert_cursors_due_index" ON "dose_alert_cursors" USING btree ("check_from");--> statement-breakpoint
 CREATE INDEX "consents_elder_index" ON "consents" USING btree ("elder_id","id");--> statement-breakpoint
 CREATE INDEX "elder_links_elder_index" ON "elder_links" USING btree ("elder_id");--> statement-breakpoint
+CREATE INDEX "elders_name_search_index" ON "elders" USING gin ("name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "files_elder_index" ON "files" USING btree ("elder_id");--> statement-breakpoint
 CREATE INDEX "hospitals_province_index" ON "hospitals" USING btree ("province","name_th");--> statement-breakpoint
 CREATE INDEX "incidents_booking_index" ON "incidents" USING btree ("booking_id","reported_at");--> statement-breakpoint

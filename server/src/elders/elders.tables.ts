@@ -18,28 +18,32 @@ import type { ConsentBasis } from './consent.schemas.js';
 import type { HealthProfile } from './health-profile.schemas.js';
 
 /** A deleted profile keeps its row, with personal data erased, so that payment records stay whole. */
-export const elders = pgTable('elders', {
-  id: uuid().primaryKey(),
-  ownerUserId: uuid().references(() => users.id),
-  elderUserId: uuid()
-    .references(() => users.id)
-    .unique('elders_elder_user_unique'),
-  name: text().notNull(),
-  birthDate: date().notNull(),
-  sex: text().$type<Sex>().notNull(),
-  address: encrypted<string>().notNull(),
-  province: text().$type<Province>().notNull(),
-  lat: doublePrecision(),
-  lng: doublePrecision(),
-  /** Null without consent. */
-  health: encrypted<HealthProfile>(),
-  /** Incremented by each edit, so that a stale edit is refused. */
-  version: integer().notNull().default(1),
-  updatedBy: uuid().references(() => users.id),
-  createdAt: instant().notNull(),
-  updatedAt: instant().notNull(),
-  deletedAt: instant(),
-});
+export const elders = pgTable(
+  'elders',
+  {
+    id: uuid().primaryKey(),
+    ownerUserId: uuid().references(() => users.id),
+    elderUserId: uuid()
+      .references(() => users.id)
+      .unique('elders_elder_user_unique'),
+    name: text().notNull(),
+    birthDate: date().notNull(),
+    sex: text().$type<Sex>().notNull(),
+    address: encrypted<string>().notNull(),
+    province: text().$type<Province>().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    /** Null without consent. */
+    health: encrypted<HealthProfile>(),
+    /** Incremented by each edit, so that a stale edit is refused. */
+    version: integer().notNull().default(1),
+    updatedBy: uuid().references(() => users.id),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+    deletedAt: instant(),
+  },
+  table => [index('elders_name_search_index').using('gin', table.name.op('gin_trgm_ops'))],
+);
 
 export type ElderRow = typeof elders.$inferSelect;
 
