@@ -8,7 +8,7 @@ const DEGREES_PATTERN = new RegExp(String.raw`${DEGREES}\s*N[\s,+]*${DEGREES}\s*
 /** In order of precision: a Google Maps link holds the place after `!3d` and the view after `@`. */
 const DECIMAL_PATTERNS = [
   String.raw`.*!3d${DECIMAL}!4d${DECIMAL}`,
-  String.raw`[?&](?:q|query|coordinate|destination)=${DECIMAL},[\s+]*${DECIMAL}`,
+  String.raw`[?&](?:q|query|ll|coordinate|destination)=${DECIMAL},[\s+]*${DECIMAL}`,
   String.raw`(?:^|[^\d.-])${DECIMAL}(?:°?\s*N)?[\s,;+]+${DECIMAL}`,
 ].map(source => new RegExp(source, 'i'));
 

@@ -1,0 +1,24 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createElder } from '../../../../dev/fake-api/handlers/family';
+import { fakeApi, renderScreen } from '../../../../dev/testing';
+
+it.each([
+  ['Create my profile', 'Full name'],
+  ['My family already added me', 'Find my profile'],
+])('opens "%s" for an elder without a profile', async (choice, expectedText) => {
+  await renderScreen('Home', { role: 'elder' });
+
+  fireEvent.press(await screen.findByText(choice));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('opens the link code from My QR', async () => {
+  fakeApi.tables.elders = [createElder()];
+  const { getCurrentRoute } = await renderScreen('Home', { role: 'elder' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'My QR' }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'LinkCode', params: { elderId: 'elder-1' } });
+});

@@ -1,0 +1,78 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createElder } from '../../../dev/fake-api/handlers/family';
+import { fakeApi, renderScreen, services } from '../../../dev/testing';
+
+const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
+
+beforeEach(() => {
+  fakeApi.tables.elders = [createElder()];
+});
+
+it('shares the export as a dated JSON file', async () => {
+  const dataExport = { exportedAt: '2027-01-11T02:00:00.000Z', account: {}, elders: [] };
+  fakeApi.respond('POST /me/export', dataExport);
+  await renderScreen('Privacy');
+
+  await pressButton(/Export my data/);
+  await pressButton('Create the file');
+
+  await waitFor(() => expect(screen.queryByText('Create the file')).toBeNull());
+  const [file] = services.share.shareFile.mock.lastCall;
+  expect(file.fileName).toBe('klaijai-2027-01-11.json');
+  expect(JSON.parse(file.content)).toEqual(dataExport);
+});
+
+it('withdraws consent after a confirmation', async () => {
+  fakeApi.respond('DELETE /elders/elder-1/consent', {});
+  await renderScreen('Privacy');
+
+  await pressButton(/Withdraw consent/);
+  await pressButton('Withdraw and erase');
+
+  expect(await screen.findByText('Health profile erased')).toBeOnTheScreen();
+});
+
+it('lists a viewer whose account was deleted', async () => {
+  const view = {
+    id: 1,
+    viewerName: '',
+    viewerRole: 'carer',
+    viewCount: 2,
+    lastViewedAt: fakeApi.now,
+  };
+  fakeApi.respond('GET /elders/elder-1/views', { items: [view], nextCursor: null });
+
+  await renderScreen('ProfileViews', { params: { elderId: 'elder-1' } });
+
+  expect(await screen.findByText('Deleted account')).toBeOnTheScreen();
+  expect(screen.getByText('2 views')).toBeOnTheScreen();
+});
+
+it('shows the notice in Thai', async () => {
+  await renderScreen('PrivacyNotice', { language: 'th' });
+
+  expect(await screen.findByText('สิทธิของคุณ')).toBeOnTheScreen();
+});
+
+it('signs out after the account is deleted', async () => {
+  fakeApi.respond('DELETE /me', {});
+  const { store } = await renderScreen('DeleteAccount');
+
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
+
+  await screen.findByText('Your account was deleted');
+  expect(store.getState().session.token).toBeNull();
+});
+
+it('names the elder whose job blocks the deletion', async () => {
+  const details = { elderName: 'Malee Wongsa' };
+  fakeApi.fail('DELETE /me', 409, { code: 'account_has_active_job', details });
+  await renderScreen('DeleteAccount');
+
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
+
+  expect(await screen.findByText(/^Malee Wongsa has a booking/)).toBeOnTheScreen();
+});
