@@ -5,6 +5,7 @@ import {
   addElder,
   addElderThroughScreens,
   advanceClock,
+  createAcceptedJob,
   createAccount,
   createFamily,
   expect,
@@ -13,9 +14,7 @@ import {
   linkRelative,
   readLinkCode,
   scanQrCode,
-  signIn,
   test,
-  TEST_PHONES,
 } from './support';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -74,9 +73,7 @@ test('two relatives who each add an allergy at once keep both', async ({ openApp
 });
 
 test('deleting a profile says why while a job is active', async ({ openApp }) => {
-  const relative = await signIn(TEST_PHONES.relative);
-  const { items } = await relative.api.get('/elders');
-  const page = await openApp(relative, { path: `/elder?elderId=${items[1].id}` });
+  const page = await openApp((await createAcceptedJob()).relative, { path: '/elder' });
 
   await getButton(page, 'Delete profile').click();
   await getButton(page, 'Delete').click();
@@ -172,6 +169,17 @@ test('a relative unlinks from Settings', async ({ openApp }) => {
   await getButton(page, 'Unlink').click();
 
   await expect(page.getByText('No profile yet')).toBeVisible();
+});
+
+test('the family sees that the carer opened the health profile', async ({ openApp }) => {
+  const { relative, carer } = await createAcceptedJob();
+  const { selected } = await relative.api.get('/home');
+  await carer.api.get(`/elders/${selected.elder.id}`);
+  const page = await openApp(relative, { path: '/elder' });
+
+  await getButton(page, 'Who viewed this health profile').click();
+
+  await expect(page.getByText('1 view', { exact: true })).toBeVisible();
 });
 
 test('withdrawing consent erases the health profile', async ({ openApp }) => {

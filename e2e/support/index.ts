@@ -5,6 +5,5 @@ export * from './auth';
 export * from './booking';
 export * from './device';
 export * from './family';
-export * from './family';
 export * from './fixtures';
 export * from './payment';

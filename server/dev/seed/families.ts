@@ -1,3 +1,4 @@
+import { recordAuditEntry } from '../../src/audit/audit.service.js';
 import type { Transaction } from '../../src/database/transaction.js';
 import type { NewElder } from '../../src/elders/elders.schemas.js';
 import { createElder, insertLink } from '../../src/elders/elders.service.js';
@@ -70,4 +71,12 @@ export async function seedFamilies(transaction: Transaction): Promise<void> {
   await insertLink(backdate(89), TEST_LOGINS.relative, MALEE.id);
   await insertLink(backdate(60), BROTHER, MALEE.id);
   await createElder(backdate(45), TEST_LOGINS.relative, SOMCHAI);
+
+  for (const dayCount of [13, 6, 6, 1]) {
+    await recordAuditEntry(backdate(dayCount), {
+      actorId: TEST_LOGINS.carer.id,
+      action: 'health_profile_viewed',
+      elderId: MALEE.id,
+    });
+  }
 }

@@ -1,39 +1,40 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createElder, createHealthProfile } from '../../../dev/fake-api/handlers/family';
 import { fakeApi, renderScreen, services } from '../../../dev/testing';
 
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const press = async text => userEvent.press(await screen.findByText(text));
+const openPicker = async label => userEvent.press(await screen.findByLabelText(label));
+const type = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
 const getLastBody = endpoint => fakeApi.listRequests(endpoint).at(-1)?.body;
 
 async function fillAboutStep(year = '2491') {
   await type('Full name', 'Malee Wongsa');
   await type('Day', '29');
-  await press('button', /^Month/);
-  await press('radio', 'February');
+  await openPicker(/^Month/);
+  await press('February');
   await type('Year', year);
-  await press('radio', 'Female');
-  await press('button', 'Continue');
+  await press('Female');
+  await press('Continue');
 }
 
 async function fillAddressStep(pin = '') {
   await type('Address', '42 Soi 9, Silom');
-  await press('button', /^Province/);
-  await press('radio', 'Bangkok');
+  await openPicker(/^Province/);
+  await press('Bangkok');
   await type('Coordinates or map link', pin);
-  await press('button', 'Continue');
+  await press('Continue');
 }
 
 async function openHealthStep() {
   await renderScreen('AddElder');
   await fillAboutStep();
   await fillAddressStep();
-  await press('radio', 'Independent');
+  await press('Independent');
 }
 
 async function addAllergy(number, allergy) {
-  await press('button', 'Add a drug allergy');
+  await press('Add a drug allergy');
   await type(`Drug allergy ${number}`, allergy);
 }
 
@@ -41,10 +42,10 @@ describe('adding an elder', () => {
   it('sends a Gregorian birth date, the typed allergy and the consent', async () => {
     await openHealthStep();
     await addAllergy(1, ' Penicillin ');
-    await press('button', 'Add a drug allergy');
-    await press('checkbox', 'They have agreed to this');
+    await press('Add a drug allergy');
+    await press('They have agreed to this');
 
-    await press('button', 'Save profile');
+    await press('Save profile');
 
     await screen.findByText('Profile saved');
     expect(getLastBody('POST /elders')).toMatchObject({
@@ -74,7 +75,7 @@ describe('adding an elder', () => {
   it('sends no health data without consent', async () => {
     await openHealthStep();
 
-    await press('button', 'Save profile');
+    await press('Save profile');
 
     expect(await screen.findByText('We need consent to store health data.')).toBeOnTheScreen();
     expect(fakeApi.listRequests('POST /elders')).toEqual([]);
@@ -83,8 +84,8 @@ describe('adding an elder', () => {
   it('leaves the health profile out when the step is skipped', async () => {
     await openHealthStep();
 
-    await press('button', 'Skip for now');
-    await press('button', 'Save without it');
+    await press('Skip for now');
+    await press('Save without it');
 
     await screen.findByText('Profile saved');
     expect(getLastBody('POST /elders')).not.toHaveProperty('health');
@@ -94,9 +95,9 @@ describe('adding an elder', () => {
     const code = 'birth_date_in_future';
     fakeApi.fail('POST /elders', 400, { code, fields: { birthDate: code } });
     await openHealthStep();
-    await press('checkbox', 'They have agreed to this');
+    await press('They have agreed to this');
 
-    await press('button', 'Save profile');
+    await press('Save profile');
 
     expect(await screen.findByText(/This date is in the future/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Malee Wongsa');
@@ -105,14 +106,14 @@ describe('adding an elder', () => {
   it('saves an allergy that was typed after a lost response', async () => {
     const reconnect = fakeApi.disconnect('POST /elders');
     await openHealthStep();
-    await press('checkbox', 'They have agreed to this');
-    await press('button', 'Save profile');
+    await press('They have agreed to this');
+    await press('Save profile');
     await screen.findByText(/We can’t reach Klaijai/);
     reconnect();
     const { id } = getLastBody('POST /elders');
     await addAllergy(1, 'Aspirin');
 
-    await press('button', 'Save profile');
+    await press('Save profile');
 
     await screen.findByText('Profile saved');
     expect(getLastBody(`PUT /elders/${id}`).health.drugAllergies).toEqual(['Aspirin']);
@@ -132,7 +133,7 @@ describe('editing an elder', () => {
   async function openEditor(section) {
     fakeApi.tables.elders = [createElder()];
     await renderScreen('EditElder', { params: { elderId: 'elder-1', section } });
-    await screen.findByRole('button', { name: 'Save' });
+    await screen.findByText('Save');
   }
 
   /** Saves another relative's edit, and refuses the next request as stale. */
@@ -144,7 +145,7 @@ describe('editing an elder', () => {
   it('sets the pin from one position read', async () => {
     await openEditor('address');
 
-    await press('button', 'Use where I am now');
+    await press('Use where I am now');
 
     expect(await screen.findByText('Pinned at 13.7246, 100.5293')).toBeOnTheScreen();
   });
@@ -153,7 +154,7 @@ describe('editing an elder', () => {
     services.location.getCurrentPosition.mockResolvedValue({ status: 'denied' });
     await openEditor('address');
 
-    await press('button', 'Use where I am now');
+    await press('Use where I am now');
 
     expect(await screen.findByText(/Location is turned off/)).toBeOnTheScreen();
   });
@@ -164,11 +165,11 @@ describe('editing an elder', () => {
     const acceptEdits = editConcurrently({
       health: createHealthProfile({ drugAllergies: ['Penicillin', 'Sulfa'] }),
     });
-    await press('button', 'Save');
+    await press('Save');
     await screen.findByText('Poom just changed this profile');
     acceptEdits();
 
-    await press('button', 'Save');
+    await press('Save');
 
     await screen.findByText('Profile saved');
     expect(getLastBody('PUT /elders/elder-1')).toMatchObject({
@@ -182,7 +183,7 @@ describe('editing an elder', () => {
     await type('Full name', 'Malee W.');
     editConcurrently({ address: '7 Sathon Road' });
 
-    await press('button', 'Save');
+    await press('Save');
 
     await waitFor(() =>
       expect(getLastBody('PUT /elders/elder-1')).toMatchObject({
@@ -197,8 +198,8 @@ describe('editing an elder', () => {
     await openEditor('health');
     editConcurrently({ health: null, consent: null });
 
-    await press('button', 'Save');
+    await press('Save');
 
-    expect(await screen.findByRole('checkbox', { name: /have agreed/ })).not.toBeChecked();
+    expect(await screen.findByLabelText('They have agreed to this')).not.toBeChecked();
   });
 });

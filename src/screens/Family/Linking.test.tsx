@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createElder, createFamilyMember } from '../../../dev/fake-api/handlers/family';
 import { fakeApi, renderScreen, services } from '../../../dev/testing';
@@ -12,7 +12,7 @@ const brother = createFamilyMember({
   canUnlink: true,
 });
 
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 const scanQr = (scanner, text) => fireEvent(scanner, 'submitEditing', { nativeEvent: { text } });
 const findScanner = () => screen.findByLabelText('Fake QR scanner');
 
@@ -126,7 +126,7 @@ describe('managing a family', () => {
     await renderScreen('Family');
 
     await pressButton('Remove Poom');
-    await pressButton('Remove');
+    await userEvent.press(screen.getByLabelText('Remove'));
 
     await waitFor(() => expect(fakeApi.listRequests(endpoint)).toHaveLength(1));
   });

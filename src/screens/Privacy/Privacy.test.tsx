@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createElder } from '../../../dev/fake-api/handlers/family';
 import { fakeApi, renderScreen, services } from '../../../dev/testing';
 
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 
 beforeEach(() => {
   fakeApi.tables.elders = [createElder()];
