@@ -3466,13 +3466,7 @@ export type VisitReport = {
   submittedAt: string;
   content: ReportContent;
   appointmentCardFileId: string | null;
-  elder: NamedPerson;
-  carerId: string | null;
-  carerPhotoFileId: string | null;
-  carerKind: CarerKind;
-  traits: Trait[];
-  languages: SpokenLanguage[];
-  hospital: BookingHospital | null;
+  elderId: string;
   doses: Dose[];
   followUp: FollowUp | null;
 };

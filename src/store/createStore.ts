@@ -10,6 +10,7 @@ import { createEncryptedStorage } from './encryptedStorage';
 import {
   createRootReducer,
   READ_CACHE_KEY,
+  REPORT_DRAFTS_KEY,
   type RootReducerOptions,
   type RootState,
 } from './rootReducer';
@@ -69,6 +70,7 @@ export function createPhoneStore(apiUrl: string, services: PhoneServices): Persi
     clearAccountData: () =>
       Promise.all([
         readStorage.removeItem(READ_CACHE_KEY),
+        readStorage.removeItem(REPORT_DRAFTS_KEY),
         services.notifications.clearAll(),
         services.device.clearCachedFiles(),
       ]),

@@ -1,6 +1,7 @@
 import { addTagTypes, api } from '../api/generated';
 import type { AppThunk } from './createStore';
 import { findCacheKeys, readsDropped, type Read } from './readCache';
+import { elderDraftsDropped, expiredDraftsDropped } from './reportDraftsSlice';
 
 /** Refetches every read that a mounted screen uses. */
 export function refetchActiveReads(): AppThunk {
@@ -19,19 +20,27 @@ function dropReads(predicate: (read: Read) => boolean): AppThunk {
   };
 }
 
-/** Deletes each read whose arguments or data mention `elderId`. */
+/** Deletes each read whose arguments or data mention `elderId`, and the elder's report drafts. */
 export function dropElderReads(elderId: string): AppThunk {
-  return dropReads(read => JSON.stringify([read.originalArgs, read.data]).includes(elderId));
+  return dispatch => {
+    dispatch(elderDraftsDropped(elderId));
+    dispatch(dropReads(read => JSON.stringify([read.originalArgs, read.data]).includes(elderId)));
+  };
 }
 
-/** Deletes each read whose top-level `offlineExpiresAt` is at or before `now`. */
+/** Deletes each read whose top-level `offlineExpiresAt` is at or before `now`, and old drafts. */
 export function dropExpiredReads(now: Date): AppThunk {
-  return dropReads(
-    ({ data }) =>
-      typeof data === 'object' &&
-      data !== null &&
-      'offlineExpiresAt' in data &&
-      typeof data.offlineExpiresAt === 'string' &&
-      new Date(data.offlineExpiresAt) <= now,
-  );
+  return dispatch => {
+    dispatch(expiredDraftsDropped(now.getTime()));
+    dispatch(
+      dropReads(
+        ({ data }) =>
+          typeof data === 'object' &&
+          data !== null &&
+          'offlineExpiresAt' in data &&
+          typeof data.offlineExpiresAt === 'string' &&
+          new Date(data.offlineExpiresAt) <= now,
+      ),
+    );
+  };
 }

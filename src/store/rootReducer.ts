@@ -5,12 +5,14 @@ import { createTransform, persistReducer, type PersistConfig } from 'redux-persi
 import type { KeyValueStorage } from '../services';
 import { preferencesSlice, type PreferencesState } from './preferencesSlice';
 import { readCacheReducer, selectReadsToStore, type Reads } from './readCache';
+import { reportDraftsSlice, type ReportDraftsState } from './reportDraftsSlice';
 import { serverClockSlice } from './serverClockSlice';
 import { sessionSlice, type SessionState } from './sessionSlice';
 
 /** Increase this when a response changes shape: reads stored by another version are discarded. */
 export const READ_CACHE_VERSION = 1;
 export const READ_CACHE_KEY = 'phone.reads';
+export const REPORT_DRAFTS_KEY = 'phone.reportDrafts';
 
 const READ_CACHE_THROTTLE_MS = 300;
 
@@ -19,6 +21,7 @@ export interface RootState {
   session: SessionState;
   preferences: PreferencesState;
   serverClock: ReturnType<typeof serverClockSlice.reducer>;
+  reportDrafts: ReportDraftsState;
   api: ReturnType<typeof readCacheReducer>;
 }
 
@@ -27,7 +30,7 @@ export interface RootReducerOptions {
   appName: 'phone' | 'console';
   apiUrl: string;
   secureStorage: KeyValueStorage;
-  /** Where reads are stored. Without it they are kept in memory only. */
+  /** Where reads and drafts are stored. Without it they are kept in memory only. */
   readStorage?: KeyValueStorage;
 }
 
@@ -75,6 +78,9 @@ export function createRootReducer({
       key: `${appName}.serverClock`,
       storage: AsyncStorage,
     }),
+    reportDrafts: readStorage
+      ? persist(reportDraftsSlice.reducer, { key: REPORT_DRAFTS_KEY, storage: readStorage })
+      : reportDraftsSlice.reducer,
     api: readStorage ? persistReads(readStorage) : readCacheReducer,
   });
 }

@@ -1,7 +1,5 @@
 import { z } from 'zod';
-import { bookingHospitalSchema, namedPersonSchema } from '../bookings/bookings.schemas.js';
 import { departmentSchema, serviceSchema } from '../codes/booking.codes.js';
-import { carerKindSchema, spokenLanguageSchema, traitSchema } from '../codes/carer.codes.js';
 import { doseSchema } from '../doses/doses.schemas.js';
 import {
   createTextSchema,
@@ -111,13 +109,7 @@ export type FollowUp = z.output<typeof followUpSchema>;
 
 export const visitReportSchema = reportSummarySchema
   .extend({
-    elder: namedPersonSchema,
-    carerId: idSchema.nullable(),
-    carerPhotoFileId: idSchema.nullable(),
-    carerKind: carerKindSchema,
-    traits: z.array(traitSchema),
-    languages: z.array(spokenLanguageSchema),
-    hospital: bookingHospitalSchema.nullable(),
+    elderId: idSchema,
     doses: z.array(doseSchema),
     /** Null without a next appointment. */
     followUp: followUpSchema.nullable(),

@@ -1,11 +1,7 @@
-import { eq } from 'drizzle-orm';
 import { assertFamilyAccess } from '../access/access.service.js';
 import type { CurrentUser } from '../auth/sessions.service.js';
 import { getBookingRow } from '../bookings/booking-actions.service.js';
-import { selectBookingRecords } from '../bookings/booking-record.js';
-import { bookings } from '../bookings/bookings.tables.js';
 import type { Context } from '../context.js';
-import { getOnlyRow } from '../database/rows.js';
 import { listVisitDoses } from '../doses/visit-doses.service.js';
 import { ApiError } from '../http/api-error.js';
 import { getFollowUp } from './follow-up.service.js';
@@ -22,15 +18,9 @@ export async function getVisitReport(
   const report = await findReport(context, bookingId);
   if (!report) throw new ApiError('not_found', `Booking ${bookingId} has no report`);
 
-  const { elderName, hospital, carer } = getOnlyRow(
-    await selectBookingRecords(context.database).where(eq(bookings.id, bookingId)),
-  );
   return {
-    ...booking,
     ...report,
-    elder: { id: booking.elderId, name: elderName },
-    carerPhotoFileId: carer?.photoFileId ?? null,
-    hospital,
+    elderId: booking.elderId,
     doses: (await listVisitDoses(context, booking, user.id)).doses,
     followUp: await getFollowUp(context, booking.elderId, report),
   };
