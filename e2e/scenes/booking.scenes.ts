@@ -104,7 +104,7 @@ defineScenes('booking-wizard', {
     const page = await openSchedule(tools, 'escort', 1);
     await pressButton(page, tools.t('booking.wizard.schedule.appointmentTime'));
     await pickTime(page, '00:30');
-    return waitForText(page, tools.t('booking.errors.booking_too_soon'));
+    return waitForText(page, tools.t('booking.errors.booking_too_soon', { minLeadHours: 24 }));
   },
   async hospitals(tools) {
     const page = await openSchedule(tools, 'escort', 12);

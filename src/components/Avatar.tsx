@@ -58,6 +58,7 @@ export function Avatar({
           source={source}
           accessibilityLabel=""
           contentFit="cover"
+          loading="eager"
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -54,7 +54,7 @@ export function SelectRow({
       style={[styles.row, { minHeight: touchTarget }, isSelected && styles.selectedRow]}
     >
       <View style={styles.rowText}>
-        <Text weight={isSelected ? 'semibold' : 'regular'} color={isSelected ? 'primary' : 'text'}>
+        <Text weight={isSelected ? 'semibold' : 'medium'} color={isSelected ? 'primary' : 'text'}>
           {label}
         </Text>
         {description ? (

@@ -211,8 +211,10 @@ export const booking = {
   wizard: bookingWizard,
   errors: {
     booking_state_changed: 'This booking has just changed. Please check it again.',
-    booking_too_soon: 'That time is now too soon to book. Please choose a later one.',
-    booking_too_far: 'That date is too far ahead. Please choose an earlier one.',
+    booking_too_soon:
+      'A visit must start at least {{minLeadHours}} hours from now. Please choose a later time.',
+    booking_too_far:
+      'You can book up to {{maxLeadDays}} days ahead. Please choose an earlier time.',
     booking_overlap: 'There is already a booking at this time.',
     price_changed: 'The price has changed. Please check it again.',
     hospital_inactive: 'This hospital no longer takes bookings through us.',

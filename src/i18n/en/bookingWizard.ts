@@ -25,9 +25,6 @@ export const bookingWizard = {
       too_far: 'Too far ahead',
       overlap: 'Already booked',
     },
-    tooSoon:
-      'A visit must start at least {{hours}} hours from now, so that a carer can prepare. Please choose a later time.',
-    tooFar: 'You can book up to {{days}} days ahead. Please choose an earlier time.',
     viewExisting: 'See that booking',
     dateRequired: 'Choose a date',
     timeRequired: 'Choose a time',

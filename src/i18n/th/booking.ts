@@ -4,7 +4,7 @@ import { bookingWizard } from './bookingWizard';
 export const booking: typeof en = {
   bookCare: 'จองผู้ดูแล',
   bookAgain: 'จองอีกครั้ง',
-  live: 'สด',
+  live: 'ติดตามสด',
   since: 'ตั้งแต่ {{time}}',
   appointmentAt: 'นัด {{time}}',
   newCarer: 'ใหม่',
@@ -208,8 +208,8 @@ export const booking: typeof en = {
   wizard: bookingWizard,
   errors: {
     booking_state_changed: 'การจองนี้เพิ่งมีการเปลี่ยนแปลง กรุณาตรวจสอบอีกครั้ง',
-    booking_too_soon: 'เวลานี้กระชั้นเกินไปแล้ว กรุณาเลือกเวลาหลังจากนี้',
-    booking_too_far: 'วันที่เลือกล่วงหน้านานเกินไป กรุณาเลือกวันก่อนหน้านี้',
+    booking_too_soon: 'ต้องจองก่อนเวลาเริ่มอย่างน้อย {{minLeadHours}} ชั่วโมง กรุณาเลือกเวลาหลังจากนี้',
+    booking_too_far: 'จองล่วงหน้าได้ไม่เกิน {{maxLeadDays}} วัน กรุณาเลือกเวลาก่อนหน้านี้',
     booking_overlap: 'ช่วงเวลานี้มีการจองอยู่แล้ว',
     price_changed: 'ค่าบริการมีการเปลี่ยนแปลง กรุณาตรวจสอบอีกครั้ง',
     hospital_inactive: 'โรงพยาบาลนี้ไม่เปิดรับการจองผ่านใกล้ใจแล้ว',

@@ -3,96 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { api, useGetCarerProfileQuery } from '../../api/generated';
-import type { CarerProfile } from '../../api/generated';
-import {
-  Avatar,
-  BottomSheet,
-  PagedList,
-  Pill,
-  QueryView,
-  Row,
-  SectionHeader,
-  Skeleton,
-  Stack,
-  Text,
-} from '../../components';
+import { BottomSheet, PagedList, QueryView, SectionHeader, Skeleton, Text } from '../../components';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { colors, radii, spacing } from '../../theme';
-import { CarerRating } from './CarerRating';
+import { spacing } from '../../theme';
+import { CarerProfileSummary } from './CarerProfileSummary';
 import { ReviewCard } from './ReviewCard';
 
 interface CarerProfileSheetProps {
   carerId: string;
   footer?: ReactNode;
   onClose: () => void;
-}
-
-function Statistic({ label, children }: { label: string; children: ReactNode }): ReactElement {
-  return (
-    <View accessible style={styles.statistic}>
-      {children}
-      <Text variant="caption" color="secondary" align="center">
-        {label}
-      </Text>
-    </View>
-  );
-}
-
-function PillGroup({ title, labels }: { title: string; labels: string[] }): ReactElement | null {
-  return labels.length === 0 ? null : (
-    <Stack gap="xs">
-      <Text weight="semibold" role="heading">
-        {title}
-      </Text>
-      <Row gap="sm" isWrapping>
-        {labels.map(label => (
-          <Pill key={label} label={label} />
-        ))}
-      </Row>
-    </Stack>
-  );
-}
-
-function ProfileSummary({ carer }: { carer: CarerProfile }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Stack gap="lg">
-      <Row gap="lg" isWrapping>
-        <Avatar name={carer.name} photoFileId={carer.photoFileId} size={92} />
-        <View style={styles.identity}>
-          <Text variant="title">{carer.name}</Text>
-          <Text color="secondary">{t(`codes.carerKind.${carer.kind}`)}</Text>
-          <Pill tone="success" icon="shield" label={t('booking.carer.verified')} />
-        </View>
-      </Row>
-      <Row gap="sm" isWrapping style={styles.statistics}>
-        <Statistic label={t('booking.carer.experience')}>
-          <Text weight="semibold">
-            {t('booking.carer.years', { count: carer.yearsExperience })}
-          </Text>
-        </Statistic>
-        <Statistic label={t('booking.carer.rating')}>
-          <CarerRating carer={carer} hasCount={false} />
-        </Statistic>
-        <Statistic label={t('booking.carer.reviews')}>
-          <Text weight="semibold">{carer.ratingCount}</Text>
-        </Statistic>
-      </Row>
-      <PillGroup
-        title={t('booking.carer.specialties')}
-        labels={carer.specialties.map(code => t(`codes.specialty.${code}`))}
-      />
-      <PillGroup
-        title={t('booking.carer.traits')}
-        labels={carer.traits.map(code => t(`codes.trait.${code}`))}
-      />
-      <PillGroup
-        title={t('booking.carer.languages')}
-        labels={carer.languages.map(code => t(`codes.spokenLanguage.${code}`))}
-      />
-      <SectionHeader title={t('booking.carer.reviews')} />
-    </Stack>
-  );
 }
 
 /** A carer's profile and reviews. It is open while it is mounted. */
@@ -118,7 +38,12 @@ export function CarerProfileSheet({
           {carer => (
             <PagedList
               query={reviewsQuery}
-              header={<ProfileSummary carer={carer} />}
+              header={
+                <>
+                  <CarerProfileSummary carer={carer} />
+                  <SectionHeader title={t('booking.carer.reviews')} />
+                </>
+              }
               getKey={review => review.id}
               renderItem={review => <ReviewCard review={review} />}
               empty={<Text color="secondary">{t('booking.carer.noReviews')}</Text>}
@@ -133,7 +58,4 @@ export function CarerProfileSheet({
 const styles = StyleSheet.create({
   loaded: { flex: 1 },
   pending: { flex: 1, padding: spacing.screen, overflow: 'hidden' },
-  identity: { flexShrink: 1, gap: 2 },
-  statistics: { padding: spacing.md, borderRadius: radii.card, backgroundColor: colors.muted },
-  statistic: { flexGrow: 1, alignItems: 'center' },
 });

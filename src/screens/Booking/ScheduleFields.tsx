@@ -89,14 +89,14 @@ export function ScheduleFields({
             <Notice
               tone="warning"
               icon="clock"
-              message={t('booking.wizard.schedule.tooSoon', { hours: options.minLeadHours })}
+              message={t('booking.errors.booking_too_soon', { minLeadHours: options.minLeadHours })}
             />
           )}
           {reasons.includes('too_far') && (
             <Notice
               tone="warning"
               icon="clock"
-              message={t('booking.wizard.schedule.tooFar', { days: options.maxLeadDays })}
+              message={t('booking.errors.booking_too_far', { maxLeadDays: options.maxLeadDays })}
             />
           )}
           <View role="radiogroup" aria-label={t('booking.wizard.schedule.slot')}>

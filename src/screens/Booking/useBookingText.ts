@@ -38,7 +38,7 @@ export const SERVICE_ICONS = { home_care: 'home', escort: 'plus-square' } as con
   IconName
 >;
 
-const STATUS_TONES: Record<BookingSummary['status'], Tone> = {
+export const STATUS_TONES: Record<BookingSummary['status'], Tone> = {
   pending_match: 'primary',
   matched: 'primary',
   awaiting_deposit: 'warning',

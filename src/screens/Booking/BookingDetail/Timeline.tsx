@@ -11,6 +11,10 @@ const MARKER_SIZE = 28;
 
 type StepState = 'done' | 'current' | 'not_needed' | 'pending';
 
+interface TimelineProps {
+  booking: Pick<Booking, 'status' | 'steps' | 'currentStep'>;
+}
+
 interface TimelineRowProps {
   step: TimelineStep;
   state: StepState;
@@ -75,7 +79,7 @@ function TimelineRow({
   );
 }
 
-export function Timeline({ booking }: { booking: Booking }): ReactElement | null {
+export function Timeline({ booking }: TimelineProps): ReactElement | null {
   const { t } = useTranslation();
   const isLive = booking.status === 'in_progress';
   const hasStepsAhead = isLive || booking.status === 'confirmed';

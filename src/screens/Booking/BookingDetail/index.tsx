@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useTheme } from '../../../theme';
 import { getShortName } from '../../../utils/shortName';
 import { joinDetails } from '../../../utils/text';
+import { IncidentList } from '../../Emergency/IncidentList';
 import { NotificationPermissionBanner } from '../../Notifications/NotificationPermissionBanner';
 import { RefundCard } from '../../Payment/RefundCard';
 import { BookingFacts } from '../BookingFacts';
@@ -57,6 +58,7 @@ function BookingView({ booking, query }: BookingViewProps): ReactElement {
       }
     >
       <RefreshFailedNotice query={query} />
+      {booking.recordedStepCount > 0 && <IncidentList bookingId={booking.id} />}
       <StatusSummary booking={booking} />
       <BookingNotices booking={booking} />
       {matching && <MatchingCard booking={booking} matching={matching} />}

@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { BookingSummary } from '../../../api/generated';
 import { Avatar, Card, Divider, Icon, IconTile, Pill, Row, Text } from '../../../components';
+import { useFormat } from '../../../hooks/useFormat';
 import { colors, spacing, useTheme } from '../../../theme';
+import { getShortName } from '../../../utils/shortName';
 import { formatBaht, joinDetails } from '../../../utils/text';
 import { SERVICE_ICONS, useBookingText } from '../useBookingText';
 
@@ -17,7 +19,8 @@ export function BookingCard({ booking }: BookingCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isElder, isStacked } = useTheme();
-  const { formatSchedule, getHospitalName, getStatusBadge } = useBookingText();
+  const { formatRelativeDay, formatTime } = useFormat();
+  const { getHospitalName, getStatusBadge } = useBookingText();
   const { service, carer, hospital, openPayment, actions } = booking;
 
   return (
@@ -34,11 +37,17 @@ export function BookingCard({ booking }: BookingCardProps): ReactElement {
           />
         )}
         <View style={styles.fill}>
-          <Text weight="semibold">{formatSchedule(booking)}</Text>
+          <Text weight="semibold">
+            {joinDetails(
+              formatRelativeDay(booking.date),
+              formatTime(booking.appointmentTime ?? booking.startsAt),
+            )}
+          </Text>
           <Text variant="caption" color="secondary">
             {joinDetails(
-              !isElder && booking.elder.name,
+              !isElder && getShortName(booking.elder.name, []),
               hospital ? getHospitalName(hospital) : t(`codes.service.${service}`),
+              booking.slot && t(`codes.slot.${booking.slot}`),
             )}
           </Text>
         </View>

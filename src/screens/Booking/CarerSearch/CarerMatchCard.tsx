@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { CarerMatch } from '../../../api/generated';
+import type { CarerMatch, Trait } from '../../../api/generated';
 import { Avatar, Card, Icon, Pill, Row, Text } from '../../../components';
 import { colors, spacing, useTheme } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
@@ -12,6 +12,8 @@ const MAX_SPECIALTY_COUNT = 2;
 
 interface CarerMatchCardProps {
   carer: CarerMatch;
+  /** The card names only these traits. The profile lists all of them. */
+  requiredTraits: Trait[];
   /** The carer that the screen's primary action continues with. */
   isHighlighted: boolean;
   onPress: () => void;
@@ -19,6 +21,7 @@ interface CarerMatchCardProps {
 
 export function CarerMatchCard({
   carer,
+  requiredTraits,
   isHighlighted,
   onPress,
 }: CarerMatchCardProps): ReactElement {
@@ -27,7 +30,9 @@ export function CarerMatchCard({
   const isRatingBelow = isStacked || isElder;
   const tags = [
     ...carer.specialties.slice(0, MAX_SPECIALTY_COUNT).map(code => t(`codes.specialty.${code}`)),
-    ...carer.traits.map(code => t(`codes.trait.${code}`)),
+    ...carer.traits
+      .filter(trait => requiredTraits.includes(trait))
+      .map(code => t(`codes.trait.${code}`)),
     carer.languages.map(code => t(`codes.spokenLanguage.${code}`)).join(', '),
   ];
 

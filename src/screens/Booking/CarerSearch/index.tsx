@@ -101,6 +101,7 @@ export function CarerSearch({
         renderItem={carer => (
           <CarerMatchCard
             carer={carer}
+            requiredTraits={search.traits ?? []}
             isHighlighted={preferredCarer ? carer === preferredCarer : carer.isBestMatch}
             onPress={() => setOpenCarer(carer)}
           />

@@ -1,15 +1,19 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { getApiError } from '../../../api/errors';
 import { useGetBookingQuoteQuery } from '../../../api/generated';
 import { Button, QueryView, Screen, SelectField, Skeleton } from '../../../components';
 import { useCodeOptions } from '../../../hooks/useCodeOptions';
 import { useFormat } from '../../../hooks/useFormat';
+import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import { formatBaht } from '../../../utils/text';
 import { RefusalNotice } from '../RefusalNotice';
 import { ScheduleFields } from '../ScheduleFields';
+import type { ScheduleChoice } from '../ScheduleFields';
 import { useBookingOptions } from '../useBookingOptions';
 import { useBookingText } from '../useBookingText';
 import { getJob, useWizard } from './draft';
@@ -43,6 +47,8 @@ export function ScheduleStep({ navigation }: StepProps<'Schedule'>): ReactElemen
   const { formatSchedule } = useBookingText();
   const { elder, draft, updateDraft } = useWizard();
   const stepHeader = useStepHeader('Schedule');
+  const isReducedMotion = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
   const departmentOptions = useCodeOptions('department');
   const optionsQuery = useBookingOptions({ elderId: elder.id, date: draft.date });
   const job = getJob(elder.id, draft);
@@ -54,6 +60,14 @@ export function ScheduleStep({ navigation }: StepProps<'Schedule'>): ReactElemen
   const quote = refusal ? undefined : quoteQuery.currentData;
   const missingField = findMissingField(draft);
   const retryAction = { label: t('common.retry'), onPress: quoteQuery.refetch };
+
+  function changeSchedule(change: ScheduleChoice): void {
+    updateDraft(change);
+    // The calendar fills a small screen and hides the fields that come next.
+    if (change.date && missingField) {
+      scrollRef.current?.scrollToEnd({ animated: !isReducedMotion });
+    }
+  }
 
   const footer = (
     <>
@@ -85,6 +99,7 @@ export function ScheduleStep({ navigation }: StepProps<'Schedule'>): ReactElemen
       {...stepHeader}
       title={t(`booking.wizard.schedule.title.${draft.service}`)}
       footer={footer}
+      scrollRef={scrollRef}
     >
       <QueryView query={optionsQuery} skeleton={<Skeleton heroHeight={340} cardCount={1} />}>
         {loadedOptions => (
@@ -95,7 +110,7 @@ export function ScheduleStep({ navigation }: StepProps<'Schedule'>): ReactElemen
             timeHint={
               quote && t('booking.wizard.schedule.pickup', { time: formatTime(quote.startsAt) })
             }
-            onChange={updateDraft}
+            onChange={changeSchedule}
           />
         )}
       </QueryView>
