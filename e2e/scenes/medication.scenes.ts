@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { createDose, createTakenDose } from '../../dev/fake-api/handlers/medication';
+import { SEED_BOOKING_IDS } from '../../server/dev/seed/test-logins';
 import { toThaiDate, toThaiTime } from '../../src/utils/thaiTime';
 import {
   createAccount,
+  createFamily,
   getServerNow,
   getThaiDate,
   pickTime,
@@ -11,7 +14,6 @@ import {
   TEST_PHONES,
 } from '../support';
 import type { OpenApp, OpenOptions } from '../support';
-import { addElder } from '../support/elders';
 import { addMedication, confirmDose } from '../support/medication';
 import { defineScenes } from '../support/scenes';
 
@@ -56,8 +58,7 @@ async function openPastDay(tools: Tools, daysAgo: number) {
 
 /** Creates an elder with a dose later today that can already be confirmed. */
 async function createOpenDose(role: 'relative' | 'elder', names = ['Metformin 500 mg']) {
-  const account = await createAccount(role);
-  const elder = await addElder(account);
+  const { account, elder } = await createFamily(role);
   const now = await getServerNow();
   const soon = now.getTime() + 30 * 60_000;
   const time = toThaiDate(soon) === toThaiDate(now) ? toThaiTime(soon) : '23:58';
@@ -69,6 +70,23 @@ async function createOpenDose(role: 'relative' | 'elder', names = ['Metformin 50
   const scheduledAt = `${toThaiDate(now)}T${time}:00+07:00`;
   const confirm = () => confirmDose(account, elder.id, medicationId, scheduledAt);
   return { account, elder, medicationId, confirm };
+}
+
+/** Opens the seeded running job. Its doses are replaced, since none may be due at this hour. */
+async function openLiveJob({ openApp, t }: Tools) {
+  const carer = await signIn(TEST_PHONES.carer);
+  const page = await openApp(carer, { path: '/settings' });
+  await page.route('**/doses', async route => {
+    const response = await route.fetch();
+    const visit = await response.json();
+    const doses = [
+      createTakenDose({ isOwn: true }),
+      createDose({ medicationId: 'medication-2', name: 'Aspirin 81 mg', canMarkMissed: true }),
+    ];
+    await route.fulfill({ response, json: { ...visit, doses, unresolvedCount: 1 } });
+  });
+  await page.goto(`/jobs/${SEED_BOOKING_IDS.live}`);
+  return showText(page, t('medication.dose.addNote'));
 }
 
 async function openNewForm(tools: Tools) {
@@ -119,18 +137,17 @@ defineScenes('medication', {
   async 'calendar-loading'(tools) {
     const page = await openSeeded(tools, '/');
     await page.route('**/dose-calendar?*', () => undefined);
-    await page.getByRole('tab').nth(2).click();
+    await page.getByRole('tab', { name: tools.t('navigation.tabs.Medicines') }).click();
     return showText(page, tools.t('medication.calendar.title'));
   },
   async 'calendar-error'(tools) {
     const page = await openSeeded(tools, '/');
     await page.route('**/dose-calendar?*', route => route.abort());
-    await page.getByRole('tab').nth(2).click();
+    await page.getByRole('tab', { name: tools.t('navigation.tabs.Medicines') }).click();
     return showText(page, tools.t('common.loadFailed'));
   },
   async 'calendar-empty'({ openApp, t }) {
-    const account = await createAccount('relative');
-    await addElder(account);
+    const { account } = await createFamily();
     return showText(
       await openApp(account, { path: '/medicines' }),
       t('medication.calendar.emptyTitle'),
@@ -138,7 +155,7 @@ defineScenes('medication', {
   },
   async 'calendar-no-elder'({ openApp, t }) {
     const page = await openApp(await createAccount('relative'), { path: '/medicines' });
-    return showText(page, t('medication.noElder.title'));
+    return showText(page, t('family.noElder.title'));
   },
   async 'dose-missed'(tools) {
     const page = await openPastDay(tools, 5);
@@ -154,6 +171,19 @@ defineScenes('medication', {
     const { account } = await createOpenDose('relative', [LONG_NAME]);
     const page = await openApp(account, { path: '/medicines' });
     await page.getByRole('button', { name: LONG_NAME }).click();
+    return showText(page, t('medication.dose.statusLabel'));
+  },
+  async 'carer-check'({ openApp, t }) {
+    const page = await openLiveJob({ openApp, t });
+    await page.getByText(t('medication.summary.title')).scrollIntoViewIfNeeded();
+    return page;
+  },
+  async 'carer-note'({ openApp, t }) {
+    const page = await openLiveJob({ openApp, t });
+    await page
+      .getByRole('button', { name: t('medication.dose.addNote') })
+      .first()
+      .click();
     return showText(page, t('medication.dose.statusLabel'));
   },
   async 'elder-pending'({ openApp, t }) {

@@ -86,16 +86,6 @@ export const medication = {
     emptyMessage:
       'Copy the details from the pharmacy label. We’ll keep the daily record and tell the family if a dose is missed.',
   },
-  noElder: {
-    title: 'Whose medicines are they?',
-    message: 'Add an elder first, then set up their medicines here.',
-    action: 'Add an elder',
-  },
-  noProfile: {
-    title: 'Start with your profile',
-    message: 'Once you have a profile, your medicines appear here.',
-    action: 'Set up my profile',
-  },
   list: {
     title: 'All medicines',
     description: 'Change or stop a medicine',
@@ -111,7 +101,7 @@ export const medication = {
     halfTablet: '½ tablet',
     oneTablet: '1 tablet',
     twoTablets: '2 tablets',
-    oneCapsule: '1 capsule',
+    dosePlaceholder: 'For example, 1 capsule or 5 ml',
     timesSection: 'When to take it',
     times: 'Times of day',
     morning: 'Morning',
@@ -162,7 +152,7 @@ export const medication = {
     allergy: 'The name matches a drug allergy: {{names}}',
     duplicate: 'A similar medicine is already listed: {{names}}',
     namesOnly:
-      'Klaijai compares names only. It can’t spot related drugs, other brand names or interactions.',
+      'We compare names only with allergies and current medicines. We can’t spot related drugs, other brand names or interactions.',
     repeatMessage:
       'A dose today is already taken or due. Starting the new times today would add another.',
     startTomorrow: 'Start tomorrow',

@@ -5,10 +5,9 @@ import { useGetDoctorSummaryQuery } from '../../../api/generated';
 import { Button, QueryView, Screen, useToast } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormat } from '../../../hooks/useFormat';
-import { useSelectedElder } from '../../../hooks/useSelectedElder';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services';
-import { NoElderState } from '../components/NoElderState';
+import { ElderGate } from '../../Family/ElderGate';
 import { SummaryContent } from './SummaryContent';
 import { useSummaryText } from './useSummaryText';
 
@@ -48,19 +47,15 @@ function ElderSummary({ elderId }: { elderId: string }): ReactElement {
   );
 }
 
-function SelectedElderSummary(): ReactElement {
-  const { t } = useTranslation();
-  const { elder, query } = useSelectedElder();
-  return elder ? (
-    <ElderSummary elderId={elder.id} />
-  ) : (
-    <Screen title={t('medication.summary.title')} query={query}>
-      <QueryView query={query}>{() => <NoElderState />}</QueryView>
-    </Screen>
-  );
-}
-
 export function DoctorSummaryScreen({ route }: ScreenProps<'DoctorSummary'>): ReactElement {
+  const { t } = useTranslation();
   const elderId = route.params?.elderId;
-  return elderId ? <ElderSummary elderId={elderId} /> : <SelectedElderSummary />;
+  // A carer always names the elder, and has no selected elder for the gate to read.
+  return elderId ? (
+    <ElderSummary elderId={elderId} />
+  ) : (
+    <ElderGate title={t('medication.summary.title')} elderId={undefined}>
+      {selectedElderId => <ElderSummary elderId={selectedElderId} />}
+    </ElderGate>
+  );
 }

@@ -26,7 +26,7 @@ export function MonthCard({
 
   function getMark(status: DoseStatus): DayMark {
     return status === 'pending'
-      ? { icon: 'minus', tone: 'primary', label: t('medication.calendar.planned') }
+      ? { icon: 'dot', tone: 'primary', label: t('medication.calendar.planned') }
       : { ...STATUS_STYLES[status], label: t(`medication.status.${status}`) };
   }
 
@@ -40,7 +40,7 @@ export function MonthCard({
       />
       <Row aria-hidden isWrapping gap="xs" style={styles.legend}>
         {LEGEND_STATUSES.map(getMark).map(({ icon, tone, label }) => (
-          <Row key={label} gap="xs">
+          <Row key={label} gap="xs" style={styles.legendItem}>
             <Icon name={icon} size={13} color={tones[tone].foreground} />
             <Text variant="caption" color="secondary">
               {label}
@@ -53,11 +53,7 @@ export function MonthCard({
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
-    paddingTop: 0,
-    paddingBottom: spacing.sm,
-  },
-  legend: { justifyContent: 'center', columnGap: spacing.md, rowGap: 0 },
+  card: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  legend: { justifyContent: 'center' },
+  legendItem: { paddingHorizontal: spacing.xs },
 });

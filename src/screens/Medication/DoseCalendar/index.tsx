@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryView, Screen, Skeleton } from '../../../components';
 import { useSelectedElder } from '../../../hooks/useSelectedElder';
-import { NoElderState } from '../components/NoElderState';
+import { NoElderState } from '../../Family/ElderGate';
 import { CALENDAR_HEIGHT, ElderCalendar } from './ElderCalendar';
 
 export function DoseCalendarScreen(): ReactElement {

@@ -24,8 +24,8 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { usePhoneServices } from '../../../services';
 import { useAppDispatch } from '../../../store/hooks';
+import { NoElderState } from '../../Family/ElderGate';
 import { NotificationPermissionBanner } from '../../Notifications/NotificationPermissionBanner';
-import { NoElderState } from '../components/NoElderState';
 
 /** From Android 12, exact alarms are a setting that expo-notifications cannot read or request. */
 const EXACT_ALARM_API_LEVEL = 31;

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ChipGroup, DateField, SegmentedControl } from '../../../components';
+import { Button, Card, ChipGroup, DateField } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { ALL_WEEKDAYS, type MedicationFormValues } from './schema';
 
@@ -20,7 +20,8 @@ export function DaysSection({ control }: { control: Control<MedicationFormValues
 
   return (
     <Card title={t('medication.form.daysSection')}>
-      <SegmentedControl
+      <ChipGroup
+        isLabelHidden
         label={t('medication.form.daysSection')}
         options={FREQUENCIES.map(value => ({ value, label: t(`medication.schedule.${value}`) }))}
         value={frequency}
@@ -35,7 +36,6 @@ export function DaysSection({ control }: { control: Control<MedicationFormValues
         <ChipGroup
           isMultiple
           label={t('medication.form.weekdays')}
-          isLabelHidden
           options={weekdayNames.map((label, weekday) => ({ value: String(weekday), label }))}
           value={weekdays.field.value.map(String)}
           error={weekdays.fieldState.error?.message}

@@ -8,7 +8,7 @@ import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { NameWarnings } from './NameWarnings';
 import type { MedicationFormValues } from './schema';
 
-const COMMON_DOSE_KEYS = ['halfTablet', 'oneTablet', 'twoTablets', 'oneCapsule'] as const;
+const COMMON_DOSE_KEYS = ['halfTablet', 'oneTablet', 'twoTablets'] as const;
 
 interface MedicineSectionProps {
   control: Control<MedicationFormValues>;
@@ -49,6 +49,7 @@ export function MedicineSection({
         control={control}
         name="dose"
         label={t('medication.form.dose')}
+        placeholder={t('medication.form.dosePlaceholder')}
         returnKeyType="done"
       />
       <Row isWrapping gap="sm">

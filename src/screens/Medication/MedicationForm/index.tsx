@@ -26,7 +26,7 @@ function MedicationEditor({ elderId, medicationId }: MedicationEditorProps): Rea
       key={original.version}
       elderId={elderId}
       original={original}
-      onReload={() => setOriginal(latest)}
+      onReload={latest?.version === original.version ? undefined : () => setOriginal(latest)}
     />
   ) : (
     <Screen title={t('medication.form.editTitle')} query={query}>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Dose, DoseLog } from '../../../api/generated';
 import { ListRow, Pill, Text } from '../../../components';
 import { useServerNow } from '../../../hooks/useServerNow';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, radii, spacing, useTheme } from '../../../theme';
 import { getShortName } from '../../../utils/shortName';
 import { joinDetails } from '../../../utils/text';
 import { isDoseDue, STATUS_STYLES } from './doses';
@@ -39,6 +39,9 @@ export function DoseRow({ dose, listDate }: DoseRowProps): ReactElement {
   const { t } = useTranslation();
   const { describeAmount, describeDoseTime, getAuthorName } = useMedicationText();
   const { log, status } = dose;
+  const { isElder, isStacked } = useTheme();
+  // An elder's larger text needs the whole row, and a stacked row moves the pill down by itself.
+  const isPillBelow = isElder && !isStacked;
 
   function describeLog(doseLog: DoseLog): string {
     const key = status === 'missed' ? 'recordedBy' : 'confirmedBy';
@@ -57,8 +60,13 @@ export function DoseRow({ dose, listDate }: DoseRowProps): ReactElement {
           describeDoseTime(dose, listDate),
           log ? describeLog(log) : describeAmount(dose),
         )}
-        trailing={<DoseStatusPill dose={dose} />}
+        trailing={!isPillBelow && <DoseStatusPill dose={dose} />}
       />
+      {isPillBelow && (
+        <View style={[styles.indented, styles.pill]}>
+          <DoseStatusPill dose={dose} />
+        </View>
+      )}
       {log?.note ? (
         <View style={styles.indented}>
           <DoseNote note={log.note} />
@@ -75,5 +83,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.muted,
   },
+  pill: { marginTop: -spacing.sm },
   indented: { marginLeft: 44 + spacing.md, marginBottom: spacing.md },
 });

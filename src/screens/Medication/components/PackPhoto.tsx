@@ -30,6 +30,7 @@ export function PackPhoto({ fileId, localUri }: PackPhotoProps): ReactElement | 
       accessibilityLabel={t('medication.dose.packPhoto')}
       contentFit="contain"
       cachePolicy="memory"
+      loading="eager"
       style={[styles.image, styles.photo]}
     />
   ) : null;
@@ -43,6 +44,7 @@ export function PackThumbnail({ fileId, size = 44 }: PackThumbnailProps): ReactE
       source={source}
       accessibilityLabel=""
       cachePolicy="memory"
+      loading="eager"
       style={[styles.image, { width: size, height: size }]}
     />
   ) : (
