@@ -1,5 +1,6 @@
 import { buildLinkQr } from '../src/screens/Family/linkQr';
 import {
+  addElderThroughScreens,
   advanceClock,
   createAccount,
   createApiClient,
@@ -11,9 +12,12 @@ import {
   readLinkCode,
   requestCode,
   scanQrCode,
+  setClock,
   signUpThroughScreens,
+  startNextDayAt,
   test,
 } from './support';
+import { addMedication } from './support/medication';
 
 test('acceptance 1: a new relative signs up and is asked to add an elder', async ({ openApp }) => {
   const page = await openApp(null);
@@ -49,6 +53,26 @@ test('acceptance 2: five wrong codes block further tries for 15 minutes', async 
   expect((await api.send('POST', '/auth/code', { phone })).status).toBe(200);
 });
 
+test('acceptance 3: the switcher lists a second elder, and each has their own doses', async ({
+  openApp,
+}) => {
+  await startNextDayAt('07:00');
+  const { account, elder } = await createFamily();
+  await addMedication(account, elder.id, { name: 'Metformin 500 mg' });
+  const page = await openApp(account);
+
+  await addElderThroughScreens(page, 'Somchai Wongsa');
+  await expect(page.getByRole('radio', { name: 'Somchai Wongsa' })).toBeVisible();
+  const [, secondElder] = (await account.api.get('/elders')).items;
+  await addMedication(account, secondElder.id, { name: 'Allopurinol 100 mg' });
+
+  const doseRows = page.getByRole('button', { name: / mg/ });
+  await page.getByRole('radio', { name: 'Somchai Wongsa' }).click();
+  await expect(doseRows).toHaveText([/Allopurinol/]);
+  await page.getByRole('radio', { name: 'Malee Wongsa' }).click();
+  await expect(doseRows).toHaveText([/Metformin/]);
+});
+
 test('acceptance 4: a scanned QR links the relative, and is expired afterwards', async ({
   openApp,
 }) => {
@@ -69,4 +93,18 @@ test('acceptance 4: a scanned QR links the relative, and is expired afterwards',
   await page.getByRole('button', { name: 'Scan elder’s QR' }).click();
   await scanQrCode(page, qrText);
   await expect(page.getByText('This code has expired')).toBeVisible();
+});
+
+test('acceptance 10: an 08:00 dose that is unconfirmed at 10:01 is missed on the calendar', async ({
+  openApp,
+}) => {
+  const date = await startNextDayAt('07:00');
+  const { account, elder } = await createFamily();
+  await addMedication(account, elder.id, { times: ['08:00'] });
+
+  await setClock(`${date}T10:01:00+07:00`);
+  const page = await openApp(account, { path: '/medicines' });
+
+  await expect(page.getByRole('radio', { name: /^Today, .*, Missed$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Metformin/ })).toHaveText(/08:00.*Missed/);
 });
