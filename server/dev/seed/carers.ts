@@ -1,3 +1,4 @@
+import { auditLog } from '../../src/audit/audit.tables.js';
 import { carers } from '../../src/carers/carers.tables.js';
 import type { Transaction } from '../../src/database/transaction.js';
 import { storeFile } from '../../src/files/files.service.js';
@@ -81,6 +82,10 @@ async function seedCarer(
     }),
     createdAt,
   });
+  const action = status === 'pending' ? 'carer_created' : (`carer_${status}` as const);
+  await database
+    .insert(auditLog)
+    .values({ actorId: TEST_LOGINS.staff.id, action, carerId: userId, at: createdAt });
 }
 
 export async function seedCarers(transaction: Transaction): Promise<void> {

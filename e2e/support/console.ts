@@ -1,0 +1,31 @@
+import type { Page } from '@playwright/test';
+
+import { i18n } from '../../src/i18n';
+import { signIn, TEST_PHONES } from './api';
+import type { OpenApp } from './fixtures';
+
+export async function openConsole(openApp: OpenApp, path: string): Promise<Page> {
+  return openApp(await signIn(TEST_PHONES.staff), { path: `/staff${path}` });
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function submitReason(page: Page, reason: string, buttonName: string) {
+  await page.getByRole('dialog').getByRole('textbox').first().fill(reason);
+  await page.getByRole('dialog').getByRole('button', { name: buttonName, exact: true }).click();
+}
+
+/** From the hospital import page, chooses a file with `content`. */
+export async function chooseCsvFile(
+  page: Page,
+  content: string | Buffer,
+  t = i18n.getFixedT('en'),
+) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: t('staff.import.choose'), exact: true }).click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'hospitals.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
