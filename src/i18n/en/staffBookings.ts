@@ -4,6 +4,7 @@ export const staffBookings = {
   choose: 'Choose a booking',
   emptyTitle: 'No bookings found',
   emptyMessage: 'Try the whole reference or phone number, or another status.',
+  slipToReview: 'Slip to review',
   date: 'Date',
   time: 'Time',
   hospital: 'Hospital',

@@ -6,6 +6,7 @@ export const staffBookings: typeof en = {
   choose: 'เลือกการจอง',
   emptyTitle: 'ไม่พบการจอง',
   emptyMessage: 'ลองพิมพ์เลขที่การจองหรือเบอร์โทรให้ครบ หรือเลือกสถานะอื่น',
+  slipToReview: 'สลิปรอตรวจ',
   date: 'วันที่',
   time: 'เวลา',
   hospital: 'โรงพยาบาล',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetStaffBookingQuery, type StaffBooking } from '../../../api/generated';
-import { IconTile, Notice, Pill, QueryView } from '../../../components';
+import { IconTile, Notice, QueryView } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../utils/text';
 import { SERVICE_ICONS, useBookingText } from '../../Booking/useBookingText';
@@ -12,6 +12,7 @@ import { BookingHistory } from './BookingHistory';
 import { BookingIncidents } from './BookingIncidents';
 import { BookingPayments } from './BookingPayments';
 import { BookingPeople } from './BookingPeople';
+import { BookingStatusPill } from './BookingStatusPill';
 
 function BookingNotices({ booking }: { booking: StaffBooking }): ReactElement {
   const { t } = useTranslation();
@@ -86,7 +87,6 @@ function BookingFacts({ booking }: { booking: StaffBooking }): ReactElement {
 
 export function BookingDetail({ bookingId }: { bookingId: string }): ReactElement {
   const { t } = useTranslation();
-  const { getStatusBadge } = useBookingText();
   const query = useGetStaffBookingQuery({ bookingId });
 
   return (
@@ -98,7 +98,7 @@ export function BookingDetail({ bookingId }: { bookingId: string }): ReactElemen
               leading={<IconTile icon={SERVICE_ICONS[booking.service]} size={64} />}
               title={booking.reference}
               subtitle={joinDetails(t(`codes.service.${booking.service}`), booking.elder.name)}
-              status={<Pill {...getStatusBadge(booking)} />}
+              status={<BookingStatusPill booking={booking} />}
             />
             <BookingIncidents bookingId={bookingId} />
             <BookingNotices booking={booking} />

@@ -2,22 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '../../../api/generated';
-import { EmptyState, Pill } from '../../../components';
+import { EmptyState } from '../../../components';
 import { useCodeOptions } from '../../../hooks/useCodeOptions';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import type { StaffScreenProps } from '../../../navigation/staffRoutes/types';
-import { useBookingText } from '../../Booking/useBookingText';
 import { DetailPlaceholder, QueueFilters, QueuePage, usePushParams } from '../components';
 import { BookingDetail } from './BookingDetail';
+import { BookingStatusPill } from './BookingStatusPill';
 
 export function BookingsPage({ route, navigation }: StaffScreenProps<'Bookings'>): ReactElement {
   const { t } = useTranslation();
   const { bookingId, search, status } = route.params ?? {};
   const pushParams = usePushParams<{ bookingId: string }>();
   const { formatDateTime } = useFormat();
-  const { getStatusBadge } = useBookingText();
   // A booking passes through `matched` and `completed` without resting in them.
   const statusOptions = useCodeOptions('bookingStatus').filter(
     ({ value }) => value !== 'matched' && value !== 'completed',
@@ -49,7 +48,7 @@ export function BookingsPage({ route, navigation }: StaffScreenProps<'Bookings'>
         title: booking.elder.name || t('staff.deletedName'),
         value: booking.reference,
         subtitle: formatDateTime(booking.startsAt),
-        status: <Pill {...getStatusBadge(booking)} />,
+        status: <BookingStatusPill booking={booking} />,
       })}
       empty={
         <EmptyState

@@ -34,7 +34,7 @@ export function HospitalsPage({ route, navigation }: StaffScreenProps<'Hospitals
         <Row gap="sm">
           <Button
             label={t('staff.import.open')}
-            variant="tinted"
+            variant="secondary"
             size="compact"
             onPress={() => navigation.push('HospitalImport')}
           />

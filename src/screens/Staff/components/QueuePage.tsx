@@ -20,7 +20,7 @@ interface QueuePageProps<Item>
   children: ReactNode;
 }
 
-/** A paged list beside the selected record. The arrow keys move the selection. */
+/** A paged list beside the selected record. The list is one tab stop; arrow keys move within it. */
 export function QueuePage<Item>({
   filters,
   query,
@@ -33,9 +33,10 @@ export function QueuePage<Item>({
   ...headerProps
 }: QueuePageProps<Item>): ReactElement {
   const listRef = useRef<FlatList<Item>>(null);
+  const selectedIndex = query.items.findIndex(item => getKey(item) === selectedId);
 
   function moveSelection(offset: number): void {
-    const index = query.items.findIndex(item => getKey(item) === selectedId) + offset;
+    const index = selectedIndex + offset;
     const item = query.items[index];
     if (item) {
       onSelect(getKey(item));
@@ -58,11 +59,12 @@ export function QueuePage<Item>({
           getKey={getKey}
           empty={empty}
           contentStyle={styles.list}
-          renderItem={item => (
+          renderItem={(item, index) => (
             <RecordCard
               {...renderRecord(item)}
-              isSelected={getKey(item) === selectedId}
-              onPress={() => getKey(item) !== selectedId && onSelect(getKey(item))}
+              isSelected={index === selectedIndex}
+              isTabStop={index === Math.max(selectedIndex, 0)}
+              onPress={() => index !== selectedIndex && onSelect(getKey(item))}
             />
           )}
         />

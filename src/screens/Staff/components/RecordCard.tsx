@@ -16,6 +16,7 @@ export interface RecordSummary {
 
 interface RecordCardProps extends RecordSummary {
   isSelected: boolean;
+  isTabStop: boolean;
   onPress: () => void;
 }
 
@@ -26,11 +27,13 @@ export function RecordCard({
   status,
   leading,
   isSelected,
+  isTabStop,
   onPress,
 }: RecordCardProps): ReactElement {
   return (
     <Touchable
       aria-current={isSelected}
+      tabIndex={isTabStop ? 0 : -1}
       onPress={onPress}
       style={[cardStyles.card, styles.card, isSelected && cardStyles.selected]}
     >

@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { LERDSIN_HOSPITAL } from '../../../../dev/fake-api/handlers/booking';
+import { fakeApi, renderStaffScreen } from '../../../../dev/testing';
+
+async function openHospital(overrides = {}) {
+  fakeApi.tables.staffHospitals = [{ ...LERDSIN_HOSPITAL, upcomingBookingCount: 2, ...overrides }];
+  await renderStaffScreen('Hospitals', { params: { hospitalId: 'hospital-1' } });
+  await screen.findByText('Details');
+}
+
+it('shows the Thai name of a hospital without an English one', async () => {
+  await openHospital({ nameEn: null });
+
+  expect(screen.getByRole('heading', { name: 'โรงพยาบาลเลิดสิน' })).toBeOnTheScreen();
+});
+
+it('states how many bookings a deactivation affects', async () => {
+  await openHospital();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Deactivate' }));
+
+  expect(screen.getByText(/Its upcoming bookings \(2\) stay/)).toBeOnTheScreen();
+});
+
+it('sends emptied optional fields as null', async () => {
+  fakeApi.respond('PUT /staff-api/hospitals/hospital-1', {});
+  await openHospital();
+  fireEvent.press(screen.getByRole('button', { name: 'Edit' }));
+  for (const label of [/^English name/, /^Code/, /^Location/]) {
+    fireEvent.changeText(screen.getByLabelText(label), ' ');
+  }
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await screen.findByText('Saved');
+  expect(fakeApi.listRequests('PUT /staff-api/hospitals/hospital-1')[0].body).toMatchObject({
+    nameEn: null,
+    code: null,
+    pin: null,
+  });
+});
