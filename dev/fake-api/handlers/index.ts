@@ -5,6 +5,7 @@ import { createNotificationHandlers, createNotificationTables } from './notifica
 import { createBookingHandlers, createBookingTables } from './booking';
 import { createFamilyHandlers, createFamilyTables } from './family';
 import { createMedicationHandlers, createMedicationTables } from './medication';
+import { createStaffHandlers, createStaffTables } from './staff';
 
 export function createTables() {
   return {
@@ -13,6 +14,7 @@ export function createTables() {
     ...createFamilyTables(),
     ...createBookingTables(),
     ...createMedicationTables(),
+    ...createStaffTables(),
   };
 }
 
@@ -25,5 +27,6 @@ export function createHandlers(tables: Tables): Router {
   router.use(createFamilyHandlers(tables));
   router.use(createBookingHandlers(tables));
   router.use(createMedicationHandlers(tables));
+  router.use(createStaffHandlers(tables));
   return router;
 }
