@@ -2,20 +2,25 @@ import { buildLinkQr } from '../src/screens/Family/linkQr';
 import {
   addElderThroughScreens,
   advanceClock,
+  createAcceptedJob,
   createAccount,
   createApiClient,
   createFamily,
   createPhoneNumber,
   createWrongCode,
   expect,
+  getCurrentPayment,
   getSmsCode,
   readLinkCode,
   requestCode,
   scanQrCode,
   setClock,
+  signIn,
   signUpThroughScreens,
   startNextDayAt,
   test,
+  TEST_PHONES,
+  uploadSlipThroughScreens,
 } from './support';
 import { addMedication } from './support/medication';
 
@@ -93,6 +98,36 @@ test('acceptance 4: a scanned QR links the relative, and is expired afterwards',
   await page.getByRole('button', { name: 'Scan elder’s QR' }).click();
   await scanQrCode(page, qrText);
   await expect(page.getByText('This code has expired')).toBeVisible();
+});
+
+test('acceptance 7: a matched booking of 1,500 baht shows a deposit of 450', async ({
+  openApp,
+}) => {
+  const { relative, booking } = await createAcceptedJob();
+  const page = await openApp(relative, { path: `/bookings/${booking.id}` });
+
+  await page.getByRole('button', { name: /^Pay .*฿450/ }).click();
+
+  await expect(page.getByRole('img', { name: 'PromptPay QR code for ฿450' })).toBeVisible();
+  await expect(page.getByText('Deposit now (30%)').locator('..')).toContainText('฿450');
+  await expect(page.getByText('Total').last().locator('..')).toContainText('฿1,500');
+});
+
+test('acceptance 8: a rejected slip shows its reason and allows another', async ({ openApp }) => {
+  const { relative, booking } = await createAcceptedJob();
+  const page = await openApp(relative, { path: `/bookings/${booking.id}/payment` });
+  await uploadSlipThroughScreens(page);
+  const [slip] = (await getCurrentPayment(relative, booking.id)).slips;
+  const staffPage = await openApp(await signIn(TEST_PHONES.staff), {
+    path: `/staff/slips?slipId=${slip.id}`,
+  });
+
+  await staffPage.getByRole('button', { name: 'Reject with a reason' }).click();
+  await staffPage.getByRole('radio', { name: 'The amount is wrong' }).click();
+  await staffPage.getByRole('button', { name: 'Reject slip' }).click();
+
+  await expect(page.getByText('Slip rejected: The amount is wrong')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Upload slip' })).toBeEnabled();
 });
 
 test('acceptance 10: an 08:00 dose that is unconfirmed at 10:01 is missed on the calendar', async ({

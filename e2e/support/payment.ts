@@ -36,7 +36,7 @@ export async function payBooking(family: Account, bookingId: string): Promise<vo
 export async function pickSlip(page: Page, image: Buffer, t = i18n.getFixedT('en')) {
   await page.getByRole('button', { name: t('payment.upload.open') }).click();
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: t('payment.upload.gallery') }).click();
+  await page.getByRole('button', { name: t('common.image.gallery') }).click();
   await (await fileChooser).setFiles({ name: 'slip.jpg', mimeType: 'image/jpeg', buffer: image });
   await page.getByRole('button', { name: t('payment.upload.send') }).waitFor();
 }

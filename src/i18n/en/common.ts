@@ -36,6 +36,15 @@ export const common = {
     discard: 'Discard',
     keep: 'Keep editing',
   },
+  image: {
+    gallery: 'Choose from photos',
+    camera: 'Take a photo',
+    preparing: 'Preparing the photo…',
+    cameraDenied: 'Klaijai can’t use the camera. Allow it in Settings, or choose from photos.',
+    openSettings: 'Open Settings',
+    pickFailed: 'We couldn’t open that photo. Please choose another.',
+    loadFailed: 'We couldn’t load this picture.',
+  },
   calendar: {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',

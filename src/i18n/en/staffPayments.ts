@@ -91,7 +91,6 @@ export const staffPayments = {
     },
   },
   errors: {
-    reject_reason_missing: 'Please choose a reason',
     slip_replaced: 'The family replaced this slip, so nothing was changed.',
     slip_withdrawn: 'The payment or the booking was cancelled, so nothing was changed.',
     slip_already_decided: 'A colleague decided this slip first, so nothing was changed.',

@@ -38,6 +38,15 @@ export const common: typeof en = {
     discard: 'ออกโดยไม่บันทึก',
     keep: 'กรอกต่อ',
   },
+  image: {
+    gallery: 'เลือกจากคลังรูป',
+    camera: 'ถ่ายรูป',
+    preparing: 'กำลังเตรียมรูป…',
+    cameraDenied: 'ใกล้ใจยังใช้กล้องไม่ได้ กรุณาอนุญาตในการตั้งค่า หรือเลือกจากคลังรูป',
+    openSettings: 'เปิดการตั้งค่า',
+    pickFailed: 'เปิดรูปนี้ไม่ได้ กรุณาเลือกรูปอื่น',
+    loadFailed: 'โหลดรูปนี้ไม่ได้',
+  },
   calendar: {
     previousMonth: 'เดือนก่อนหน้า',
     nextMonth: 'เดือนถัดไป',

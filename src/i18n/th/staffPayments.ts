@@ -86,7 +86,6 @@ export const staffPayments: typeof en = {
     },
   },
   errors: {
-    reject_reason_missing: 'กรุณาเลือกเหตุผล',
     slip_replaced: 'ครอบครัวส่งสลิปใหม่มาแทนแล้ว จึงไม่ได้บันทึกผล',
     slip_withdrawn: 'การชำระเงินหรือการจองถูกยกเลิกแล้ว จึงไม่ได้บันทึกผล',
     slip_already_decided: 'เจ้าหน้าที่อีกคนตรวจสลิปนี้ไปก่อนแล้ว จึงไม่ได้บันทึกผล',

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { BookingPayments, Slip } from '../../../api/generated';
-import { BottomSheet, ListGroup, ListRow, Notice } from '../../../components';
+import { BottomSheet, ListGroup, ListRow, Notice, StoredImage } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { formatBaht, joinDetails } from '../../../utils/text';
-import { SlipImage } from '../SlipImage';
 import { SLIP_STATUS_STYLES } from '../statusStyles';
 import { usePaymentText } from '../usePaymentText';
 
@@ -76,7 +75,11 @@ export function SlipList({ details }: PaymentListProps): ReactElement | null {
               message={openSlip.rejectNote ?? undefined}
             />
           )}
-          <SlipImage fileId={openSlip.fileId} style={{ height: height * 0.62 }} />
+          <StoredImage
+            label={t('payment.slips.image')}
+            fileId={openSlip.fileId}
+            style={{ height: height * 0.62 }}
+          />
         </BottomSheet>
       )}
     </>

@@ -12,13 +12,21 @@ interface PriceBreakdownProps {
 }
 
 const LABEL_KEYS = {
-  deposit: { future: 'deposit', open: 'depositNow', paid: 'depositPaid' },
-  balance: { future: 'balanceLater', open: 'balanceNow', paid: 'balancePaid' },
+  deposit: { future: 'deposit', open: 'depositNow', review: 'depositReview', paid: 'depositPaid' },
+  balance: {
+    future: 'balanceLater',
+    open: 'balanceNow',
+    review: 'balanceReview',
+    paid: 'balancePaid',
+  },
 } as const;
 
-function getStage(payment: Payment | undefined): 'future' | 'open' | 'paid' {
+function getStage(payment: Payment | undefined): keyof typeof LABEL_KEYS.deposit {
   if (!payment) {
     return 'future';
+  }
+  if (payment.status === 'slip_uploaded') {
+    return 'review';
   }
   return payment.status === 'approved' ? 'paid' : 'open';
 }

@@ -33,7 +33,8 @@ export function PromptPayCard({
   const { showSuccess, showError } = useToast();
   const qrCodeRef = useRef<Svg | null>(null);
 
-  // The share sheet offers the photo library and banking apps, and needs no permission.
+  // The share sheet offers the photo library and banking apps. On iOS, saving to the library
+  // requires NSPhotoLibraryAddUsageDescription in app.json.
   function saveQrCode(): void {
     qrCodeRef.current?.toDataURL(content =>
       share

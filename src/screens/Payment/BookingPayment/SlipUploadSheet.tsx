@@ -6,13 +6,20 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { createId } from '../../../api/createId';
 import type { Payment } from '../../../api/generated';
-import { BottomSheet, Button, ErrorNotice, Notice, Text, useToast } from '../../../components';
+import {
+  BottomSheet,
+  Button,
+  ErrorNotice,
+  ImageSourcePicker,
+  Notice,
+  Text,
+  useToast,
+} from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useUpload } from '../../../hooks/useUpload';
 import { colors, radii } from '../../../theme';
 import { formatBaht } from '../../../utils/text';
 import { usePaymentText } from '../usePaymentText';
-import { SlipSourcePicker } from './SlipSourcePicker';
 
 interface SlipUploadSheetProps {
   payment: Payment;
@@ -129,7 +136,13 @@ export function SlipUploadSheet({
           </Text>
         </>
       ) : (
-        <SlipSourcePicker onPick={({ uri }) => setDraft({ id: createId(), uri })} />
+        <ImageSourcePicker
+          hints={{
+            gallery: t('payment.upload.galleryHint'),
+            camera: t('payment.upload.cameraHint'),
+          }}
+          onPick={({ uri }) => setDraft({ id: createId(), uri })}
+        />
       )}
     </BottomSheet>
   );

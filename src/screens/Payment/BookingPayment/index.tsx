@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetBookingPaymentsQuery } from '../../../api/generated';
 import type { BookingPayments } from '../../../api/generated';
-import { EmptyState, IconButton, QueryView, Screen, Skeleton } from '../../../components';
+import { EmptyState, QueryView, Screen, Skeleton } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
 import { CancelBookingDialog } from '../../Booking/CancelBookingDialog';
 import { CancelPaymentDialog } from './CancelPaymentDialog';
@@ -36,13 +36,6 @@ export function BookingPaymentScreen({ route, navigation }: ScreenProps<'Payment
     <Screen
       title={isDue ? t(`payment.payTitle.${payment.part}`) : t('payment.title')}
       subtitle={details && t('payment.bookingReference', { reference: details.booking.reference })}
-      action={
-        <IconButton
-          icon="list"
-          label={t('payment.history.title')}
-          onPress={() => navigation.navigate('PaymentHistory')}
-        />
-      }
       query={query}
       footer={
         details && (

@@ -16,9 +16,9 @@ export function PaymentHistoryScreen({ navigation }: ScreenProps<'PaymentHistory
 
   function openPayment({ id, status, booking }: PaymentHistoryItem): void {
     if (status === 'approved') {
-      navigation.push('Receipt', { bookingId: booking.id, paymentId: id });
+      navigation.navigate('Receipt', { bookingId: booking.id, paymentId: id });
     } else {
-      navigation.push('Payment', { bookingId: booking.id });
+      navigation.navigate('Payment', { bookingId: booking.id });
     }
   }
 

@@ -5,15 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useSettleRefundMutation } from '../../../api/generated';
 import type { RefundCase, RefundSettlement } from '../../../api/generated';
-import {
-  BottomSheet,
-  Button,
-  ErrorNotice,
-  FormTextField,
-  Text,
-  useToast,
-} from '../../../components';
+import { Button, FormTextField, Text } from '../../../components';
 import { createResolver } from '../../../utils/forms';
+import { FormDialog, useFormSubmit } from '../components';
 import { NOTE_MAX_CHARACTER_COUNT } from '../Slips/noteSchema';
 import { createSettlementSchema } from './settlementSchema';
 
@@ -57,52 +51,39 @@ function SettlementDialog({
   onClose,
 }: SettlementDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { showSuccess } = useToast();
-  const [settleRefund, { isLoading, error }] = useSettleRefundMutation();
-  const { control, handleSubmit } = useForm({
+  const [settleRefund] = useSettleRefundMutation();
+  const form = useForm({
     resolver: createResolver(createSettlementSchema(status, refund.maxAmount)),
     defaultValues: { amount: String(refund.depositAmount), transferReference: '', note: '' },
   });
   const { reference } = refund.booking;
   const isRefund = status === 'refunded';
 
-  const submit = handleSubmit(async refundSettlement => {
-    const result = await settleRefund({ refundId: refund.id, refundSettlement });
-    if (!result.error) {
-      showSuccess(t('staffPayments.refunds.done', { reference }));
-      onSettled();
-    }
+  const submit = useFormSubmit(form, {
+    send: refundSettlement => settleRefund({ refundId: refund.id, refundSettlement }),
+    successMessage: t('staffPayments.refunds.done', { reference }),
+    onSuccess: onSettled,
   });
 
   return (
-    <BottomSheet
-      isVisible
+    <FormDialog
       title={t(`staffPayments.refunds.dialogTitle.${status}`, { reference })}
+      submitLabel={t(`staffPayments.refunds.submit.${status}`)}
+      isDestructive={!isRefund}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            label={t(`staffPayments.refunds.submit.${status}`)}
-            variant={isRefund ? 'primary' : 'danger'}
-            isLoading={isLoading}
-            requiresConnection
-            onPress={submit}
-          />
-        </>
-      }
+      {...submit}
     >
       <Text color="secondary">{t('staffPayments.refunds.consequence')}</Text>
       {isRefund && (
         <>
           <FormTextField
-            control={control}
+            control={form.control}
             name="amount"
             label={t('staffPayments.refunds.amount')}
             inputMode="numeric"
           />
           <FormTextField
-            control={control}
+            control={form.control}
             name="transferReference"
             label={t('staffPayments.refunds.transferReference')}
             hint={t('staffPayments.refunds.transferHint')}
@@ -112,13 +93,13 @@ function SettlementDialog({
         </>
       )}
       <FormTextField
-        control={control}
+        control={form.control}
         name="note"
         label={t('staffPayments.note')}
         isOptional={isRefund}
         multiline
         maxCharacterCount={NOTE_MAX_CHARACTER_COUNT}
       />
-    </BottomSheet>
+    </FormDialog>
   );
 }

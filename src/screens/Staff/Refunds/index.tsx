@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '../../../api/generated';
-import { EmptyState, Pill, SegmentedControl, Text } from '../../../components';
+import { Pill, SegmentedControl, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import type { StaffScreenProps } from '../../../navigation/staffRoutes/types';
 import { formatBaht } from '../../../utils/text';
 import { REFUND_STATUS_STYLES } from '../../Payment/statusStyles';
-import { QueuePage, usePushParams } from '../components';
+import { DetailPlaceholder, QueuePage, usePushParams } from '../components';
 import { useQueueSelection } from '../Slips/useQueueSelection';
 import { RefundPanel } from './RefundPanel';
 
@@ -70,7 +70,7 @@ function RefundQueue({
     >
       {refundId && <RefundPanel key={refundId} refundId={refundId} onSettled={completeSelected} />}
       {!refundId && query.currentData && remainingItems.length === 0 && (
-        <EmptyState
+        <DetailPlaceholder
           illustration="done"
           title={t('staffPayments.refunds.emptyTitle')}
           message={t('staffPayments.refunds.emptyMessage')}

@@ -4,58 +4,49 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { SlipRejection, SlipRejectReason } from '../../../api/generated';
-import { BottomSheet, Button, ChipGroup, ErrorNotice, FormTextField } from '../../../components';
+import { ChipGroup, FormTextField } from '../../../components';
 import { useCodeOptions } from '../../../hooks/useCodeOptions';
 import { createResolver } from '../../../utils/forms';
+import { FormDialog, useFormSubmit } from '../components';
 import { NOTE_MAX_CHARACTER_COUNT, noteSchema } from './noteSchema';
 
 interface RejectSlipDialogProps {
-  bookingReference: string;
-  isLoading: boolean;
-  error: unknown;
-  onSubmit: (rejection: SlipRejection) => void;
+  reference: string;
+  send: (rejection: SlipRejection) => Promise<{ error?: unknown }>;
+  onSuccess: () => void;
   onClose: () => void;
 }
 
 const rejectionSchema = z.object({
-  reason: z.custom<SlipRejectReason>(Boolean, 'reject_reason_missing'),
+  reason: z.custom<SlipRejectReason>(Boolean, 'choice_required'),
   note: noteSchema,
 });
 
 export function RejectSlipDialog({
-  bookingReference,
-  isLoading,
-  error,
-  onSubmit,
+  reference,
+  send,
+  onSuccess,
   onClose,
 }: RejectSlipDialogProps): ReactElement {
   const { t } = useTranslation();
   const reasonOptions = useCodeOptions('slipRejectReason');
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: createResolver(rejectionSchema),
     defaultValues: { reason: undefined, note: '' },
   });
+  const successMessage = t('staffPayments.slips.rejected', { reference });
+  const submit = useFormSubmit(form, { send, successMessage, onSuccess });
 
   return (
-    <BottomSheet
-      isVisible
-      title={t('staffPayments.slips.rejectTitle', { reference: bookingReference })}
+    <FormDialog
+      isDestructive
+      title={t('staffPayments.slips.rejectTitle', { reference })}
+      submitLabel={t('staffPayments.slips.confirmRejection')}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            label={t('staffPayments.slips.confirmRejection')}
-            variant="danger"
-            isLoading={isLoading}
-            requiresConnection
-            onPress={handleSubmit(rejection => onSubmit(rejection))}
-          />
-        </>
-      }
+      {...submit}
     >
       <Controller
-        control={control}
+        control={form.control}
         name="reason"
         render={({ field, fieldState }) => (
           <ChipGroup
@@ -68,13 +59,13 @@ export function RejectSlipDialog({
         )}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="note"
         label={t('staffPayments.note')}
         isOptional
         multiline
         maxCharacterCount={NOTE_MAX_CHARACTER_COUNT}
       />
-    </BottomSheet>
+    </FormDialog>
   );
 }

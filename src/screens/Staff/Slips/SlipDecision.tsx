@@ -34,16 +34,15 @@ export function SlipDecision({ isImageLoaded, ...props }: SlipDecisionProps): Re
   const canDecide = review.slip.status === 'pending' && !isSending && !isSent;
 
   // As an effect, this does not run if staff have moved on to another slip meanwhile.
-  const finishReview = useEffectEvent(() => {
-    const key = approval.isSuccess ? 'approved' : 'rejected';
-    showSuccess(t(`staffPayments.slips.${key}`, { reference: review.booking.reference }));
+  const finishApproval = useEffectEvent(() => {
+    showSuccess(t('staffPayments.slips.approved', { reference: review.booking.reference }));
     onDone();
   });
   useEffect(() => {
-    if (isSent) {
-      finishReview();
+    if (approval.isSuccess) {
+      finishApproval();
     }
-  }, [isSent]);
+  }, [approval.isSuccess]);
 
   function requestApproval(): void {
     if (!viewingDelay.hasElapsed) {
@@ -92,10 +91,9 @@ export function SlipDecision({ isImageLoaded, ...props }: SlipDecisionProps): Re
       />
       {dialog === 'reject' && (
         <RejectSlipDialog
-          bookingReference={review.booking.reference}
-          isLoading={rejection.isLoading}
-          error={rejection.error}
-          onSubmit={slipRejection => rejectSlip({ slipId, slipRejection })}
+          reference={review.booking.reference}
+          send={slipRejection => rejectSlip({ slipId, slipRejection })}
+          onSuccess={onDone}
           onClose={() => setDialog(null)}
         />
       )}

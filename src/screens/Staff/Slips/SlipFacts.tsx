@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import type { PaymentBooking, Slip } from '../../../api/generated';
 import { IconButton, KeyValue, Row, Text } from '../../../components';
 import { formatBaht, joinDetails } from '../../../utils/text';
 import { usePaymentText } from '../../Payment/usePaymentText';
+import { useStaffNavigation } from '../components';
 
 interface AmountFactProps {
   label: string;
@@ -34,7 +34,7 @@ export function AmountFact({ label, amount, detail }: AmountFactProps): ReactEle
 
 export function BookingFact({ booking }: { booking: PaymentBooking }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useStaffNavigation();
   const { describeService } = usePaymentText();
   return (
     <Row gap="xs">
@@ -48,9 +48,7 @@ export function BookingFact({ booking }: { booking: PaymentBooking }): ReactElem
         icon="arrow-up-right"
         variant="plain"
         label={t('staffPayments.openBooking', { reference: booking.reference })}
-        onPress={() =>
-          navigation.dispatch(StackActions.push('Bookings', { bookingId: booking.id }))
-        }
+        onPress={() => navigation.push('Bookings', { bookingId: booking.id })}
       />
     </Row>
   );

@@ -3,9 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { IconButton, Row, Skeleton, Stack } from '../../../components';
+import { IconButton, Row, Skeleton, Stack, StoredImage } from '../../../components';
 import { colors, radii, spacing } from '../../../theme';
-import { SlipImage } from '../../Payment/SlipImage';
 
 interface ZoomableSlipProps {
   fileId: string | null;
@@ -73,7 +72,8 @@ function ZoomableSlip({ fileId, onImageLoad }: ZoomableSlipProps): ReactElement 
           showsVerticalScrollIndicator={false}
           onContentSizeChange={centerImage}
         >
-          <SlipImage
+          <StoredImage
+            label={t('payment.slips.image')}
             fileId={fileId}
             onLoad={onImageLoad}
             style={{ width: width * zoom, height: height * zoom }}

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from '../../../api/generated';
 import type { QueuedSlip } from '../../../api/generated';
-import { EmptyState, Pill, Text } from '../../../components';
+import { Pill, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useServerNow } from '../../../hooks/useServerNow';
 import type { StaffScreenProps } from '../../../navigation/staffRoutes/types';
 import { formatBaht, joinDetails } from '../../../utils/text';
 import { HOUR_MS, MINUTE_MS } from '../../../utils/thaiTime';
-import { QueuePage, usePushParams } from '../components';
+import { DetailPlaceholder, QueuePage, usePushParams } from '../components';
 import { SlipReviewPanel } from './SlipReviewPanel';
 import { useQueueSelection } from './useQueueSelection';
 
@@ -68,7 +68,7 @@ export function SlipsPage({ route, navigation }: StaffScreenProps<'Slips'>): Rea
         />
       )}
       {!slipId && query.currentData && remainingItems.length === 0 && (
-        <EmptyState
+        <DetailPlaceholder
           illustration="done"
           title={t('staffPayments.slips.emptyTitle')}
           message={t('staffPayments.slips.emptyMessage')}

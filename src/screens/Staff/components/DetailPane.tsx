@@ -24,12 +24,12 @@ export function DetailPane({ children }: { children: ReactNode }): ReactElement 
 
 /** Fills the detail card while no record is selected. */
 export function DetailPlaceholder(
-  props: Pick<ComponentProps<typeof EmptyState>, 'illustration' | 'title'>,
+  props: Pick<ComponentProps<typeof EmptyState>, 'illustration' | 'title' | 'message'>,
 ): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.placeholder}>
-      <EmptyState {...props} message={t('staff.keyboardHint')} />
+      <EmptyState message={t('staff.keyboardHint')} {...props} />
     </View>
   );
 }

@@ -3,12 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { Notice, OptionCard, Row, Stack, Text } from '../../../components';
-import { usePhoneServices } from '../../../services';
-import type { ImageSource, PickedImage, PickImageResult } from '../../../services';
-import { colors } from '../../../theme';
+import { usePhoneServices } from '../services';
+import type { ImageSource, PickedImage, PickImageResult } from '../services';
+import { colors } from '../theme';
+import { Notice } from './Notice';
+import { OptionCard } from './OptionCard';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
 
-interface SlipSourcePickerProps {
+interface ImageSourcePickerProps {
+  hints?: Record<ImageSource, string>;
   onPick: (image: PickedImage) => void;
 }
 
@@ -17,7 +21,7 @@ const SOURCES = [
   { source: 'camera', icon: 'camera' },
 ] as const;
 
-export function SlipSourcePicker({ onPick }: SlipSourcePickerProps): ReactElement {
+export function ImageSourcePicker({ hints, onPick }: ImageSourcePickerProps): ReactElement {
   const { t } = useTranslation();
   const { images, device } = usePhoneServices();
   const [status, setStatus] = useState<PickImageResult['status'] | 'picking' | null>(null);
@@ -37,19 +41,19 @@ export function SlipSourcePicker({ onPick }: SlipSourcePickerProps): ReactElemen
         <Notice
           isAlert
           tone="warning"
-          message={t('payment.upload.cameraDenied')}
-          action={{ label: t('payment.upload.openSettings'), onPress: () => device.openSettings() }}
+          message={t('common.image.cameraDenied')}
+          action={{ label: t('common.image.openSettings'), onPress: () => device.openSettings() }}
         />
       )}
       {status === 'failed' && (
-        <Notice isAlert tone="danger" message={t('payment.upload.pickFailed')} />
+        <Notice isAlert tone="danger" message={t('common.image.pickFailed')} />
       )}
       {SOURCES.map(({ source, icon }) => (
         <OptionCard
           key={source}
           icon={icon}
-          title={t(`payment.upload.${source}`)}
-          description={t(`payment.upload.${source}Hint`)}
+          title={t(`common.image.${source}`)}
+          description={hints?.[source]}
           isDisabled={status === 'picking'}
           onPress={() => pickImage(source)}
         />
@@ -57,7 +61,7 @@ export function SlipSourcePicker({ onPick }: SlipSourcePickerProps): ReactElemen
       {status === 'picking' && (
         <Row>
           <ActivityIndicator aria-hidden color={colors.primary} />
-          <Text color="secondary">{t('payment.upload.preparing')}</Text>
+          <Text color="secondary">{t('common.image.preparing')}</Text>
         </Row>
       )}
     </Stack>

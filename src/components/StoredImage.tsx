@@ -5,18 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Button, Icon, Text } from '../../components';
-import { useFileSource } from '../../hooks/useFileSource';
-import { colors, radii, spacing } from '../../theme';
+import { useFileSource } from '../hooks/useFileSource';
+import { colors, radii, spacing } from '../theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
-interface SlipImageProps {
+interface StoredImageProps {
   /** Null once the image is deleted. Give the component a `key` if this can change. */
   fileId: string | null;
+  /** The accessible name. */
+  label: string;
   onLoad?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SlipImage({ fileId, onLoad, style }: SlipImageProps): ReactElement {
+/** An uploaded document, shown whole, with its loading and failure states. */
+export function StoredImage({ fileId, label, onLoad, style }: StoredImageProps): ReactElement {
   const { t } = useTranslation();
   const source = useFileSource(fileId);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
@@ -26,7 +31,7 @@ export function SlipImage({ fileId, onLoad, style }: SlipImageProps): ReactEleme
       <View style={[styles.frame, style]}>
         <Icon name="image" size={36} color={colors.textSecondary} />
         <Text color="secondary" align="center">
-          {t('payment.slips.loadFailed')}
+          {t('common.image.loadFailed')}
         </Text>
         {source && (
           <Button label={t('common.retry')} variant="text" onPress={() => setStatus('loading')} />
@@ -42,10 +47,10 @@ export function SlipImage({ fileId, onLoad, style }: SlipImageProps): ReactEleme
       )}
       <Image
         accessible
-        accessibilityLabel={t('payment.slips.image')}
+        accessibilityLabel={label}
         source={source}
         contentFit="contain"
-        // A slip shows bank details, so it stays out of the unencrypted disk cache.
+        // Slips and cards hold personal data, so they stay out of the unencrypted disk cache.
         cachePolicy="memory"
         onLoad={() => {
           setStatus('loaded');
