@@ -78,10 +78,8 @@ export const booking = {
     hospitalInactiveMessage:
       'Your booking still stands. Please check the appointment with the hospital.',
     endedByStaff: 'Our staff ended this visit',
-    payBy: 'Pay by {{time}}',
     slipUnderReview: 'Our staff are checking it. There is nothing more to do.',
     slipRejected: 'Open the payment to see why and upload a new slip.',
-    overdue: 'You can still pay it in the usual way.',
     pay: {
       deposit: 'Pay the {{amount}} deposit',
       balance: 'Pay the {{amount}} balance',
@@ -96,10 +94,6 @@ export const booking = {
     yourReview: 'Your review',
     viewCarer: 'Opens the carer’s profile',
     slipReceived: 'We have your slip',
-    timeLeft: {
-      deposit: '{{remainingTime}} left. After that, the booking is cancelled.',
-      balance: '{{remainingTime}} left',
-    },
   },
   facts: {
     title: 'Details',

@@ -77,10 +77,8 @@ export const booking: typeof en = {
     hospitalInactiveTitle: 'โรงพยาบาลนี้ไม่ได้อยู่ในเครือข่ายแล้ว',
     hospitalInactiveMessage: 'การจองของคุณยังคงอยู่ กรุณาตรวจสอบนัดกับโรงพยาบาลอีกครั้ง',
     endedByStaff: 'เจ้าหน้าที่เป็นผู้ปิดงานนี้',
-    payBy: 'ชำระภายใน {{time}}',
     slipUnderReview: 'เจ้าหน้าที่กำลังตรวจสอบ คุณไม่ต้องทำอะไรเพิ่ม',
     slipRejected: 'เปิดหน้าชำระเงินเพื่อดูเหตุผลและส่งสลิปใหม่',
-    overdue: 'คุณยังชำระได้ตามปกติ',
     pay: {
       deposit: 'ชำระมัดจำ {{amount}}',
       balance: 'ชำระยอดคงเหลือ {{amount}}',
@@ -95,10 +93,6 @@ export const booking: typeof en = {
     yourReview: 'รีวิวของคุณ',
     viewCarer: 'เปิดดูประวัติผู้ดูแล',
     slipReceived: 'ได้รับสลิปแล้ว',
-    timeLeft: {
-      deposit: 'เหลือเวลา {{remainingTime}} หากเลยกำหนด การจองจะถูกยกเลิก',
-      balance: 'เหลือเวลา {{remainingTime}}',
-    },
   },
   facts: {
     title: 'รายละเอียด',

@@ -2,15 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Booking, PaymentSummary } from '../../../api/generated';
-import { Countdown, Notice } from '../../../components';
-import { useFormat } from '../../../hooks/useFormat';
+import { Notice, Stack, Text } from '../../../components';
+import { DeadlineNotice } from '../../Payment/BookingPayment/DeadlineNotice';
 
-function PaymentNotice({ payment }: { payment: PaymentSummary }): ReactElement | null {
+interface PaymentNoticeProps {
+  payment: PaymentSummary;
+  onDeadline: () => void;
+}
+
+interface BookingNoticesProps {
+  booking: Booking;
+  onDeadline: () => void;
+}
+
+function PaymentNotice({ payment, onDeadline }: PaymentNoticeProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
-  const { part, status, dueAt, isOverdue } = payment;
-
-  if (status === 'slip_uploaded') {
+  if (payment.status === 'slip_uploaded') {
     return (
       <Notice
         icon="file-text"
@@ -20,42 +27,26 @@ function PaymentNotice({ payment }: { payment: PaymentSummary }): ReactElement |
     );
   }
   return (
-    <>
-      {status === 'rejected' && (
+    <Stack gap="sm">
+      {payment.status === 'rejected' && (
         <Notice
           tone="danger"
           title={t('booking.status.slipRejected')}
           message={t('booking.detail.slipRejected')}
         />
       )}
-      {isOverdue && part === 'balance' && (
-        <Notice
-          tone="danger"
-          title={t('booking.status.overdue')}
-          message={t('booking.detail.overdue')}
-        />
+      <DeadlineNotice payment={payment} onDeadline={onDeadline} />
+      {payment.part === 'deposit' && (
+        <Text variant="caption" color="secondary" align="center">
+          {t('payment.deadline.depositConsequence')}
+        </Text>
       )}
-      {dueAt && !isOverdue ? (
-        <Notice
-          tone="warning"
-          icon="clock"
-          title={t('booking.detail.payBy', { time: formatDateTime(dueAt) })}
-        >
-          <Countdown
-            until={dueAt}
-            variant="caption"
-            weight="regular"
-            color="warning"
-            formatLabel={remainingTime => t(`booking.detail.timeLeft.${part}`, { remainingTime })}
-          />
-        </Notice>
-      ) : null}
-    </>
+    </Stack>
   );
 }
 
 /** The exceptions and deadlines that the family should know about. */
-export function BookingNotices({ booking }: { booking: Booking }): ReactElement {
+export function BookingNotices({ booking, onDeadline }: BookingNoticesProps): ReactElement {
   const { t } = useTranslation();
   const { isLate, hospital, endReason, openPayment, matching, actions } = booking;
 
@@ -79,7 +70,7 @@ export function BookingNotices({ booking }: { booking: Booking }): ReactElement 
       {endReason ? (
         <Notice tone="neutral" title={t('booking.detail.endedByStaff')} message={endReason} />
       ) : null}
-      {openPayment && !matching && <PaymentNotice payment={openPayment} />}
+      {openPayment && !matching && <PaymentNotice payment={openPayment} onDeadline={onDeadline} />}
     </>
   );
 }

@@ -60,7 +60,7 @@ function BookingView({ booking, query }: BookingViewProps): ReactElement {
       <RefreshFailedNotice query={query} />
       {booking.recordedStepCount > 0 && <IncidentList bookingId={booking.id} />}
       <StatusSummary booking={booking} />
-      <BookingNotices booking={booking} />
+      <BookingNotices booking={booking} onDeadline={query.refetch} />
       {matching && <MatchingCard booking={booking} matching={matching} />}
       {reschedule && (
         <RescheduleCard key={reschedule.id} bookingId={booking.id} reschedule={reschedule} />
