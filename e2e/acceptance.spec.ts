@@ -1,16 +1,23 @@
 import { buildLinkQr } from '../src/screens/Family/linkQr';
 import {
+  addElder,
   addElderThroughScreens,
   advanceClock,
+  completeJob,
   createAcceptedJob,
   createAccount,
   createApiClient,
+  createConfirmedJob,
   createFamily,
   createPhoneNumber,
+  createVerifiedCarer,
   createWrongCode,
   expect,
+  fillEscortSteps,
   getCurrentPayment,
   getSmsCode,
+  getThaiDate,
+  pickDate,
   readLinkCode,
   requestCode,
   scanQrCode,
@@ -18,6 +25,7 @@ import {
   signIn,
   signUpThroughScreens,
   startNextDayAt,
+  submitBooking,
   test,
   TEST_PHONES,
   uploadSlipThroughScreens,
@@ -100,6 +108,46 @@ test('acceptance 4: a scanned QR links the relative, and is expired afterwards',
   await expect(page.getByText('This code has expired')).toBeVisible();
 });
 
+test('acceptance 5: a full day tomorrow is refused as less than 24 hours away', async ({
+  openApp,
+}) => {
+  await startNextDayAt('09:00');
+  const { account, elder } = await createFamily();
+  const tomorrow = await getThaiDate(1);
+  const page = await openApp(account, { path: '/book' });
+
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await pickDate(page, tomorrow);
+
+  await expect(page.getByText('A visit must start at least 24 hours from now')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Full day Too soon' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  await expect(submitBooking(account, elder.id, { date: tomorrow })).rejects.toThrow(
+    'booking_too_soon',
+  );
+});
+
+test('acceptance 6: the vaccinated filter lists only vaccinated carers', async ({ openApp }) => {
+  // No seeded carer serves this town.
+  const location = { province: 'TH-55', pin: { lat: 18.78, lng: 100.78 } } as const;
+  await createVerifiedCarer({ ...location, displayName: 'Suda Meechai', traits: ['vaccinated'] });
+  await createVerifiedCarer({ ...location, displayName: 'Wichai Tanee', traits: [] });
+  const relative = await createAccount('relative');
+  await addElder(relative, location);
+  const page = await openApp(relative, { path: '/book' });
+  await fillEscortSteps(page, await getThaiDate(3));
+  await page.getByRole('button', { name: 'Show carers' }).click();
+  await expect(page.getByRole('heading', { name: '2 carers are free' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Change requirements' }).click();
+  await page.getByRole('checkbox', { name: 'Vaccinated' }).click();
+  await page.getByRole('button', { name: 'Show carers' }).click();
+
+  await expect(page.getByRole('heading', { name: '1 carer is free' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Suda M.' })).toContainText('Vaccinated');
+  await expect(page.getByText('Wichai T.')).toBeHidden();
+});
+
 test('acceptance 7: a matched booking of 1,500 baht shows a deposit of 450', async ({
   openApp,
 }) => {
@@ -142,4 +190,30 @@ test('acceptance 10: an 08:00 dose that is unconfirmed at 10:01 is missed on the
 
   await expect(page.getByRole('radio', { name: /^Today, .*, Missed$/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /Metformin/ })).toHaveText(/08:00.*Missed/);
+});
+
+test('acceptance 11: a review adds one rating, and a second is refused', async ({ openApp }) => {
+  const job = await createConfirmedJob();
+  await completeJob(job);
+  const { relative, carer, booking } = job;
+  const profilePath = `/carers/${carer.user.id}`;
+  const { ratingCount } = await relative.api.get(profilePath);
+  const page = await openApp(relative, { path: `/bookings/${booking.id}` });
+
+  await page.getByRole('button', { name: 'Review your carer' }).click();
+  await page.getByRole('radio', { name: '5 stars' }).click();
+  await page.getByRole('checkbox', { name: 'Gentle' }).click();
+  await page.getByRole('button', { name: 'Send review' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Your review' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Review your carer' })).toBeHidden();
+  const secondReview = await relative.api.send('POST', `/bookings/${booking.id}/review`, {
+    id: crypto.randomUUID(),
+    stars: 1,
+  });
+  expect(secondReview).toMatchObject({ status: 409, body: { code: 'review_exists' } });
+  expect(await relative.api.get(profilePath)).toMatchObject({
+    ratingCount: ratingCount + 1,
+    ratingAverage: 5,
+  });
 });
