@@ -22,15 +22,6 @@ export const emergency = {
     title: 'Incident: {{kind}}',
     open: 'Our staff have been alerted.',
     resolved: 'From our staff: {{resolution}}',
-    kinds: {
-      fall: 'A fall',
-      illness: 'Suddenly unwell',
-      injury: 'An injury',
-      medicine: 'A medicine mistake',
-      no_answer: 'Nobody answers the door',
-      safety: 'A safety concern',
-      other: 'Something else',
-    },
   },
   errors: {},
 };

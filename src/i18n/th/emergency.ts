@@ -24,15 +24,6 @@ export const emergency: typeof en = {
     title: 'แจ้งเหตุ: {{kind}}',
     open: 'เจ้าหน้าที่ได้รับแจ้งแล้ว',
     resolved: 'จากเจ้าหน้าที่: {{resolution}}',
-    kinds: {
-      fall: 'หกล้ม',
-      illness: 'ไม่สบายกะทันหัน',
-      injury: 'บาดเจ็บ',
-      medicine: 'ใช้ยาผิด',
-      no_answer: 'ไม่มีคนเปิดประตู',
-      safety: 'เรื่องความปลอดภัย',
-      other: 'เรื่องอื่น',
-    },
   },
   errors: {},
 };

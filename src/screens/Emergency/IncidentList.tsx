@@ -17,7 +17,7 @@ export function IncidentList({ bookingId }: { bookingId: string }): ReactElement
       key={id}
       isAlert={!resolution}
       tone={resolution ? 'neutral' : 'danger'}
-      title={t('emergency.incident.title', { kind: t(`emergency.incident.kinds.${kind}`) })}
+      title={t('emergency.incident.title', { kind: t(`codes.incidentKind.${kind}`) })}
       message={[
         joinDetails(formatDateTime(reportedAt), note),
         resolution

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Job } from '../../api/generated';
+import { Card, IconTile, Pill, Row, Text } from '../../components';
+import { formatBaht, joinDetails } from '../../utils/text';
+import { SERVICE_ICONS } from '../Booking/useBookingText';
+import { useJobText } from './useJobText';
+
+export function JobCard({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatJobTime, getJobBadge } = useJobText();
+
+  return (
+    <Card onPress={() => navigation.navigate('Job', { bookingId: job.id })}>
+      <Row>
+        <IconTile icon={SERVICE_ICONS[job.service]} />
+        <View style={styles.text}>
+          <Text weight="semibold">{formatJobTime(job)}</Text>
+          <Text variant="caption" color="secondary">
+            {joinDetails(t(`codes.service.${job.service}`), job.elder?.name)}
+          </Text>
+        </View>
+      </Row>
+      <Row isWrapping style={styles.footer}>
+        <Pill {...getJobBadge(job)} />
+        <Text weight="semibold">{formatBaht(job.price)}</Text>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+  footer: { justifyContent: 'space-between' },
+});

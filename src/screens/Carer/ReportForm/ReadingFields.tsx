@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card, FormTextField, Grid, Text } from '../../../components';
+import type { ReportFormValues } from '../../../store/reportDraftsSlice';
+import { MEASURES } from '../../Report/measures';
+
+export function ReadingFields({ control }: { control: Control<ReportFormValues> }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('report.readings')}>
+      <Text variant="caption" color="secondary">
+        {t('report.form.readingsHint')}
+      </Text>
+      <Grid>
+        {MEASURES.flatMap(measure =>
+          measure.readingNames.map(name => (
+            <FormTextField
+              key={name}
+              control={control}
+              name={`readings.${name}`}
+              label={t(`report.readingNames.${name}`)}
+              inputMode={name === 'temperature' ? 'decimal' : 'numeric'}
+              maxLength={6}
+              trailing={
+                <Text variant="caption" color="secondary">
+                  {t(`report.units.${measure.name}`)}
+                </Text>
+              }
+            />
+          )),
+        )}
+      </Grid>
+    </Card>
+  );
+}

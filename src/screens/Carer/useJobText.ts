@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Job } from '../../api/generated';
+import { useFormat } from '../../hooks/useFormat';
+import type { Tone } from '../../theme';
+import { joinDetails } from '../../utils/text';
+import { STATUS_TONES, useBookingText } from '../Booking/useBookingText';
+
+type JobTime = Pick<Job, 'date' | 'startsAt' | 'endsAt'>;
+type Appointment = Pick<Job, 'hospital' | 'appointmentTime'> & Partial<Pick<Job, 'department'>>;
+
+interface JobText {
+  /** "Tomorrow · 08:00–12:00" */
+  formatJobTime: (job: JobTime) => string;
+  /** "Lerdsin Hospital · Cardiology · appointment 09:30", or an empty string for home care. */
+  formatAppointment: (job: Appointment) => string;
+  getJobBadge: (job: Job) => { label: string; tone: Tone };
+}
+
+export function isCompleted({ status }: Job): boolean {
+  return status === 'awaiting_balance' || status === 'closed';
+}
+
+export function useJobText(): JobText {
+  const { t } = useTranslation();
+  const { formatRelativeDay, formatTime, formatTimeRange } = useFormat();
+  const { getHospitalName } = useBookingText();
+
+  return {
+    formatJobTime: ({ date, startsAt, endsAt }) =>
+      joinDetails(formatRelativeDay(date), formatTimeRange(startsAt, endsAt)),
+    formatAppointment: ({ hospital, department, appointmentTime }) =>
+      joinDetails(
+        hospital && getHospitalName(hospital),
+        department && t(`codes.department.${department}`),
+        appointmentTime && t('booking.appointmentAt', { time: formatTime(appointmentTime) }),
+      ),
+    getJobBadge(job) {
+      if (job.isLate) {
+        return { label: t('carer.job.late'), tone: 'danger' };
+      }
+      // Whether the family has paid the balance is not the carer's concern.
+      const status = isCompleted(job) ? 'completed' : job.status;
+      return { label: t(`codes.bookingStatus.${status}`), tone: STATUS_TONES[status] };
+    },
+  };
+}
