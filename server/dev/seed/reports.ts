@@ -101,7 +101,10 @@ async function seedReport(
   await database
     .insert(visitReports)
     .values({ bookingId, elderId, content: cipher.encrypt(content), submittedAt });
-  await database.update(bookings).set({ reportedAt: submittedAt }).where(eq(bookings.id, bookingId));
+  await database
+    .update(bookings)
+    .set({ reportedAt: submittedAt })
+    .where(eq(bookings.id, bookingId));
   if (isEscort) {
     const image = await drawAppointmentCard(date);
     const fileId = await storeFile(transaction, { kind: 'appointment_card', elderId, image });

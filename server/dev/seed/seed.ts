@@ -6,6 +6,7 @@ import { seedCarers } from './carers.js';
 import { seedFamilies } from './families.js';
 import { seedHospitals } from './hospitals.js';
 import { seedMedications } from './medications.js';
+import { seedReports } from './reports.js';
 import { TEST_LOGINS } from './test-logins.js';
 
 async function seedTestLogins({ database, clock }: Transaction): Promise<void> {
@@ -23,6 +24,7 @@ const seedSteps: ((transaction: Transaction) => Promise<void>)[] = [
   seedFamilies,
   seedBookings,
   seedMedications,
+  seedReports,
 ];
 
 /** Fills a database that has no account, with dates relative to the current time. */

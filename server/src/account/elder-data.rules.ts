@@ -4,11 +4,13 @@ import { bookingHistory, bookings, statusEvents } from '../bookings/bookings.tab
 import { doseAlertCursors, doseLogs } from '../doses/doses.tables.js';
 import { consents, elders } from '../elders/elders.tables.js';
 import { files } from '../files/files.tables.js';
+import { incidents } from '../incidents/incidents.tables.js';
 import { linkCodes } from '../links/links.tables.js';
 import { offers } from '../matching/offers.tables.js';
 import { medications, medicationVersions } from '../medications/medications.tables.js';
 import { notifications } from '../notifications/notifications.tables.js';
 import { payments, refunds, slips } from '../payments/payments.tables.js';
+import { appointmentCards, visitReports } from '../reports/reports.tables.js';
 import { reschedules } from '../reschedules/reschedules.tables.js';
 import { reviews } from '../reviews/reviews.tables.js';
 import { defineDataRule, matchColumn } from './data-rule.js';
@@ -124,6 +126,24 @@ export const ELDER_DATA_RULES = [
     table: medications,
     getCondition: matchColumn(medications.elderId),
     exportedColumns: [],
+    erasure: 'delete',
+  }),
+  defineDataRule({
+    table: visitReports,
+    getCondition: matchColumn(visitReports.elderId),
+    exportedColumns: ['bookingId', 'content', 'remindAt', 'submittedAt'],
+    erasure: 'delete',
+  }),
+  defineDataRule({
+    table: appointmentCards,
+    getCondition: matchElderBookings(appointmentCards.bookingId),
+    exportedColumns: ['bookingId', 'fileId'],
+    erasure: 'delete',
+  }),
+  defineDataRule({
+    table: incidents,
+    getCondition: matchElderBookings(incidents.bookingId),
+    exportedColumns: ['bookingId', 'details', 'reportedAt', 'resolvedAt', 'resolution'],
     erasure: 'delete',
   }),
   defineDataRule({

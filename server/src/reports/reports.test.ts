@@ -146,7 +146,12 @@ describe('reading', () => {
   it("includes the visit's doses", async () => {
     const job = await createArrivedJob();
     const medication = await createMedication(server, job, { times: ['09:00'] });
-    await confirmDose(server, job.carer, job.elder, buildDoseKey(medication, '2027-11-11', '09:00'));
+    await confirmDose(
+      server,
+      job.carer,
+      job.elder,
+      buildDoseKey(medication, '2027-11-11', '09:00'),
+    );
     await submitReport(server, job);
 
     expect((await getVisitReport(server, job)).body.doses).toMatchObject([{ status: 'taken' }]);
@@ -239,7 +244,7 @@ describe('privacy', () => {
   it("exports reports and incidents with the family's data", async () => {
     const { relative } = await createRecords();
 
-    const { text } = await server.request(relative).get('/me/export');
+    const { text } = await server.request(relative).post('/me/export');
 
     expect(text).toContain('Dizzy at noon');
     expect(text).toContain('Slipped in the bathroom');

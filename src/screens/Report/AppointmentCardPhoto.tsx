@@ -1,19 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { StoredImage } from '../../components';
+import { SlipImage } from '../Payment/SlipImage';
 
 export function AppointmentCardPhoto({ fileId }: { fileId: string }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <StoredImage
-      key={fileId}
-      fileId={fileId}
-      label={t('report.appointmentCard')}
-      style={styles.photo}
-    />
-  );
+  return <SlipImage key={fileId} fileId={fileId} style={styles.photo} />;
 }
 
 const styles = StyleSheet.create({

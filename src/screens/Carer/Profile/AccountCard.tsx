@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { CarerAccount } from '../../../api/generated';
 import { Card, Divider, KeyValue, Pill, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
-import { CarerProfileSummary } from '../../Booking/CarerProfileSummary';
 
 export function AccountCard({ account }: { account: CarerAccount }): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +16,8 @@ export function AccountCard({ account }: { account: CarerAccount }): ReactElemen
 
   return (
     <Card>
-      <CarerProfileSummary carer={account} badge={badge} />
+      <Text variant="title">{account.name}</Text>
+      {badge}
       <Divider />
       <KeyValue
         label={t('carer.profile.area')}
