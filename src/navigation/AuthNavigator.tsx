@@ -6,6 +6,7 @@ import { PhoneEntryScreen } from '../screens/Auth/PhoneEntry';
 import { RegistrationScreen } from '../screens/Auth/Registration';
 import { WelcomeScreen } from '../screens/Auth/Welcome';
 import { WrongAppScreen } from '../screens/Auth/WrongApp';
+import { PrivacyNoticeScreen } from '../screens/Privacy/PrivacyNotice';
 import { useAppSelector } from '../store/hooks';
 import type { AuthParams } from './types';
 
@@ -23,6 +24,7 @@ export function AuthNavigator(): ReactElement {
           {!isConsole && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
           <Stack.Screen name="PhoneEntry" component={PhoneEntryScreen} />
           <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+          <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
         </>
       );
     }

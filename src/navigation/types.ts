@@ -52,6 +52,7 @@ export type AuthParams = {
   CodeEntry: { phone: string; expiresAt: string; resendAt: string };
   Registration: undefined;
   WrongApp: undefined;
+  PrivacyNotice: undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthParams> = NativeStackScreenProps<

@@ -35,6 +35,15 @@ describe('welcome', () => {
 });
 
 describe('phone entry', () => {
+  it('opens the privacy notice before sign-up', async () => {
+    const app = await renderComponent(<AuthNavigator />, { role: null });
+    pressButton('Start with your mobile number');
+
+    pressButton('Privacy notice');
+
+    expect(app.getCurrentRoute().name).toBe('PrivacyNotice');
+  });
+
   it('shows a refusal beside the field and keeps the number', async () => {
     fakeApi.fail('POST /auth/code', 400, {
       code: 'phone_not_thai',

@@ -8,6 +8,7 @@ import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import type { AuthScreenProps } from '../../../navigation/types';
 import { useAppSelector } from '../../../store/hooks';
 import { AuthLayout } from '../AuthLayout';
+import { PrivacyNoticeLink } from '../PrivacyNoticeLink';
 import { SessionExpiredNotice } from '../SessionExpiredNotice';
 
 export function PhoneEntryScreen({ navigation }: AuthScreenProps<'PhoneEntry'>): ReactElement {
@@ -77,6 +78,7 @@ export function PhoneEntryScreen({ navigation }: AuthScreenProps<'PhoneEntry'>):
       {error && !getApiError(error)?.fields?.phone && (
         <Notice isAlert tone="danger" message={getErrorMessage(error)} />
       )}
+      {!isConsole && <PrivacyNoticeLink />}
     </AuthLayout>
   );
 }
