@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import {
-  addMedication,
   completeJob,
   createConfirmedJob,
   createFamily,
@@ -14,6 +13,7 @@ import {
   test,
   waitUntilStored,
 } from './support';
+import { addMedication } from './support/medication';
 
 const HOUR_MS = 3_600_000;
 
