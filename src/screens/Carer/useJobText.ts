@@ -4,7 +4,7 @@ import type { Job } from '../../api/generated';
 import { useFormat } from '../../hooks/useFormat';
 import type { Tone } from '../../theme';
 import { joinDetails } from '../../utils/text';
-import { useBookingText } from '../Booking/useBookingText';
+import { STATUS_TONES, useBookingText } from '../Booking/useBookingText';
 
 type JobTime = Pick<Job, 'date' | 'startsAt' | 'endsAt'>;
 type Appointment = Pick<Job, 'hospital' | 'appointmentTime'> & Partial<Pick<Job, 'department'>>;
@@ -16,12 +16,6 @@ interface JobText {
   formatAppointment: (job: Appointment) => string;
   getJobBadge: (job: Job) => { label: string; tone: Tone };
 }
-
-const JOB_TONES: Partial<Record<Job['status'], Tone>> = {
-  awaiting_deposit: 'warning',
-  in_progress: 'solid',
-  cancelled: 'neutral',
-};
 
 export function isCompleted({ status }: Job): boolean {
   return status === 'awaiting_balance' || status === 'closed';
@@ -47,7 +41,7 @@ export function useJobText(): JobText {
       }
       // Whether the family has paid the balance is not the carer's concern.
       const status = isCompleted(job) ? 'completed' : job.status;
-      return { label: t(`codes.bookingStatus.${status}`), tone: JOB_TONES[status] ?? 'success' };
+      return { label: t(`codes.bookingStatus.${status}`), tone: STATUS_TONES[status] };
     },
   };
 }

@@ -1,10 +1,19 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SlipImage } from '../Payment/SlipImage';
+import { StoredImage } from '../../components';
 
 export function AppointmentCardPhoto({ fileId }: { fileId: string }): ReactElement {
-  return <SlipImage key={fileId} fileId={fileId} style={styles.photo} />;
+  const { t } = useTranslation();
+  return (
+    <StoredImage
+      key={fileId}
+      fileId={fileId}
+      label={t('report.appointmentCard')}
+      style={styles.photo}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { CarerAccount } from '../../../api/generated';
 import { Card, Divider, KeyValue, Pill, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
+import { CarerProfileSummary } from '../../Booking/CarerProfileSummary';
 
 export function AccountCard({ account }: { account: CarerAccount }): ReactElement {
   const { t } = useTranslation();
@@ -16,8 +17,7 @@ export function AccountCard({ account }: { account: CarerAccount }): ReactElemen
 
   return (
     <Card>
-      <Text variant="title">{account.name}</Text>
-      {badge}
+      <CarerProfileSummary carer={account} badge={badge} />
       <Divider />
       <KeyValue
         label={t('carer.profile.area')}

@@ -2,10 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteAppointmentCardMutation } from '../../../api/generated';
-import { BottomSheet, Button, ErrorNotice, Field } from '../../../components';
+import { BottomSheet, Button, ErrorNotice, Field, ImageSourcePicker } from '../../../components';
 import { useUpload } from '../../../hooks/useUpload';
 import type { PickedImage } from '../../../services';
-import { SlipSourcePicker } from '../../Payment/BookingPayment/SlipSourcePicker';
 import { AppointmentCardPhoto } from '../../Report/AppointmentCardPhoto';
 
 interface AppointmentCardFieldProps {
@@ -62,7 +61,7 @@ export function AppointmentCardField({
         title={t('report.form.addPhoto')}
         onClose={() => setIsPicking(false)}
       >
-        <SlipSourcePicker onPick={uploadPhoto} />
+        <ImageSourcePicker onPick={uploadPhoto} />
       </BottomSheet>
     </Field>
   );
