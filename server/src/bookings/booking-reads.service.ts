@@ -32,6 +32,12 @@ const getFamilyBookingQuery = definePreparedQuery(database =>
     .prepare('get_family_booking'),
 );
 
+const getRecordsQuery = definePreparedQuery(database =>
+  selectBookingRecords(database)
+    .where(sql`${bookings.id} = ANY (${sql.placeholder('bookingIds')})`)
+    .prepare('list_booking_records'),
+);
+
 const getNextBookingQuery = definePreparedQuery(database => {
   const nextBookingId = database
     .select({ id: bookings.id })
@@ -89,6 +95,17 @@ export async function findNextBooking(
   return record ? buildBookingSummary(context, record) : null;
 }
 
+/** Returns the records of those of `bookingIds` that exist, in the same order. */
+export async function loadBookingRecords(
+  context: Context,
+  bookingIds: string[],
+): Promise<BookingRecord[]> {
+  const records = await readCurrentRecords(context, () =>
+    getRecordsQuery(context.database).execute({ bookingIds }),
+  );
+  return bookingIds.flatMap(id => records.find(record => record.booking.id === id) ?? []);
+}
+
 /** Returns a page of the bookings that match `condition`, ordered by start. */
 export async function listBookingRecords(
   context: Context,
@@ -97,24 +114,24 @@ export async function listBookingRecords(
   direction: 'ascending' | 'descending',
 ): Promise<Page<BookingRecord>> {
   const [order, operator] = direction === 'ascending' ? [asc, sql`>`] : [desc, sql`<`];
-  const sortColumns = [order(bookings.startsAt), order(bookings.id)];
   const sortKey = decodeCursor(cursor, instantCursorSchema);
   const afterCursor =
     sortKey &&
     sql`(${bookings.startsAt}, ${bookings.id}) ${operator} (${sortKey[0]}, ${sortKey[1]})`;
-  // Selecting the page's IDs first limits the joins to its rows.
-  const pageIds = context.database
-    .select({ id: bookings.id })
+  const rows = await context.database
+    .select({ id: bookings.id, startsAt: bookings.startsAt })
     .from(bookings)
     .where(and(condition, afterCursor))
-    .orderBy(...sortColumns)
+    .orderBy(order(bookings.startsAt), order(bookings.id))
     .limit(limit + 1);
-  const records = await readCurrentRecords(context, () =>
-    selectBookingRecords(context.database)
-      .where(inArray(bookings.id, pageIds))
-      .orderBy(...sortColumns),
-  );
-  return buildPage(records, limit, ({ booking }) => [booking.startsAt, booking.id]);
+  const page = buildPage(rows, limit, row => [row.startsAt, row.id]);
+  return {
+    ...page,
+    items: await loadBookingRecords(
+      context,
+      page.items.map(row => row.id),
+    ),
+  };
 }
 
 /** Upcoming bookings are listed soonest first, and all others latest first. */

@@ -33,7 +33,12 @@ function matchPayment(
   table: typeof deposits | typeof balances,
   part: PaymentPart,
 ): SQL | undefined {
-  return and(eq(table.bookingId, bookings.id), eq(table.part, part), ne(table.status, 'cancelled'));
+  // With literals, the prepared plan can use the partial index on current payments.
+  return and(
+    eq(table.bookingId, bookings.id),
+    eq(table.part, part),
+    ne(table.status, 'cancelled'),
+  )?.inlineParams();
 }
 
 /** Starts the one query that every view of a booking is built from. */

@@ -16,11 +16,10 @@ import { describeStaffEnd } from '../steps/steps.notifications.js';
 import { completeJob } from '../steps/steps.service.js';
 import { users } from '../users/users.tables.js';
 import { getBookingRow, runBookingAction, type BookingAction } from './booking-actions.service.js';
-import { readCurrentRecords } from './booking-reads.service.js';
-import { selectBookingRecords } from './booking-record.js';
+import { loadBookingRecords } from './booking-reads.service.js';
 import { assertBookingStatus, updateBooking } from './booking-status.service.js';
 import { buildBooking } from './booking-views.js';
-import { bookingHistory, bookings, type BookingRow } from './bookings.tables.js';
+import { bookingHistory, type BookingRow } from './bookings.tables.js';
 import { cancelBooking } from './cancellation.service.js';
 import { isOverrun } from './deadline-rules.js';
 import type { JobEnd, StaffBooking } from './staff-bookings.schemas.js';
@@ -78,9 +77,7 @@ async function loadActivity(
 }
 
 export async function getStaffBooking(context: Context, bookingId: string): Promise<StaffBooking> {
-  const [record] = await readCurrentRecords(context, () =>
-    selectBookingRecords(context.database).where(eq(bookings.id, bookingId)),
-  );
+  const [record] = await loadBookingRecords(context, [bookingId]);
   if (!record) throw new ApiError('not_found', `Booking ${bookingId} does not exist`);
 
   const { booking, carer, carerUser } = record;

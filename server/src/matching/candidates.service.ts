@@ -55,7 +55,10 @@ const AREAS = {
   },
 };
 
-/** Ranks the carers who fit in a subquery, and checks availability last, only until `limit`. */
+/**
+ * Ranks the carers who fit in a subquery, and checks availability last, only until `limit`. The
+ * outer query keeps that order; an ORDER BY of its own would make PostgreSQL rank every carer.
+ */
 const selectCandidates = (database: Queryable, area: keyof typeof AREAS, idCondition: SQL) => {
   const job = {
     date: placeholder('date'),
@@ -64,7 +67,7 @@ const selectCandidates = (database: Queryable, area: keyof typeof AREAS, idCondi
   };
   const distanceKm = sql<number | null>`${AREAS[area].distance}`.as('distance_km');
   const ranked = database
-    .select({ id: carers.userId, rating: carers.ratingAverage, distanceKm })
+    .select({ id: carers.userId, distanceKm })
     .from(carers)
     .where(
       and(
@@ -82,7 +85,6 @@ const selectCandidates = (database: Queryable, area: keyof typeof AREAS, idCondi
     .select({ id: ranked.id, distanceKm: ranked.distanceKm })
     .from(ranked)
     .where(buildAvailableCondition(ranked.id, job))
-    .orderBy(desc(ranked.rating), ranked.distanceKm, ranked.id)
     .limit(placeholder('limit'));
 };
 
@@ -95,13 +97,13 @@ function buildAvailableCondition(
     FROM ${carers} WHERE ${carers.userId} = ${carerId})`;
 }
 
+// An unnamed statement is planned for each search. A dense area then reads the ranking index and
+// stops early, and a sparse one reads the location index; one generic plan cannot serve both.
 const getListQueries = definePreparedQuery(database => {
   const isIncluded = sql`${carers.userId} <> ALL (${placeholder('excludedIds')})`;
   return {
-    pin: selectCandidates(database, 'pin', isIncluded).prepare('list_candidates_by_pin'),
-    province: selectCandidates(database, 'province', isIncluded).prepare(
-      'list_candidates_by_province',
-    ),
+    pin: selectCandidates(database, 'pin', isIncluded).prepare(''),
+    province: selectCandidates(database, 'province', isIncluded).prepare(''),
   };
 });
 

@@ -68,14 +68,12 @@ describe('candidates', () => {
   it('exclude a carer on time off, and only that carer', async () => {
     const absentCarer = await createVerifiedCarer(server);
     const carer = await createVerifiedCarer(server);
-    await server.database
-      .insert(carerTimeOff)
-      .values({
-        id: randomUUID(),
-        carerId: absentCarer.id,
-        startDate: '2027-11-09',
-        endDate: JOB_DATE,
-      });
+    await server.database.insert(carerTimeOff).values({
+      id: randomUUID(),
+      carerId: absentCarer.id,
+      startDate: '2027-11-09',
+      endDate: JOB_DATE,
+    });
     expect(await listIds()).toEqual([carer.id]);
   });
 

@@ -12,7 +12,11 @@ import { describeJobCancellation } from '../bookings/bookings.notifications.js';
 import type { BookingRow } from '../bookings/bookings.tables.js';
 import { getBlockCount } from '../bookings/pricing.js';
 import { calculateSchedule, type Schedule } from '../bookings/schedule.js';
-import { assertElderFree, assertLeadTime } from '../bookings/schedule.service.js';
+import {
+  assertElderFree,
+  assertLeadTime,
+  listOverlappingBookings,
+} from '../bookings/schedule.service.js';
 import type { Context } from '../context.js';
 import { runTransaction, type Transaction } from '../database/transaction.js';
 import { ApiError } from '../http/api-error.js';
@@ -23,7 +27,6 @@ import { offers } from '../matching/offers.tables.js';
 import { unassignCarer } from '../matching/returns.service.js';
 import { notifyFamily, notifyUsers } from '../notifications/notify.service.js';
 import { moveDepositDeadline } from '../payments/payment-lifecycle.service.js';
-import { publishChange } from '../realtime/realtime.service.js';
 import { addHours } from '../time/thai-time.js';
 import { closeOpenReschedule, declineOpenReschedule } from './open-reschedule.service.js';
 import {
@@ -100,7 +103,6 @@ async function moveBooking(
   { date, slot, appointmentTime, startsAt, endsAt }: Schedule,
   byUserId: string,
 ): Promise<BookingRow> {
-  await assertElderFree(transaction, booking.elderId, { startsAt, endsAt }, booking.id);
   const movedBooking = await updateBooking(transaction, booking, {
     date,
     slot,
@@ -164,7 +166,11 @@ export function acceptReschedule(
     const reschedule = await findReschedule(transaction, params);
     if (reschedule?.status === 'applied') return;
     assertRescheduleStatus(transaction, reschedule, 'pending');
-    await assertCarerCanWork(transaction, user.id, { ...reschedule, id: booking.id });
+    const { elderId, id } = booking;
+    if ((await listOverlappingBookings(transaction, elderId, reschedule, id)).length > 0) {
+      throw new ApiError('reschedule_closed', 'The family has since booked the requested time');
+    }
+    await assertCarerCanWork(transaction, user.id, { ...reschedule, id });
     await moveBooking(transaction, booking, reschedule, user.id);
   });
 }
@@ -214,6 +220,7 @@ export function rematchReschedule(
     const reschedule = await findReschedule(transaction, params);
     if (reschedule?.status === 'applied') return;
     assertRescheduleStatus(transaction, reschedule, 'declined');
+    await assertElderFree(transaction, booking.elderId, reschedule, booking.id);
 
     const { carerId } = booking;
     const unmatchedBooking = carerId

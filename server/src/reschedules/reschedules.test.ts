@@ -140,6 +140,12 @@ describe("the carer's acceptance", () => {
     expect((await answerAsCarer(job, 'accept')).body.code).toBe('carer_schedule_conflict');
   });
 
+  it('is refused when the family has since booked that time', async () => {
+    const job = await createRequest();
+    await createPendingBooking(server, { family: job, date: NEW_DATE });
+    expect((await answerAsCarer(job, 'accept')).body.code).toBe('reschedule_closed');
+  });
+
   it('is refused for a request that the family has replaced', async () => {
     const job = await createRequest();
     await requestReschedule(job, { date: '2027-11-16' });
