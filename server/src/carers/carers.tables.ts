@@ -73,6 +73,18 @@ export const carers = pgTable(
         table.userId,
       )
       .where(sql`${table.status} = 'verified'`),
+    index('carers_location_index')
+      .on(
+        table.kind,
+        table.lat,
+        table.lng,
+        table.ratingAverage,
+        table.radiusKm,
+        table.traits,
+        table.languages,
+        table.userId,
+      )
+      .where(sql`${table.status} = 'verified'`),
     index('carers_province_ranking_index')
       .on(
         table.kind,
