@@ -9,6 +9,7 @@ import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { CarerProfileSheet } from '../CarerProfileSheet';
 import { CarerMatchCard } from './CarerMatchCard';
 import { NoMatches } from './NoMatches';
+import { useCarerListRefresh } from './useCarerListRefresh';
 
 interface CarerSearchProps {
   search: SearchCarersApiArg;
@@ -38,6 +39,8 @@ export function CarerSearch({
   const { t } = useTranslation();
   const query = usePagedQuery(api.endpoints.searchCarers, search);
   const [openCarer, setOpenCarer] = useState<CarerMatch | null>(null);
+  useCarerListRefresh(request?.error);
+
   const page = query.currentData;
   const hasCarers = query.items.length > 0;
   const preferredCarer = query.items.find(carer => carer.id === search.preferredCarerId);

@@ -209,6 +209,18 @@ describe('submitting', () => {
     ]);
   });
 
+  it('returns to a fresh list when the chosen carer has been taken', async () => {
+    fakeApi.fail('POST /bookings', 409, { code: 'carer_unavailable' });
+    await openCarers({ ...FULL_DAY, preferredCarerId: 'carer-2' });
+    await press('Continue with Suda M.');
+    fakeApi.tables.carers.pop();
+
+    await press('Send booking request');
+    await press('Choose another carer');
+
+    expect(await screen.findByText('1 carer is free')).toBeOnTheScreen();
+  });
+
   it('reuses the ID after a lost response', async () => {
     fakeApi.disconnect('POST /bookings');
     await submitBestMatch();

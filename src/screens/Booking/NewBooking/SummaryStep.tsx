@@ -9,6 +9,7 @@ import { getApiError, getErrorCode } from '../../../api/errors';
 import { useCreateBookingMutation, useGetBookingQuoteQuery } from '../../../api/generated';
 import { Button, ConfirmDialog, Screen, Skeleton, useToast } from '../../../components';
 import { formatBaht } from '../../../utils/text';
+import { useCarerListRefresh } from '../CarerSearch/useCarerListRefresh';
 import { RefusalNotice } from '../RefusalNotice';
 import { getJob, useWizard } from './draft';
 import type { StepProps } from './draft';
@@ -27,6 +28,7 @@ export function SummaryStep({ route, navigation }: StepProps<'Summary'>): ReactE
   const [createBooking, request] = useCreateBookingMutation();
   const job = getJob(elder.id, draft);
   const quoteQuery = useGetBookingQuoteQuery(job ?? skipToken);
+  useCarerListRefresh(request.error);
 
   const { carer } = route.params;
   const quote = quoteQuery.currentData;
@@ -53,7 +55,8 @@ export function SummaryStep({ route, navigation }: StepProps<'Summary'>): ReactE
     if (result.data) {
       showSuccess(t('booking.wizard.summary.sent'));
       openCreatedBooking(result.data.id);
-    } else if (getErrorCode(result.error) === 'price_changed') {
+    } else if (getApiError(result.error)) {
+      // The refusal may mean that the quoted time or price, which earlier steps show, is stale.
       void quoteQuery.refetch();
     }
   }
