@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { createAccount, signIn, TEST_PHONES, type OpenApp } from '../support';
+import { createAccount, setOffline, signIn, TEST_PHONES, type OpenApp } from '../support';
 import { defineScenes } from '../support/scenes';
 
 const BLOCKED_NOTIFICATIONS = { 'dev.permission.notifications': 'blocked' };
@@ -48,7 +48,10 @@ defineScenes('notifications', {
     const relative = await signIn(TEST_PHONES.relative);
     const page = await openApp(relative, { path: '/notifications' });
     await page.getByRole('button', { name: t('notifications.markAllRead') }).waitFor();
-    await page.waitForLoadState('networkidle');
+    await page
+      .getByRole('button', { name: t('notifications.unread') })
+      .first()
+      .waitFor();
     return page;
   },
   async empty({ openApp, t }) {
@@ -57,6 +60,16 @@ defineScenes('notifications', {
       storage: { 'dev.permission.notifications': 'undetermined' },
     });
     await page.getByText(t('notifications.empty.allTitle')).waitFor();
+    return page;
+  },
+});
+
+defineScenes('offline', {
+  async home({ openApp, t }) {
+    const page = await openApp(await signIn(TEST_PHONES.relative));
+    await page.getByRole('radio').first().waitFor();
+    await setOffline(page, true);
+    await page.getByText(t('common.offline')).waitFor();
     return page;
   },
 });

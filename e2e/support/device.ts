@@ -45,6 +45,10 @@ export async function restartOffline(page: Page, path: string): Promise<void> {
   await page.route(`${process.env.E2E_APP_URL}/**`, async route =>
     route.fulfill({ response: await route.fetch() }),
   );
+  // Chromium treats a page that Playwright served as public, so its calls to loopback need this.
+  await page
+    .context()
+    .grantPermissions(['local-network-access'], { origin: process.env.E2E_APP_URL });
   await setOffline(page, true);
   await page.goto(path);
 }
