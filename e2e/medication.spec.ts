@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   advanceClock,
+  arriveAtJob,
   createConfirmedJob,
   createFamily,
   createSlipImage,
@@ -15,6 +16,7 @@ import {
   tapNotification,
   test,
 } from './support';
+import { listSeriousViolations } from './support/accessibility';
 import { addMedication, confirmDose, listScheduledReminders } from './support/medication';
 
 /** Starts a day at 07:00 with a family whose elder has a medicine at `times`. */
@@ -46,7 +48,7 @@ test('a relative adds a medicine from its label, with a photo of the pack', asyn
   await page.getByRole('checkbox', { name: 'Evening' }).click();
   await page.getByRole('radio', { name: 'After food' }).click();
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Gallery' }).click();
+  await page.getByRole('button', { name: 'Choose from' }).click();
   const buffer = await createSlipImage();
   await (await fileChooser).setFiles({ name: 'pack.jpg', mimeType: 'image/jpeg', buffer });
   await page.getByRole('button', { name: 'Remove the photo' }).waitFor();
@@ -138,13 +140,11 @@ test('a missed dose alerts the relative, who records it as taken late', async ({
 });
 
 test('the carer marks a dose missed with a note, which the family sees', async ({ openApp }) => {
-  const { relative, carer, booking } = await createConfirmedJob();
-  await setClock(booking.startsAt);
+  const job = await createConfirmedJob();
+  const { relative, carer, booking } = job;
+  await arriveAtJob(job);
   const [elder] = (await relative.api.get('/elders')).items;
   await addMedication(relative, elder.id, { times: ['09:00'] });
-  for (const step of ['departed', 'arrived']) {
-    await carer.api.post(`/jobs/${booking.id}/steps`, { step });
-  }
   await advanceClock({ hours: 1 });
   const relativePage = await openApp(relative, { path: '/medicines' });
   const carerPage = await openApp(carer, { path: `/jobs/${booking.id}` });
@@ -240,4 +240,16 @@ test("the doctor's summary lists allergies, medicines and adherence", async ({ o
   await expect(page.getByText('Drug allergies: Penicillin')).toBeVisible();
   await expect(page.getByText('Every day · 08:00')).toBeVisible();
   await expect(page.getByText('1 of 2 taken · 1 missed', { exact: true })).toBeVisible();
+});
+
+test('the calendar and the form have no serious accessibility violation', async ({ openApp }) => {
+  const { account } = await startDayWithMedication('elder');
+  const page = await openApp(account, { path: '/medicines' });
+  await getDoseRows(page).waitFor();
+  expect(await listSeriousViolations(page)).toEqual([]);
+
+  await openMedicationForm(page);
+  await page.getByRole('button', { name: 'Save medicine' }).waitFor();
+
+  expect(await listSeriousViolations(page)).toEqual([]);
 });

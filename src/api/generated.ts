@@ -2759,6 +2759,7 @@ export type Dose = {
   status: DoseStatus;
   log: DoseLog | null;
   opensAt: string;
+  dueUntil: string;
   canConfirm: boolean;
   canMarkMissed: boolean;
   canUndo: boolean;

@@ -56,6 +56,7 @@ export function createDose(overrides: Partial<Dose> = {}): Dose {
     status: 'pending',
     log: null,
     opensAt: '2027-01-10T23:00:00.000Z',
+    dueUntil: '2027-01-11T03:00:00.000Z',
     canConfirm: true,
     canMarkMissed: false,
     canUndo: false,

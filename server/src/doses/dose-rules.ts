@@ -12,7 +12,7 @@ export function getOpeningTime(dose: ScheduledDose, rules: Rules): Date {
 }
 
 /** The last instant at which the dose is pending. */
-function getDeadline(dose: ScheduledDose, rules: Rules): Date {
+export function getDeadline(dose: ScheduledDose, rules: Rules): Date {
   return addHours(dose.scheduledAt, rules.doseMissedHours);
 }
 

@@ -68,6 +68,8 @@ export const doseSchema = z
       .nullable(),
     /** The earliest instant at which the dose can be confirmed. */
     opensAt: instantSchema,
+    /** The last instant at which it is pending. */
+    dueUntil: instantSchema,
     canConfirm: z.boolean(),
     canMarkMissed: z.boolean(),
     canUndo: z.boolean(),

@@ -1,6 +1,12 @@
 import type { Context } from '../context.js';
 import { addHours, getThaiDate } from '../time/thai-time.js';
-import { canUndoLog, findNextChangeTime, getDoseStatus, getOpeningTime } from './dose-rules.js';
+import {
+  canUndoLog,
+  findNextChangeTime,
+  getDeadline,
+  getDoseStatus,
+  getOpeningTime,
+} from './dose-rules.js';
 import { findEarliest, getDatePeriod, type Period } from './dose-schedule.js';
 import { loadDoses, type StoredDose } from './doses.queries.js';
 import type { DayDoses, Dose } from './doses.schemas.js';
@@ -30,6 +36,7 @@ export function toDose(context: Context, dose: StoredDose, viewer: DoseViewer): 
       note: cipher.decryptNullable(log.note),
     },
     opensAt,
+    dueUntil: getDeadline(dose, config.rules),
     canConfirm: isOpen && log?.outcome !== 'taken',
     canMarkMissed: isOpen && viewer.confirmsAs === 'carer' && log === null,
     canUndo: log !== null && canUndoLog(log, viewer.userId, now, config.rules),

@@ -118,6 +118,22 @@ describe('ElderDoseCard', () => {
     expect(screen.queryByRole('button', { name: 'I’ve taken it' })).toBeNull();
   });
 
+  it('does not ask for a dose that became overdue while offline', async () => {
+    fakeApi.now = new Date('2027-01-11T15:00:00+07:00');
+
+    await renderCard([createDose()], false);
+
+    expect(screen.getByText('1 dose today isn’t recorded as taken')).toBeOnTheScreen();
+  });
+
+  it("does not report yesterday's stored doses as today's", async () => {
+    fakeApi.now = new Date('2027-01-12T09:00:00+07:00');
+
+    await renderCard([createTakenDose()], false);
+
+    expect(screen.getByText('Connect to the internet to see today’s medicine')).toBeOnTheScreen();
+  });
+
   it('disables the button while offline', async () => {
     await renderCard([createDose()], false);
 

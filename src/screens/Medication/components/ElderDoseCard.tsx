@@ -8,8 +8,9 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useServerNow } from '../../../hooks/useServerNow';
 import { useOpenTarget } from '../../../navigation/useOpenTarget';
 import { useTheme } from '../../../theme';
+import { toThaiDate } from '../../../utils/thaiTime';
 import type { DayDosesProps } from './DayDoseList';
-import { getDoseId, isDoseDue } from './doses';
+import { getDoseId, isDoseDue, isDosePending, isDoseTaken } from './doses';
 import { PackThumbnail } from './PackPhoto';
 import { useDoseActions } from './useDoseActions';
 import { useDoseRefresh } from './useDoseRefresh';
@@ -120,7 +121,7 @@ function ConfirmedCard({ elderId, doses }: DoseGroupProps): ReactElement {
 function DaySummaryCard({ doses }: Pick<DoseGroupProps, 'doses'>): ReactElement {
   const { t } = useTranslation();
   const openTarget = useOpenTarget();
-  const count = doses.filter(dose => dose.status === 'missed').length;
+  const count = doses.filter(dose => !isDoseTaken(dose)).length;
   const finishedKey = doses.length > 0 ? 'medication.elder.allTaken' : 'medication.today.empty';
   return (
     <Card onPress={() => openTarget({ screen: 'medication' })}>
@@ -151,16 +152,27 @@ function selectUndoableDoses(doses: Dose[]): Dose[] {
 
 /** The elder's next dose time, with one button for all of its medicines. */
 export function ElderDoseCard({ elderId, dayDoses }: DayDosesProps): ReactElement {
+  const { t } = useTranslation();
   const now = useServerNow();
-  const { doses, presentCarerName, refreshAt } = dayDoses;
+  const { date, doses, presentCarerName, refreshAt } = dayDoses;
   useDoseRefresh(refreshAt);
 
-  const pendingDoses = doses.filter(dose => dose.status === 'pending');
+  const pendingDoses = doses.filter(dose => isDosePending(dose, now));
   const undoableDoses = selectUndoableDoses(doses);
   const hasUndo = undoableDoses.length > 0;
   // Just after a confirmation, a later dose is not offered early: it could be taken by mistake.
   const firstDose = pendingDoses.find(dose => !hasUndo || isDoseDue(dose, now));
 
+  if (date < toThaiDate(now) && !firstDose) {
+    return (
+      <Card>
+        <Heading
+          tile={<IconTile icon="wifi-off" tone="neutral" size={TILE_SIZE} />}
+          title={t('medication.elder.outdated')}
+        />
+      </Card>
+    );
+  }
   return (
     <Stack>
       {hasUndo && <ConfirmedCard elderId={elderId} doses={undoableDoses} />}

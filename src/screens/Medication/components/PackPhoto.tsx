@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconTile } from '../../../components';
+import { IconTile, StoredImage } from '../../../components';
 import { useFileSource } from '../../../hooks/useFileSource';
 import { colors, radii } from '../../../theme';
 
@@ -21,18 +21,20 @@ interface PackThumbnailProps {
 /** Renders nothing without a photo. */
 export function PackPhoto({ fileId, localUri }: PackPhotoProps): ReactElement | null {
   const { t } = useTranslation();
-  const fileSource = useFileSource(fileId);
-  const source = localUri ?? fileSource;
-  return source ? (
-    <Image
-      source={source}
-      accessible
-      accessibilityLabel={t('medication.dose.packPhoto')}
-      contentFit="contain"
-      cachePolicy="memory"
-      loading="eager"
-      style={[styles.image, styles.photo]}
-    />
+  const label = t('medication.dose.packPhoto');
+  if (localUri) {
+    return (
+      <Image
+        source={localUri}
+        accessible
+        accessibilityLabel={label}
+        contentFit="contain"
+        style={[styles.image, styles.photo]}
+      />
+    );
+  }
+  return fileId ? (
+    <StoredImage key={fileId} fileId={fileId} label={label} style={styles.photo} />
   ) : null;
 }
 
@@ -44,7 +46,6 @@ export function PackThumbnail({ fileId, size = 44 }: PackThumbnailProps): ReactE
       source={source}
       accessibilityLabel=""
       cachePolicy="memory"
-      loading="eager"
       style={[styles.image, { width: size, height: size }]}
     />
   ) : (

@@ -17,6 +17,11 @@ export function isDoseTaken(dose: Dose): boolean {
   return dose.status === 'taken' || dose.status === 'taken_late';
 }
 
+/** A stored copy can still say `pending` after the dose has become overdue. */
+export function isDosePending(dose: Dose, now: Date): boolean {
+  return dose.status === 'pending' && now <= new Date(dose.dueUntil);
+}
+
 export function isDoseDue(dose: Dose, now: Date): boolean {
-  return dose.status === 'pending' && new Date(dose.scheduledAt) <= now;
+  return isDosePending(dose, now) && new Date(dose.scheduledAt) <= now;
 }
