@@ -15,12 +15,12 @@ interface ElderSelection {
   query: HomeQuery;
 }
 
-/** Home is cached for each elder. The newest copy has the current elders. */
-function selectNewestHome(state: RootState): Home | undefined {
+/** Returns the newest cached home, of `elderId` if given. */
+function selectNewestHome(state: RootState, elderId?: string): Home | undefined {
   const results = api.util
     .selectCachedArgsForQuery(state, 'getHome')
     .map(args => api.endpoints.getHome.select(args)(state))
-    .filter(result => result.data)
+    .filter(({ data }) => data && (!elderId || data.selected?.elder.id === elderId))
     .sort((left, right) => (right.fulfilledTimeStamp ?? 0) - (left.fulfilledTimeStamp ?? 0));
   return results[0]?.data;
 }
@@ -28,7 +28,12 @@ function selectNewestHome(state: RootState): Home | undefined {
 /** Returns the selected elder's home. Only the home screens refetch it on mount. */
 export function useHomeQuery(refetchOnMountOrArgChange: boolean): HomeQuery {
   const elderId = useAppSelector(state => state.preferences.selectedElderId ?? undefined);
-  return useGetHomeQuery({ elderId }, { refetchOnMountOrArgChange });
+  const query = useGetHomeQuery({ elderId }, { refetchOnMountOrArgChange });
+  // The first elder's home may be cached under the request that named no elder.
+  const cachedHome = useAppSelector(state =>
+    elderId ? selectNewestHome(state, elderId) : undefined,
+  );
+  return { ...query, currentData: query.currentData ?? cachedHome };
 }
 
 /** The elder that the family's screens show. The choice is remembered between launches. */

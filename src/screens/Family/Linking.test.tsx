@@ -98,6 +98,14 @@ describe('scanning a code', () => {
     expect(screen.queryByLabelText('Fake QR scanner')).toBeNull();
   });
 
+  it('pauses the camera after the confirmation is cancelled', async () => {
+    await renderScreen('ScanLink', { params: { code: 'ACDE3479' } });
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByText('Scan again')).toBeOnTheScreen();
+  });
+
   it('switches to typing when the camera is refused', async () => {
     services.camera.getPermission.mockResolvedValue('undetermined');
     services.camera.requestPermission.mockResolvedValue('denied');

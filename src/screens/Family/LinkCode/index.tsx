@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useGetFamilyQuery, useIssueLinkCodeMutation } from '../../../api/generated';
 import type { Family, LinkCodeKind } from '../../../api/generated';
@@ -40,12 +41,14 @@ function LinkedResult({ name, onInviteAgain }: LinkedResultProps): ReactElement 
   useAnnouncement(title);
   return (
     <>
-      <StatusDisc
-        icon="check"
-        tone="success"
-        title={title}
-        message={t('family.code.linkedMessage')}
-      />
+      <View style={styles.result}>
+        <StatusDisc
+          icon="check"
+          tone="success"
+          title={title}
+          message={t('family.code.linkedMessage')}
+        />
+      </View>
       <Button label={t('common.done')} onPress={() => navigation.goBack()} />
       {onInviteAgain && (
         <Button label={t('family.code.showAnother')} variant="secondary" onPress={onInviteAgain} />
@@ -61,7 +64,7 @@ function CurrentCode({
 }: InvitationProps & { family: Family }): ReactElement {
   const { t } = useTranslation();
   const [issueLinkCode, { data: linkCode, error, isLoading }] = useIssueLinkCodeMutation();
-  const [isManager] = useState(family.codeKinds.includes(kind));
+  const isManager = family.codeKinds.includes(kind);
   const issueCode = useCallback(
     () => void issueLinkCode({ elderId, body: { kind } }),
     [issueLinkCode, elderId, kind],
@@ -72,23 +75,25 @@ function CurrentCode({
     }
   }, [isManager, issueCode]);
 
+  const newMember = linkCode && family.members.find(({ linkedAt }) => linkedAt > linkCode.issuedAt);
+  if (newMember) {
+    return (
+      <LinkedResult
+        name={newMember.displayName}
+        onInviteAgain={isManager ? issueCode : undefined}
+      />
+    );
+  }
   if (!isManager) {
     return <AskManagerNotice family={family} />;
   }
-  if (!linkCode) {
-    return error ? (
-      <QueryError query={{ error, isFetching: isLoading, refetch: issueCode }} />
-    ) : (
-      skeleton
-    );
+  if (error) {
+    return <QueryError query={{ error, isFetching: isLoading, refetch: issueCode }} />;
   }
-  const newMember = family.members.find(({ linkedAt }) => linkedAt > linkCode.issuedAt);
-  return newMember ? (
-    <LinkedResult
-      name={newMember.displayName}
-      onInviteAgain={kind === 'link' ? issueCode : undefined}
-    />
-  ) : (
+  if (!linkCode) {
+    return skeleton;
+  }
+  return (
     <>
       <Text align="center">{t(`family.code.instructions.${kind}`)}</Text>
       <CodeCard linkCode={linkCode} onExpire={issueCode} />
@@ -119,3 +124,5 @@ export function LinkCodeScreen({ route }: ScreenProps<'LinkCode'>): ReactElement
     </ElderGate>
   );
 }
+
+const styles = StyleSheet.create({ result: { flexGrow: 1, justifyContent: 'center' } });

@@ -25,18 +25,7 @@ export function MemberList({ elderId, family, onLeave }: MemberListProps): React
 
   return (
     <Stack>
-      {family.members.map(member => (
-        <MemberCard
-          key={member.userId}
-          elderId={elderId}
-          elderName={family.elderName}
-          member={member}
-          onLeave={onLeave}
-        />
-      ))}
-      {family.codeKinds.length === 0 ? (
-        <AskManagerNotice family={family} />
-      ) : (
+      {family.codeKinds.length > 0 && (
         <ListGroup>
           {family.codeKinds.map(kind => (
             <ListRow
@@ -50,6 +39,16 @@ export function MemberList({ elderId, family, onLeave }: MemberListProps): React
           ))}
         </ListGroup>
       )}
+      {family.members.map(member => (
+        <MemberCard
+          key={member.userId}
+          elderId={elderId}
+          elderName={family.elderName}
+          member={member}
+          onLeave={onLeave}
+        />
+      ))}
+      {family.codeKinds.length === 0 && <AskManagerNotice family={family} />}
     </Stack>
   );
 }

@@ -11,7 +11,7 @@ import {
   Screen,
   SegmentedControl,
   Skeleton,
-  Text,
+  StatusDisc,
   TextField,
 } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
@@ -32,6 +32,7 @@ export function ScanLinkScreen({ route }: ScreenProps<'ScanLink'>): ReactElement
   const { state: permission, requestPermission } = usePermission(camera);
   const [selectedMethod, setSelectedMethod] = useState<Method>();
   const [typedCode, setTypedCode] = useState('');
+  const [isPaused, setIsPaused] = useState(false);
   const [previewLinkCode, preview] = usePreviewLinkCodeMutation();
 
   const isCameraRefused = permission === 'denied' || permission === 'blocked';
@@ -47,6 +48,13 @@ export function ScanLinkScreen({ route }: ScreenProps<'ScanLink'>): ReactElement
 
   function selectMethod(nextMethod: Method): void {
     setSelectedMethod(nextMethod);
+    setIsPaused(false);
+    preview.reset();
+  }
+
+  function cancelLink(): void {
+    // The camera may still point at the QR, and would open the confirmation again at once.
+    setIsPaused(true);
     preview.reset();
   }
 
@@ -55,11 +63,12 @@ export function ScanLinkScreen({ route }: ScreenProps<'ScanLink'>): ReactElement
   }
 
   function renderCamera(): ReactNode {
-    if (preview.error) {
+    if (preview.error || isPaused) {
       return (
         <>
+          <StatusDisc icon="maximize" tone={preview.error ? 'danger' : 'primary'} />
           <ErrorNotice error={preview.error} />
-          <Button label={t('family.scan.scanAgain')} icon="maximize" onPress={preview.reset} />
+          <Button label={t('family.scan.scanAgain')} onPress={() => selectMethod('camera')} />
         </>
       );
     }
@@ -131,15 +140,13 @@ export function ScanLinkScreen({ route }: ScreenProps<'ScanLink'>): ReactElement
           </Card>
         </>
       )}
-      <Text color="secondary" align="center">
-        {t(`family.scan.instructions.${role}`)}
-      </Text>
+      <Notice tone="neutral" icon="help-circle" message={t(`family.scan.instructions.${role}`)} />
       {preview.isSuccess && preview.originalArgs && (
         <ConfirmLinkDialog
           role={role}
           code={preview.originalArgs.body.code}
           name={preview.data.name}
-          onCancel={preview.reset}
+          onCancel={cancelLink}
         />
       )}
     </Screen>

@@ -54,3 +54,16 @@ it("keeps the switcher when another elder's home cannot be loaded", async () => 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Malee Wongsa' })).toBeOnTheScreen();
 });
+
+it('shows the first elder from the cache when switching back without a server', async () => {
+  fakeApi.tables.elders = [createElder(), somchai];
+  await renderScreen('Home');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Somchai Wongsa' }));
+  await screen.findByText('Book care for Somchai');
+  fakeApi.disconnect('GET /home');
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Malee Wongsa' }));
+
+  await screen.findByText(/We couldn’t refresh this/);
+  expect(screen.getByText('Book care for Malee')).toBeOnTheScreen();
+});

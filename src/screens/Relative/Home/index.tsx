@@ -41,14 +41,14 @@ function SelectedElderDay({ elder, nextBooking, dayDoses }: ElderDay): ReactElem
   return (
     <>
       <NextBooking booking={nextBooking} />
-      <Shortcuts elderId={elder.id} />
-      <TodayDoses elderId={elder.id} dayDoses={dayDoses} />
       <Button
         label={t('home.bookFor', { name: getShortName(elder.name, names) })}
         icon="plus"
         onPress={() => navigation.navigate('NewBooking', { elderId: elder.id })}
       />
+      <Shortcuts elderId={elder.id} />
       <NotificationPermissionBanner />
+      <TodayDoses elderId={elder.id} dayDoses={dayDoses} />
     </>
   );
 }
