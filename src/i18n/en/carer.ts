@@ -149,6 +149,6 @@ export const carer = {
     time_off_too_far: 'This is too far ahead',
     time_off_overlap: 'You already have time off on some of these days.',
     time_off_has_jobs:
-      'You have accepted jobs on these days ({{jobCount}}). Time off doesn’t cancel them: open a job to withdraw.',
+      'Accepted jobs on these days: {{jobCount}}. Time off doesn’t cancel them. Open a job to withdraw.',
   },
 };

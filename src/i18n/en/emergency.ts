@@ -1,6 +1,6 @@
 export const emergency = {
   title: 'Emergency card',
-  description: 'Call 1669, allergies, medicines and contacts',
+  description: '1669, medicines and contacts',
   call: 'Call 1669',
   callHint: 'Free ambulance line, day and night',
   address: 'Read out this address',
@@ -12,7 +12,7 @@ export const emergency = {
   noElder: 'Add an elder to keep their address, allergies and medicines here.',
   incident: {
     action: 'Report an incident',
-    description: 'Alerts the family and our staff at once',
+    description: 'Alerts the family and our staff',
     callFirst: 'If a life may be in danger, call 1669 first.',
     kind: 'What happened?',
     kindRequired: 'Choose what happened',

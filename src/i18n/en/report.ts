@@ -64,6 +64,7 @@ export const report = {
     neededHint: 'Needed before you finish the job',
     sentHint: 'Sent to the family. You can edit it until you finish.',
     draftHint: 'Your draft is kept on this phone',
+    intro: 'Only the mood is required. Add whatever else the family should know.',
     mood: 'How was their mood?',
     moodRequired: 'Choose a mood to send the report',
     meals: 'How did they eat?',

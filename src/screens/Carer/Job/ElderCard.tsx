@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetEmergencyCardQuery, type Job } from '../../../api/generated';
-import { CallButton, Card, Divider, QueryView, Skeleton } from '../../../components';
+import { CallButton, Card, Divider, QueryView, Skeleton, Stack } from '../../../components';
+import { formatPhone, joinDetails } from '../../../utils/text';
 import { ElderIdentity } from '../../Emergency/ElderIdentity';
 import { HealthSummary } from '../../Family/HealthSummary';
 import { DetailLine } from '../DetailLine';
@@ -34,12 +35,17 @@ export function ElderCard({ job, elderId }: ElderCardProps): ReactElement {
           />
           <HealthSummary health={card.health} />
           <Divider />
+<Stack gap="xs">
           <DetailLine
             icon="map-pin"
             text={`${card.address}, ${t(`codes.province.${card.province}`)}`}
           />
+          {contact && (
+            <DetailLine icon="phone" text={joinDetails(contact.name, formatPhone(contact.phone))} />
+          )}
           {job.hospital && <DetailLine icon="plus-square" text={formatAppointment(job)} />}
-        </Card>
+</Stack>
+</Card>
       )}
     </QueryView>
   );

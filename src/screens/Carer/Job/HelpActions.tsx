@@ -22,7 +22,7 @@ export function HelpActions({ job, elderId }: HelpActionsProps): ReactElement {
     <>
       <ListGroup title={t('carer.job.help')}>
         <ListRow
-          icon="phone-call"
+          icon="alert-octagon"
           tone="danger"
           title={t('emergency.title')}
           subtitle={t('emergency.description')}

@@ -40,7 +40,7 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactEleme
       action={
         elderId && (
           <IconButton
-            icon="phone-call"
+            icon="alert-octagon"
             variant="danger"
             label={t('emergency.title')}
             onPress={() => navigation.navigate('EmergencyCard', { elderId })}

@@ -54,7 +54,7 @@ export function NextJobHero({ job }: { job: Job }): ReactElement {
             </Text>
           )}
           <Text variant="caption" color="inverse">
-            {formatAppointment(job) || formatJobTime(job)}
+            {formatAppointment({ ...job, department: null }) || formatJobTime(job)}
           </Text>
         </View>
         {currentStep && (

@@ -59,6 +59,7 @@ export function ReportForm({ job, reports }: ReportFormProps): ReactElement {
         </>
       }
     >
+      <Text color="secondary">{t('report.form.intro')}</Text>
       <VisitFields control={control} />
       {reports.canRecordHealth ? (
         <ReadingFields control={control} />

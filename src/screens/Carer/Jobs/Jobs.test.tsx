@@ -1,0 +1,65 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createJob, createOffer } from '../../../../dev/fake-api/handlers/care';
+import { fakeApi, renderScreen } from '../../../../dev/testing';
+
+const renderJobs = () => renderScreen('Jobs', { role: 'carer' });
+const pressButton = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+
+it('says what to expect without jobs or offers', async () => {
+  await renderJobs();
+
+  expect(await screen.findByText('No jobs yet')).toBeOnTheScreen();
+});
+
+it('accepts an offer', async () => {
+  fakeApi.tables.offers = [createOffer()];
+  await renderJobs();
+
+  await pressButton(/^Accept Home care/);
+
+  expect(await screen.findByText('The job is yours')).toBeOnTheScreen();
+  expect(fakeApi.listRequests('POST /offers/offer-1/accept')).toHaveLength(1);
+});
+
+it('says that another carer has taken the job', async () => {
+  fakeApi.tables.offers = [createOffer()];
+  fakeApi.fail('POST /offers/:offerId/accept', 409, { code: 'offer_taken' });
+  await renderJobs();
+
+  await pressButton(/^Accept Home care/);
+
+  expect(await screen.findByText('Another carer has taken this job.')).toBeOnTheScreen();
+});
+
+it('declines an offer only after a confirmation', async () => {
+  fakeApi.tables.offers = [createOffer()];
+  await renderJobs();
+
+  await pressButton(/^Decline Home care/);
+  expect(fakeApi.listRequests('POST /offers/offer-1/decline')).toHaveLength(0);
+  await pressButton('Decline');
+
+  expect(await screen.findByText('Offer declined')).toBeOnTheScreen();
+});
+
+it('accepts a request for a new time', async () => {
+  const job = createJob();
+  fakeApi.tables.jobs = [{ ...job, reschedule: { ...job, id: 'request-1', status: 'pending' } }];
+  await renderJobs();
+
+  await pressButton('Accept new time');
+
+  expect(await screen.findByText('The job has moved to the new time')).toBeOnTheScreen();
+  expect(fakeApi.listRequests('POST /jobs/booking-1/reschedules/request-1/accept')).toHaveLength(1);
+});
+
+it("shows a suspended carer staff's reason in place of the jobs", async () => {
+  Object.assign(fakeApi.tables.carerAccount, { status: 'suspended', statusReason: 'No-show' });
+
+  await renderJobs();
+
+  expect(await screen.findByText('No-show')).toBeOnTheScreen();
+  expect(screen.queryByText('No jobs yet')).toBeNull();
+});

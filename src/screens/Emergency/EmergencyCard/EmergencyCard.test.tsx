@@ -1,0 +1,29 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { fakeApi, renderScreen, services } from '../../../../dev/testing';
+
+const renderCard = () => renderScreen('EmergencyCard', { params: { elderId: 'elder-1' } });
+
+it('lists the current medicines', async () => {
+  await renderCard();
+
+  expect(await screen.findByText('Warfarin 3 mg')).toBeOnTheScreen();
+});
+
+it('calls a family contact', async () => {
+  await renderCard();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Call Poom' }));
+
+  expect(services.linking.dialPhone).toHaveBeenCalledWith('+66810000005');
+});
+
+it('calls 1669 even when the card cannot load', async () => {
+  fakeApi.disconnect('GET /elders/:elderId/emergency-card');
+  await renderCard();
+  await screen.findByRole('button', { name: 'Try again' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Call 1669' }));
+
+  expect(services.linking.dialPhone).toHaveBeenCalledWith('1669');
+});
