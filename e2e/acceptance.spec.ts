@@ -17,8 +17,10 @@ import {
   getCurrentPayment,
   getSmsCode,
   getThaiDate,
+  listPushes,
   pickDate,
   readLinkCode,
+  recordStepThroughScreens,
   requestCode,
   scanQrCode,
   setClock,
@@ -176,6 +178,22 @@ test('acceptance 8: a rejected slip shows its reason and allows another', async 
 
   await expect(page.getByText('Slip rejected: The amount is wrong')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Upload slip' })).toBeEnabled();
+});
+
+test('acceptance 9: "arrived" updates the timeline live and sends a push', async ({ openApp }) => {
+  const { relative, carer, booking } = await createConfirmedJob();
+  await setClock(booking.startsAt);
+  const page = await openApp(relative, { path: `/bookings/${booking.id}` });
+  await expect(page.getByRole('listitem', { name: /^Arrived at home, \D/ })).toBeVisible();
+  const carerPage = await openApp(carer, { path: `/jobs/${booking.id}` });
+
+  await recordStepThroughScreens(carerPage, 'departed');
+  await recordStepThroughScreens(carerPage, 'arrived');
+
+  await expect(page.getByRole('listitem', { name: /^Arrived at home, 08:/ })).toBeVisible();
+  await expect
+    .poll(async () => JSON.stringify(await listPushes(relative.user.id)))
+    .toMatch(/arrived/i);
 });
 
 test('acceptance 10: an 08:00 dose that is unconfirmed at 10:01 is missed on the calendar', async ({

@@ -215,7 +215,11 @@ defineScenes('care', {
     openScreen(tools, '/emergency', tools.t('emergency.address'), await signIn(TEST_PHONES.elder)),
   async incident(tools) {
     const { carer, relative, booking } = await createConfirmedJob();
-    const incident = { id: randomUUID(), kind: 'fall', note: 'She slipped, and is sitting up now.' };
+    const incident = {
+      id: randomUUID(),
+      kind: 'fall',
+      note: 'She slipped, and is sitting up now.',
+    };
     await carer.api.post(`/jobs/${booking.id}/incidents`, incident);
     const path = `/bookings/${booking.id}`;
     return openScreen(tools, path, tools.t('emergency.incident.open'), relative);

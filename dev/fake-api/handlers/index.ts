@@ -3,6 +3,7 @@ import { Router } from 'express';
 import { createAccountHandlers, createAccountTables } from './account';
 import { createNotificationHandlers, createNotificationTables } from './notifications';
 import { createBookingHandlers, createBookingTables } from './booking';
+import { createCareHandlers, createCareTables } from './care';
 import { createFamilyHandlers, createFamilyTables } from './family';
 import { createMedicationHandlers, createMedicationTables } from './medication';
 import { createStaffHandlers, createStaffTables } from './staff';
@@ -14,6 +15,7 @@ export function createTables() {
     ...createFamilyTables(),
     ...createBookingTables(),
     ...createMedicationTables(),
+    ...createCareTables(),
     ...createStaffTables(),
   };
 }
@@ -28,5 +30,6 @@ export function createHandlers(tables: Tables): Router {
   router.use(createBookingHandlers(tables));
   router.use(createMedicationHandlers(tables));
   router.use(createStaffHandlers(tables));
+  router.use(createCareHandlers(tables));
   return router;
 }

@@ -35,17 +35,20 @@ export function ElderCard({ job, elderId }: ElderCardProps): ReactElement {
           />
           <HealthSummary health={card.health} />
           <Divider />
-<Stack gap="xs">
-          <DetailLine
-            icon="map-pin"
-            text={`${card.address}, ${t(`codes.province.${card.province}`)}`}
-          />
-          {contact && (
-            <DetailLine icon="phone" text={joinDetails(contact.name, formatPhone(contact.phone))} />
-          )}
-          {job.hospital && <DetailLine icon="plus-square" text={formatAppointment(job)} />}
-</Stack>
-</Card>
+          <Stack gap="xs">
+            <DetailLine
+              icon="map-pin"
+              text={`${card.address}, ${t(`codes.province.${card.province}`)}`}
+            />
+            {contact && (
+              <DetailLine
+                icon="phone"
+                text={joinDetails(contact.name, formatPhone(contact.phone))}
+              />
+            )}
+            {job.hospital && <DetailLine icon="plus-square" text={formatAppointment(job)} />}
+          </Stack>
+        </Card>
       )}
     </QueryView>
   );

@@ -11,7 +11,9 @@ const pressButton = async (name: string | RegExp) =>
 
 it('opens a job from the agenda', async () => {
   fakeApi.tables.jobs = [createJob()];
-  fakeApi.tables.agendaDays = [{ date: '2027-01-14', availability: 'working', jobs: [createJob()] }];
+  fakeApi.tables.agendaDays = [
+    { date: '2027-01-14', availability: 'working', jobs: [createJob()] },
+  ];
   const { getCurrentRoute } = await renderWeek();
 
   await pressButton(/Malee Wongsa/);

@@ -5,7 +5,11 @@ import type { Measurement } from '../../../api/generated';
 import { calculateTicks } from './chartScale';
 
 function renderWellbeing(measurements: Measurement[]) {
-  fakeApi.respond('GET /elders/:elderId/wellbeing', { elderName: 'Malee', measurements, weeks: [] });
+  fakeApi.respond('GET /elders/:elderId/wellbeing', {
+    elderName: 'Malee',
+    measurements,
+    weeks: [],
+  });
   return renderScreen('Wellbeing', { params: { elderId: 'elder-1' } });
 }
 
