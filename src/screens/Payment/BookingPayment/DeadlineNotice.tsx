@@ -6,7 +6,7 @@ import { Countdown, Notice } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 
 interface DeadlineNoticeProps {
-  payment: Payment;
+  payment: Pick<Payment, 'dueAt' | 'isOverdue'>;
   onDeadline: () => void;
 }
 
