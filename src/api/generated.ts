@@ -99,6 +99,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             limit: queryArg.limit,
             filter: queryArg.filter,
+            language: queryArg.language,
           },
         }),
         providesTags: ["Notifications"],
@@ -1330,6 +1331,7 @@ export type ListNotificationsApiArg = {
   cursor?: string;
   limit?: number;
   filter?: "all" | "unread";
+  language?: Language;
 };
 export type GetUnreadCountApiResponse = /** status 200 OK */ {
   unreadCount: number;

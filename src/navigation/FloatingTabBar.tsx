@@ -13,7 +13,7 @@ import { colors, gradients, radii, shadows, spacing, useTheme } from '../theme';
 import { TAB_ICONS, type TabName } from './tabs';
 
 /** The width of each language's longest tab label, in multiples of the font size. */
-const LONGEST_LABEL_WIDTH_EM = { th: 4, en: 5 };
+const LONGEST_LABEL_WIDTH_EM = { th: 4, en: 5.3 };
 
 interface TabButtonProps {
   name: TabName;

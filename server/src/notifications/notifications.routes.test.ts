@@ -63,6 +63,15 @@ describe('list', () => {
     expect(titles.sort()).toEqual(['A', 'B', 'C']);
   });
 
+  it("uses the device's language when it differs from the account's", async () => {
+    const relative = await createRelative(server);
+    await notifyUser(relative);
+
+    const { items } = await listNotifications(relative, { language: 'th' });
+
+    expect(items[0].title).toBe('ผู้ดูแลมาถึงแล้ว');
+  });
+
   it('follows a change of language', async () => {
     const relative = await createRelative(server);
     await notifyUser(relative);

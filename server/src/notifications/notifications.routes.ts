@@ -24,7 +24,7 @@ import {
 export const notificationRoutes = [
   defineRoute({
     operationId: 'listNotifications',
-    summary: "Lists the caller's notifications, newest first, in the caller's language",
+    summary: "Lists the caller's notifications, newest first, by default in the account's language",
     method: 'get',
     path: '/notifications',
     tags: ['Notifications'],

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { languageSchema } from '../codes/people.codes.js';
 import { screenTargetSchema } from '../codes/screen-target.js';
 import { pageQuerySchema } from '../http/pagination.js';
 import { idSchema, instantSchema } from '../http/schemas.js';
@@ -20,6 +21,7 @@ export type Notification = z.output<typeof notificationSchema>;
 
 export const notificationQuerySchema = pageQuerySchema.extend({
   filter: z.enum(['all', 'unread']).default('all'),
+  language: languageSchema.optional(),
 });
 
 export type NotificationQuery = z.output<typeof notificationQuerySchema>;

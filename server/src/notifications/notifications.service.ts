@@ -31,7 +31,7 @@ export async function listNotifications(
     ...page,
     items: page.items.map(row => ({
       ...row,
-      ...cipher.decrypt(row.text)[user.language],
+      ...cipher.decrypt(row.text)[query.language ?? user.language],
       isRead: row.readAt !== null,
     })),
   };

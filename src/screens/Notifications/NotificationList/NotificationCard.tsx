@@ -21,6 +21,9 @@ export function NotificationCard({
   const { t } = useTranslation();
   const { isStacked } = useTheme();
   const { category, title, body, isRead } = notification;
+  const { icon, tone } = CATEGORY_STYLES[category];
+  // The primary tint is also an unread card's background.
+  const tileTone = !isRead && tone === 'primary' ? 'solid' : tone;
   const label = [!isRead && t('notifications.unread'), title, body, time]
     .filter(Boolean)
     .join(', ');
@@ -28,7 +31,7 @@ export function NotificationCard({
   return (
     <Card accessibilityLabel={label} onPress={onPress} style={!isRead && styles.unreadCard}>
       <Row style={styles.row}>
-        {!isStacked && <IconTile {...CATEGORY_STYLES[category]} />}
+        {!isStacked && <IconTile icon={icon} tone={tileTone} />}
         <View style={styles.text}>
           <Text weight={isRead ? 'medium' : 'bold'}>{title}</Text>
           <Text variant="caption" color="secondary">

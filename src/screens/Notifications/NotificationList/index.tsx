@@ -22,6 +22,7 @@ import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useOpenTarget } from '../../../navigation/useOpenTarget';
+import { useAppSelector } from '../../../store/hooks';
 import { toThaiDate } from '../../../utils/thaiTime';
 import { NotificationPermissionBanner } from '../NotificationPermissionBanner';
 import { NotificationCard } from './NotificationCard';
@@ -35,7 +36,8 @@ export function NotificationListScreen(): ReactElement {
   const getErrorMessage = useErrorMessage();
   const openTarget = useOpenTarget();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
-  const query = usePagedQuery(api.endpoints.listNotifications, { filter });
+  const language = useAppSelector(state => state.preferences.language);
+  const query = usePagedQuery(api.endpoints.listNotifications, { filter, language });
   const hasUnread = Boolean(useGetUnreadCountQuery().currentData?.unreadCount);
   const [markRead] = useMarkNotificationReadMutation();
   const [markAllRead, { isLoading: isMarkingAll }] = useMarkAllNotificationsReadMutation();
