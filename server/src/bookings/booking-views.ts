@@ -75,10 +75,10 @@ function buildMatching({ config }: Context, record: BookingRecord): Matching {
   };
 }
 
-function buildCarer({ booking, carer, carerUser }: BookingRecord): BookingSummary['carer'] {
-  if (!carer || !carerUser) return null;
-  const phone = RESERVING_STATUSES.includes(booking.status) ? carerUser.phone : null;
-  return { ...carer, name: formatShortName(carerUser.name), phone };
+function buildCarer({ booking, carer }: BookingRecord): BookingSummary['carer'] {
+  if (!carer) return null;
+  const phone = RESERVING_STATUSES.includes(booking.status) ? carer.phone : null;
+  return { ...carer, name: formatShortName(carer.name), phone };
 }
 
 function summarizePayments({ clock }: Context, record: BookingRecord): PaymentSummary[] {

@@ -80,13 +80,13 @@ export async function getStaffBooking(context: Context, bookingId: string): Prom
   const [record] = await loadBookingRecords(context, [bookingId]);
   if (!record) throw new ApiError('not_found', `Booking ${bookingId} does not exist`);
 
-  const { booking, carer, carerUser } = record;
+  const { booking, carer } = record;
   const view = buildBooking(context, record);
   return {
     ...view,
     ...(await loadActivity(context, booking)),
     province: (await loadCriteria(context, booking)).location.province,
-    carerContact: carer && carerUser && { id: carer.id, role: 'carer', ...carerUser },
+    carerContact: carer && { ...carer, role: 'carer' },
     isOverrun: isOverrun(booking, context.clock.now()),
     minAdjustment: getMinAdjustment(booking),
     actions: {
