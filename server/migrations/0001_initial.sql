@@ -453,6 +453,7 @@ CREATE INDEX "carers_status_index" ON "carers" USING btree ("status","created_at
 CREATE INDEX "carers_license_index" ON "carers" USING btree ("license_expires_on") WHERE "carers"."status" = 'verified' AND "carers"."kind" = 'nurse';--> statement-breakpoint
 CREATE INDEX "carers_ranking_index" ON "carers" USING btree ("kind","rating_average" DESC NULLS FIRST,"lat","lng","radius_km","traits","languages","user_id") WHERE "carers"."status" = 'verified';--> statement-breakpoint
 CREATE INDEX "carers_location_index" ON "carers" USING btree ("kind","lat","lng","rating_average","radius_km","traits","languages","user_id") WHERE "carers"."status" = 'verified';--> statement-breakpoint
+CREATE INDEX "carers_filter_index" ON "carers" USING gin ("traits","languages") WHERE "carers"."status" = 'verified';--> statement-breakpoint
 CREATE INDEX "carers_province_ranking_index" ON "carers" USING btree ("kind","province","rating_average" DESC NULLS FIRST,"user_id","traits","languages") WHERE "carers"."status" = 'verified';--> statement-breakpoint
 CREATE INDEX "carers_photo_index" ON "carers" USING btree ("photo_file_id");--> statement-breakpoint
 CREATE INDEX "dose_alert_cursors_due_index" ON "dose_alert_cursors" USING btree ("check_from");--> statement-breakpoint

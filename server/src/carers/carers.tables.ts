@@ -85,6 +85,9 @@ export const carers = pgTable(
         table.userId,
       )
       .where(sql`${table.status} = 'verified'`),
+    index('carers_filter_index')
+      .using('gin', table.traits, table.languages)
+      .where(sql`${table.status} = 'verified'`),
     index('carers_province_ranking_index')
       .on(
         table.kind,

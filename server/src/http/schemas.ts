@@ -3,7 +3,8 @@ import { z } from 'zod';
 const graphemeSegmenter = new Intl.Segmenter();
 const MAX_CODE_UNITS_PER_CHARACTER = 16;
 
-export const idSchema = z.uuid();
+/** Lower case, as PostgreSQL returns it, so that IDs compare equal and give one lock key. */
+export const idSchema = z.uuid().toLowerCase();
 
 /** For responses: handlers return a `Date`, and clients receive an ISO string. */
 export const instantSchema = z.date().meta({ type: 'string', format: 'date-time' });
