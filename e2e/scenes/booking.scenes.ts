@@ -25,7 +25,7 @@ interface Tools {
 }
 
 function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
+  return page.getByRole('button', { name }).last().click();
 }
 
 async function waitForText(page: Page, text: string): Promise<Page> {
