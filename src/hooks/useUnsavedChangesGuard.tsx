@@ -13,8 +13,14 @@ interface UnsavedChangesGuard {
   allowLeaving: () => void;
 }
 
-/** Asks before the back button, the back gesture or any navigation removes a screen with changes. */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChangesGuard {
+/**
+ * Asks before the back button, the back gesture or any navigation removes a screen with changes.
+ * While `onPreviousStep` is set, going back calls it instead.
+ */
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean,
+  onPreviousStep?: () => void,
+): UnsavedChangesGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
@@ -23,6 +29,8 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     if (isLeavingAllowed.current) {
       navigation.dispatch(data.action);
+    } else if (onPreviousStep && ['GO_BACK', 'POP'].includes(data.action.type)) {
+      onPreviousStep();
     } else {
       setPendingAction(data.action);
     }

@@ -119,9 +119,20 @@ describe('adding an elder', () => {
     expect(getLastBody(`PUT /elders/${id}`).health.drugAllergies).toEqual(['Aspirin']);
   });
 
+  it('returns to the previous step on the system back action', async () => {
+    const { goBack } = await renderScreen('AddElder');
+    await fillAboutStep();
+    await screen.findByLabelText('Address');
+
+    await goBack();
+
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Malee Wongsa');
+  });
+
   it('asks before leaving with input', async () => {
     const { goBack } = await renderScreen('AddElder');
     await type('Full name', 'Malee');
+    await screen.findByText('Who are you caring for?', { includeHiddenElements: true });
 
     await goBack();
 

@@ -29,12 +29,16 @@ export function AddElderScreen({ navigation }: ScreenProps<'AddElder'>): ReactEl
   const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
   const { elderId, createElder, isLoading, error } = useCreateElder();
   const form = useElderForm(section, EMPTY_VALUES);
-  const { dialog, allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
   const scrollRef = useRef<ScrollView>(null);
 
   const stepIndex = SECTIONS.indexOf(section);
   const previousSection = SECTIONS[stepIndex - 1];
   const nextSection = SECTIONS[stepIndex + 1];
+  const openPreviousSection = previousSection && (() => openSection(previousSection));
+  const { dialog, allowLeaving } = useUnsavedChangesGuard(
+    form.formState.isDirty,
+    openPreviousSection,
+  );
 
   function openSection(openedSection: Section): void {
     // Clears the errors and the submitted state, so that the step is not validated while typing.
@@ -71,7 +75,7 @@ export function AddElderScreen({ navigation }: ScreenProps<'AddElder'>): ReactEl
         total: SECTIONS.length,
         section: t(`family.sections.${section}`),
       })}
-      onBack={previousSection && (() => openSection(previousSection))}
+      onBack={openPreviousSection}
       header={<SegmentedProgress total={SECTIONS.length} current={stepIndex + 1} />}
       scrollRef={scrollRef}
       footer={
