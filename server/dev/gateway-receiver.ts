@@ -13,8 +13,10 @@ export class GatewayReceiver {
   /** `fail` answers 500, and `hang` never answers. */
   behavior: 'accept' | 'fail' | 'hang' = 'accept';
   readonly acceptedRequests: ReceivedRequest[] = [];
+  requestCount = 0;
 
   private readonly server = createServer(async (request, response) => {
+    this.requestCount++;
     const body = await text(request).catch(() => undefined);
     if (body === undefined || this.behavior === 'hang') return;
     if (this.behavior === 'accept') this.acceptedRequests.push({ headers: request.headers, body });

@@ -35,6 +35,28 @@ export async function connectDatabase(settings: DatabaseSettings): Promise<Datab
   return drizzle({ client: pool, casing: 'snake_case' });
 }
 
+const databaseByClient = new WeakMap<pg.PoolClient, Queryable>();
+
+/**
+ * Runs `callback` on one pooled connection. Drizzle's `transaction` on a pool never releases a
+ * connection whose BEGIN fails, so dropped connections would exhaust the pool.
+ */
+export async function runOnConnection<Result>(
+  database: Queryable | Database,
+  callback: (connection: Queryable) => Promise<Result>,
+): Promise<Result> {
+  if (!('$client' in database)) return callback(database);
+
+  const client = await database.$client.connect();
+  try {
+    const connection = databaseByClient.get(client) ?? drizzle({ client, casing: 'snake_case' });
+    databaseByClient.set(client, connection);
+    return await callback(connection);
+  } finally {
+    client.release();
+  }
+}
+
 function createConnectionError(databaseUrl: string, error: unknown): StartupError {
   const { host, pathname } = new URL(databaseUrl);
   const { message, code } = error as NodeJS.ErrnoException;

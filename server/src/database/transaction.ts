@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context.js';
+import { runOnConnection } from './connection.js';
 
 /** A context whose `database` is an open transaction. Take it where a lock or atomicity is needed. */
 export interface Transaction extends Context {
@@ -14,8 +15,8 @@ export function runTransaction<Result>(
   context: Context,
   callback: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return context.database.transaction(database =>
-    callback({ ...context, database, isTransaction: true }),
+  return runOnConnection(context.database, connection =>
+    connection.transaction(database => callback({ ...context, database, isTransaction: true })),
   );
 }
 

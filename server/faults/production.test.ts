@@ -1,0 +1,80 @@
+import { spawnSync } from 'node:child_process';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, it } from 'vitest';
+import { dropDatabase } from '../dev/database-admin.js';
+import { GatewayReceiver } from '../dev/gateway-receiver.js';
+import { createProductionProcess } from '../dev/server-process.js';
+import { createTestDatabase } from '../testing/test-server.js';
+
+const receiver = new GatewayReceiver();
+let databaseUrl;
+let gatewayUrl;
+let server;
+
+beforeAll(async () => {
+  databaseUrl = await createTestDatabase();
+  gatewayUrl = await receiver.start();
+});
+beforeEach(async () => {
+  receiver.behavior = 'accept';
+  server = await createProductionProcess(databaseUrl, gatewayUrl, {
+    GATEWAY_TIMEOUT_SECONDS: '3',
+  }).start();
+});
+afterEach(() => server.stop('SIGKILL'));
+afterAll(async () => {
+  receiver.stop();
+  await dropDatabase(databaseUrl);
+});
+
+const requestCode = phone =>
+  fetch(`${server.url}/auth/code`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ phone }),
+  });
+
+it('refuses to start without its settings, and names them', () => {
+  const { status, stderr } = spawnSync(process.execPath, ['dist/main.js'], {
+    env: {},
+    encoding: 'utf8',
+  });
+
+  expect({ status, stderr }).toEqual({
+    status: 1,
+    stderr: expect.stringContaining('ENCRYPTION_KEYS is required'),
+  });
+});
+
+it("serves the console at a page's URL", async () => {
+  expect(await (await fetch(`${server.url}/staff/slips`)).text()).toContain('src="/staff/_expo/');
+});
+
+it.each([
+  ['/dev/sms?phone=%2B66810000001', 404],
+  ['/metrics', 401],
+])('answers %s with %i', async (path, expectedStatus) => {
+  expect((await fetch(server.url + path)).status).toBe(expectedStatus);
+});
+
+it('sends the sign-in code to SMS_GATEWAY_URL', async () => {
+  await requestCode('0812345678');
+
+  expect(JSON.parse(receiver.acceptedRequests.at(-1).body)).toMatchObject({
+    phone: '+66812345678',
+    text: expect.stringMatching(/\d{6}/),
+  });
+});
+
+it('answers a request in progress before it exits on SIGTERM', async () => {
+  receiver.behavior = 'hang';
+  const requestCount = receiver.requestCount;
+  const response = requestCode('0812345679');
+  await expect.poll(() => receiver.requestCount).toBe(requestCount + 1);
+
+  const exitCode = await server.stop('SIGTERM');
+
+  expect({ exitCode, code: (await (await response).json()).code }).toEqual({
+    exitCode: 0,
+    code: 'sms_unavailable',
+  });
+});
