@@ -127,8 +127,8 @@ export class Workload {
     );
     socket.on('connect', () =>
       socket.emit('booking:join', { bookingId }, async () => {
-        const { timeline } = await this.sendOrThrow(relative, 'GET', `/bookings/${bookingId}`);
-        timeline.filter(entry => entry.at).forEach(entry => steps.add(entry.step));
+        const booking = await this.sendOrThrow(relative, 'GET', `/bookings/${bookingId}`);
+        booking.steps.filter(entry => entry.at).forEach(entry => steps.add(entry.step));
       }),
     );
   }

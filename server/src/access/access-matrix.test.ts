@@ -21,9 +21,10 @@ function classifyResponse({ status, body }) {
   return status >= 500 || body.code === 'invalid_input' ? `${status} ${body.message}` : 'admitted';
 }
 
-async function listOutcomes(route, request) {
+async function listOutcomes(route, overrides = {}) {
   const outcomes = {};
   for (const callerName of Object.keys(scenario.callers)) {
+    const request = { ...getOperation(route, scenario.ids).request, ...overrides };
     outcomes[callerName] = classifyResponse(
       await sendRequest(scenario, route, callerName, request),
     );
@@ -41,9 +42,9 @@ it('has a row for every operation', () => {
 });
 
 it.each(routes)('$operationId admits only the callers in its row', async route => {
-  const { allowedCallers, request } = getOperation(route, scenario.ids);
+  const { allowedCallers } = getOperation(route, scenario.ids);
 
-  expect(await listOutcomes(route, request)).toEqual(buildExpectedOutcomes(allowedCallers));
+  expect(await listOutcomes(route)).toEqual(buildExpectedOutcomes(allowedCallers));
 });
 
 it.each(OUTSIDERS)(

@@ -130,7 +130,7 @@ export const OPERATIONS = {
   getAvailability: [CARERS],
   setWorkingWeekdays: [CARERS, withBody({ weekdays: [1, 2] })],
   addTimeOff: [CARERS, withNewId({ startDate: '2027-12-10', endDate: '2027-12-11' })],
-  deleteTimeOff: [ASSIGNED_CARER],
+  deleteTimeOff: [CARERS],
 
   getBookingPayments: [OWNER],
   listPayments: [FAMILIES],
