@@ -57,10 +57,9 @@ export const timelineStepSchema = z
   .meta({ id: 'TimelineStep' });
 export type TimelineStep = z.output<typeof timelineStepSchema>;
 
-export const rescheduleSchema = z
+const rescheduleSchema = z
   .object({ id: idSchema, status: z.enum(['pending', 'declined']), ...bookingTimeShape })
   .meta({ id: 'Reschedule' });
-export type Reschedule = z.output<typeof rescheduleSchema>;
 
 const matchingSchema = z
   .object({

@@ -13,7 +13,7 @@ interface PricedService {
   slot?: Slot | null;
 }
 
-export interface Price {
+interface Price {
   rate: number;
   blockCount: number;
   travelFee: number;

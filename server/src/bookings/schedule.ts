@@ -15,7 +15,7 @@ export interface Interval {
   endsAt: Date;
 }
 
-export interface ScheduleInput {
+interface ScheduleInput {
   service: Service;
   date: string;
   slot?: Slot | null;

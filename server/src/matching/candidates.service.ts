@@ -15,7 +15,7 @@ import {
 
 const KM_PER_DEGREE = 111.2;
 
-export type Location = Pick<ElderRow, 'province' | 'lat' | 'lng'>;
+type Location = Pick<ElderRow, 'province' | 'lat' | 'lng'>;
 
 export interface Criteria extends Pick<Schedule, 'date' | 'startsAt' | 'endsAt'> {
   location: Location;

@@ -22,7 +22,7 @@ export function getDepartureOpensAt(rules: Rules, booking: Pick<BookingRow, 'sta
   return addHours(booking.startsAt, -rules.departureWindowHours);
 }
 
-export type StepBlocker = 'deposit_not_approved' | 'departure_too_early';
+type StepBlocker = 'deposit_not_approved' | 'departure_too_early';
 
 /** Returns what keeps the carer of an accepted booking from departing, or null. */
 export function getStepBlocker(

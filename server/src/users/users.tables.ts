@@ -14,8 +14,8 @@ export const users = pgTable(
     displayName: text().notNull(),
     language: text().$type<Language>().notNull(),
     mutedCategories: text()
-      .$type<NotificationCategory>()
       .array()
+      .$type<NotificationCategory[]>()
       .notNull()
       .default(sql`'{}'`),
     createdAt: instant().notNull(),
