@@ -1,3 +1,4 @@
+import { assistantRoutes } from './assistant/assistant.routes.js';
 import { accountRoutes } from './account/account.routes.js';
 import { attentionRoutes } from './attention/attention.routes.js';
 import { auditRoutes } from './audit/audit.routes.js';
@@ -57,5 +58,6 @@ export const routes: Route[] = [
   ...emergencyRoutes,
   ...incidentRoutes,
   ...carerAccountRoutes,
+  ...assistantRoutes,
   // Express matches in order: list a literal path before a parameterised one that also matches it.
 ];

@@ -19,6 +19,7 @@ export const addTagTypes = [
   "MedicationWarnings",
   "Reports",
   "Availability",
+  "Assistant",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -1274,6 +1275,37 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Availability"],
       }),
+      sendAssistantMessage: build.mutation<
+        SendAssistantMessageApiResponse,
+        SendAssistantMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/assistant/messages`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Assistant"],
+      }),
+      listAssistantMessages: build.query<
+        ListAssistantMessagesApiResponse,
+        ListAssistantMessagesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/assistant/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Assistant"],
+      }),
+      clearAssistantMessages: build.mutation<
+        ClearAssistantMessagesApiResponse,
+        ClearAssistantMessagesApiArg
+      >({
+        query: () => ({ url: `/assistant/messages`, method: "DELETE" }),
+        invalidatesTags: ["Assistant"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -2009,6 +2041,24 @@ export type DeleteTimeOffApiResponse = unknown;
 export type DeleteTimeOffApiArg = {
   timeOffId: string;
 };
+export type SendAssistantMessageApiResponse =
+  /** status 200 OK */ AssistantMessage;
+export type SendAssistantMessageApiArg = {
+  body: {
+    id: string;
+    text: string;
+  };
+};
+export type ListAssistantMessagesApiResponse = /** status 200 OK */ {
+  items: AssistantMessage[];
+  nextCursor: string | null;
+};
+export type ListAssistantMessagesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type ClearAssistantMessagesApiResponse = unknown;
+export type ClearAssistantMessagesApiArg = void;
 export type ErrorCode =
   | "invalid_input"
   | "malformed_request"
@@ -2020,6 +2070,7 @@ export type ErrorCode =
   | "rate_limited"
   | "internal_error"
   | "service_unavailable"
+  | "message_too_long"
   | "phone_invalid"
   | "phone_not_mobile"
   | "phone_not_thai"
@@ -3574,6 +3625,16 @@ export type NewTimeOff = {
   endDate: string;
   areJobsAcknowledged?: boolean;
 };
+export type AssistantMessage = {
+  kind: "answer" | "emergency" | "medical" | "unknown";
+  text: string;
+  phoneNumbers: string[];
+  target: ScreenTarget | null;
+  suggestions: string[];
+  id: string;
+  question: string;
+  at: string;
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -3755,4 +3816,8 @@ export const {
   useSetWorkingWeekdaysMutation,
   useAddTimeOffMutation,
   useDeleteTimeOffMutation,
+  useSendAssistantMessageMutation,
+  useListAssistantMessagesQuery,
+  useLazyListAssistantMessagesQuery,
+  useClearAssistantMessagesMutation,
 } = injectedRtkApi;

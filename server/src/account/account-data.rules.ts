@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { assistantMessages } from '../assistant/assistant.tables.js';
 import { sessions, signInCodes } from '../auth/auth.tables.js';
 import { bookings } from '../bookings/bookings.tables.js';
 import { carers, carerTimeOff } from '../carers/carers.tables.js';
@@ -55,6 +56,12 @@ export const ACCOUNT_DATA_RULES = [
     table: notifications,
     getCondition: matchColumn(notifications.userId),
     exportedColumns: ['text', 'createdAt', 'readAt'],
+    erasure: 'delete',
+  }),
+  defineDataRule({
+    table: assistantMessages,
+    getCondition: matchColumn(assistantMessages.userId),
+    exportedColumns: ['question', 'reply', 'at'],
     erasure: 'delete',
   }),
   defineDataRule({

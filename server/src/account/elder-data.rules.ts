@@ -1,4 +1,5 @@
 import { eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { assistantMessages } from '../assistant/assistant.tables.js';
 import { auditLog } from '../audit/audit.tables.js';
 import { bookingHistory, bookings, statusEvents } from '../bookings/bookings.tables.js';
 import { doseAlertCursors, doseLogs } from '../doses/doses.tables.js';
@@ -216,6 +217,12 @@ export const ELDER_DATA_RULES = [
     getCondition: matchElderBookings(refunds.bookingId),
     exportedColumns: ['bookingId', 'status', 'amount', 'settledAt'],
     erasure: { note: null },
+  }),
+  defineDataRule({
+    table: assistantMessages,
+    getCondition: matchColumn(assistantMessages.elderId),
+    exportedColumns: [],
+    erasure: 'delete',
   }),
   defineDataRule({
     table: files,

@@ -1,1 +1,1 @@
-export const assistantErrors = {} as const;
+export const assistantErrors = { message_too_long: 400 } as const;

@@ -49,3 +49,13 @@ export function formatUnknownReply(supportPhone: string, language: Language): st
     th: `ขออภัยค่ะ เรื่องนี้ผู้ช่วยยังตอบไม่ได้ ลองเลือกหัวข้อด้านล่าง หรือโทรหาเจ้าหน้าที่ที่ ${supportPhone} หากเป็นเหตุฉุกเฉิน โทร ${AMBULANCE_NUMBER}`,
   }[language];
 }
+
+export const WHICH_ELDER_REPLY: LocalizedText = {
+  en: 'Who are you asking about?',
+  th: 'ต้องการถามถึงท่านไหนคะ',
+};
+
+export const NO_ELDER_REPLY: LocalizedText = {
+  en: 'Your account has no elder profile yet. Add or link one on the home screen, and I can tell you about bookings, payments and doses.',
+  th: 'บัญชีนี้ยังไม่มีโปรไฟล์ผู้สูงอายุค่ะ เพิ่มหรือเชื่อมโปรไฟล์ที่หน้าหลักก่อน แล้วผู้ช่วยจะบอกเรื่องการจอง การชำระเงิน และยาได้',
+};

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { buildEscort, createJobAtStep, recordStep } from '../../testing/booking-factories.js';
 import {
@@ -38,6 +39,8 @@ async function runMainJob() {
     await recordStep(server, job, step).expect(200);
   }
   await createMedication(server, family, { name: 'private medicine', notes: 'private notes' });
+  const message = { id: randomUUID(), text: 'private question about today’s doses' };
+  await server.request(relative).post('/assistant/messages').send(message).expect(200);
 
   const code = `\\b${server.smsGateway.getLastCode(relative.phone)}\\b(?![+.:])`;
   return new RegExp(

@@ -4,7 +4,7 @@ import type { Language } from '../codes/people.codes.js';
 import type { NotificationMessage } from '../notifications/notify.service.js';
 import type { NewStep } from './carer-jobs.schemas.js';
 
-const STEP_TITLES: Record<Step, Record<Language, string>> = {
+export const STEP_TITLES: Record<Step, Record<Language, string>> = {
   departed: { th: 'ผู้ดูแลออกเดินทางแล้ว', en: 'The carer has set off' },
   arrived: { th: 'ผู้ดูแลถึงบ้านแล้ว', en: 'The carer has arrived' },
   registered: { th: 'ลงทะเบียนที่โรงพยาบาลแล้ว', en: 'Registered at the hospital' },

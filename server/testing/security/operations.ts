@@ -89,6 +89,10 @@ export const OPERATIONS = {
   previewLinkCode: [FAMILIES, withBody({ code: 'ABCDEFGH' })],
   redeemLinkCode: [FAMILIES, withBody({ code: 'ABCDEFGH' })],
 
+  sendAssistantMessage: [FAMILIES, withNewId({ text: 'When is the next visit?' })],
+  listAssistantMessages: [FAMILIES],
+  clearAssistantMessages: [FAMILIES],
+
   listHospitals: [ACCOUNTS],
   getBookingOptions: [OWNER, ({ elderId }) => ({ query: { elderId, date: '2027-12-01' } })],
   getBookingQuote: [OWNER, ids => ({ query: buildJob(ids) })],
