@@ -2,13 +2,11 @@ import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import {
-  addMedication,
   advanceClock,
   answerOffer,
   arriveAtJob,
   buildEscort,
   completeJob,
-  confirmDose,
   createAcceptedJob,
   createConfirmedJob,
   createFamily,
@@ -26,6 +24,7 @@ import {
   type Account,
   type Job,
 } from './support';
+import { addMedication, confirmDose } from './support/medication';
 
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).first().click();

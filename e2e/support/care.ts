@@ -24,7 +24,7 @@ export async function recordStepThroughScreens(page: Page, step: Step): Promise<
 
 /** Sends a minimal report from the carer's job screen, and returns to that screen. */
 export async function sendReportThroughScreens(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Write the visit report' }).last().click();
+  await page.getByRole('button', { name: 'Write the visit report' }).click();
   await page.getByRole('radio', { name: 'Calm' }).click();
   await page.getByRole('button', { name: 'Send to the family' }).click();
   await expect(page.getByText('The family has your report')).toBeVisible();

@@ -17,7 +17,9 @@ export function ReportRows({ job }: { job: Job }): ReactElement | null {
   const hasDraft = useAppSelector(state => job.id in state.reportDrafts.byBookingId);
   const [isLastReportOpen, setIsLastReportOpen] = useState(false);
   const hasArrived = job.currentStep !== null && job.currentStep !== 'departed';
-  if (!hasArrived && !lastReport) {
+  // Before the last step, the footer's button asks for a missing report.
+  const hasReportRow = hasArrived && (job.hasReport || job.nextStep?.step !== 'done');
+  if (!hasReportRow && !lastReport) {
     return null;
   }
   const unsentTitle = t(hasDraft ? 'report.form.continue' : 'report.form.write');
@@ -25,7 +27,7 @@ export function ReportRows({ job }: { job: Job }): ReactElement | null {
   return (
     <>
       <ListGroup>
-        {hasArrived && (
+        {hasReportRow && (
           <ListRow
             icon={job.hasReport ? 'check' : 'edit-3'}
             tone={job.hasReport ? 'success' : 'primary'}

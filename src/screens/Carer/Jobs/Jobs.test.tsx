@@ -39,7 +39,7 @@ it('declines an offer only after a confirmation', async () => {
 
   await pressButton(/^Decline Home care/);
   expect(fakeApi.listRequests('POST /offers/offer-1/decline')).toHaveLength(0);
-  await pressButton('Decline');
+  fireEvent.press(screen.getByLabelText('Decline'));
 
   expect(await screen.findByText('Offer declined')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { cleanup, fireEvent, screen } from '@testing-library/react-native';
 
 import { createArrivedJob } from '../../../../dev/fake-api/handlers/care';
 import { fakeApi, renderScreen } from '../../../../dev/testing';
@@ -100,7 +100,7 @@ it.each([
   expect(store.getState().reportDrafts.byBookingId).toHaveProperty('booking-1');
   cleanup();
 
-  await act(async () => store.dispatch(action));
+  store.dispatch(action);
 
   expect(store.getState().reportDrafts.byBookingId).toEqual({});
 });
