@@ -163,7 +163,7 @@ test.describe('the next booking', () => {
     await pressButton(page, 'Book again');
     await pickDate(page, await getThaiDate(5));
     await pressButton(page, 'Continue');
-    await pressButton(page, 'Continue');
+    await pressButton(page, 'Show carers');
 
     await expect(page.getByRole('button', { name: /years?/ }).first()).toContainText(
       'Visited before',
