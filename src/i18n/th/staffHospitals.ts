@@ -1,7 +1,7 @@
 import type { staffHospitals as en } from '../en/staffHospitals';
 
 export const staffHospitals: typeof en = {
-  subtitle: 'เครือข่ายสำหรับบริการพาไปหาหมอ',
+  subtitle: 'โรงพยาบาลในเครือข่าย',
   search: 'ชื่อ จังหวัด หรือรหัส',
   choose: 'เลือกโรงพยาบาล',
   add: 'เพิ่มโรงพยาบาล',
