@@ -2140,6 +2140,8 @@ export type ErrorCode =
   | "import_header_missing"
   | "import_columns_ambiguous"
   | "import_quote_invalid"
+  | "import_too_many_lines"
+  | "import_line_too_long"
   | "import_file_empty"
   | "import_rows_invalid"
   | "dose_times_duplicated"

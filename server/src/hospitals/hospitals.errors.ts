@@ -6,6 +6,8 @@ export const hospitalErrors = {
   import_header_missing: 400,
   import_columns_ambiguous: 400,
   import_quote_invalid: 400,
+  import_too_many_lines: 413,
+  import_line_too_long: 400,
   import_file_empty: 400,
   import_rows_invalid: 400,
 } as const;

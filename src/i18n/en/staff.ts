@@ -127,6 +127,10 @@ export const staff = {
     import_columns_ambiguous:
       'The columns “{{firstHeader}}” and “{{secondHeader}}” mean the same thing. Remove or rename one.',
     import_quote_invalid: 'Line {{line}} has an unmatched quotation mark.',
+    import_too_many_lines:
+      'This file has over {{maxLineCount}} lines. Split it into smaller files.',
+    import_line_too_long:
+      'Line {{line}} is too long to be one hospital. Check that this is a CSV file.',
     import_file_empty: 'This file has no hospitals below its header.',
     import_rows_invalid:
       'The list changed since the preview, so nothing was imported. Choose the file again.',

@@ -126,6 +126,9 @@ export const staff: typeof en = {
     import_columns_ambiguous:
       'คอลัมน์ “{{firstHeader}}” และ “{{secondHeader}}” มีความหมายเดียวกัน กรุณาลบหรือเปลี่ยนชื่อคอลัมน์หนึ่ง',
     import_quote_invalid: 'บรรทัด {{line}} มีเครื่องหมายคำพูดไม่ครบคู่',
+    import_too_many_lines: 'ไฟล์นี้มีมากกว่า {{maxLineCount}} บรรทัด กรุณาแบ่งเป็นไฟล์เล็กลง',
+    import_line_too_long:
+      'บรรทัด {{line}} ยาวเกินกว่าจะเป็นข้อมูลโรงพยาบาลหนึ่งแห่ง กรุณาตรวจสอบว่าเป็นไฟล์ CSV',
     import_file_empty: 'ไฟล์นี้ไม่มีรายชื่อโรงพยาบาลใต้หัวตาราง',
     import_rows_invalid: 'รายชื่อเปลี่ยนไปหลังจากดูตัวอย่าง จึงยังไม่ได้นำเข้า กรุณาเลือกไฟล์อีกครั้ง',
   },

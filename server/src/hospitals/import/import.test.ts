@@ -47,6 +47,7 @@ describe('file forms', () => {
       'decimal commas': CLEAN_FILE.replaceAll(',', ';').replaceAll('.', ','),
       'a BOM and CRLF': `\uFEFF${CLEAN_FILE.replaceAll('\n', '\r\n')}`,
       'title and empty rows': `Partner list "2570,,\n\n${HEADER}\n,,,,,\n${ROW}\n\n`,
+      'a million empty rows below the data': CLEAN_FILE + ',,,,,\n'.repeat(1_000_000),
       'a repeated header and row': CLEAN_FILE + CLEAN_FILE,
       'extra columns': `No.,${HEADER},note\n1,${ROW},"a, b"`,
       'upper-case headers': `${HEADER.toUpperCase()}\n${ROW}`,
@@ -90,6 +91,8 @@ describe('file forms', () => {
     ['import_columns_ambiguous', `${HEADER},ชื่อโรงพยาบาล\n${ROW},อื่น`],
     ['import_quote_invalid', `${HEADER}\n"${ROW}`],
     ['import_file_empty', HEADER],
+    ['import_too_many_lines', HEADER + '\nx'.repeat(100_000)],
+    ['import_line_too_long', `${HEADER}\n${'x,'.repeat(20_000)}`],
     ['file_too_large', 'x'.repeat(MAX_IMPORT_BYTES + 1)],
   ])('refuses a file with %s', async (expectedCode, content) => {
     const response = await importFile(content);

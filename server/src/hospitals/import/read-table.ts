@@ -5,6 +5,8 @@ import type { ImportEncoding, ImportField } from './import.schemas.js';
 
 const DELIMITERS = [',', ';', '\t'];
 const MAX_TITLE_LINE_COUNT = 50;
+const MAX_LINE_LENGTH = 20_000;
+const MAX_LINE_COUNT = 100_000;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const EMPTY_CELL = /^(null|n\/a|#n\/a|\\N|-)?$/i;
 
@@ -40,6 +42,32 @@ function decodeFile(file: Buffer, encoding: ImportEncoding): string {
       details: { encoding },
     });
   }
+}
+
+/** Drops the empty rows that a spreadsheet can write below the data, up to its last row. */
+function splitLines(text: string): string[] {
+  const lines = text.split(/\r\n|\r|\n/);
+  const lineCount = lines.findLastIndex(line => /[^\s,;]/.test(line)) + 1;
+  if (lineCount > MAX_LINE_COUNT) {
+    throw new ApiError(
+      'import_too_many_lines',
+      `The file has over ${MAX_LINE_COUNT} lines; split it`,
+      {
+        details: { maxLineCount: MAX_LINE_COUNT },
+      },
+    );
+  }
+  const line = lines.findIndex(text => text.length > MAX_LINE_LENGTH) + 1;
+  if (line > 0) {
+    throw new ApiError(
+      'import_line_too_long',
+      `Line ${line} has over ${MAX_LINE_LENGTH} characters`,
+      {
+        details: { line },
+      },
+    );
+  }
+  return lines.slice(0, lineCount);
 }
 
 function cleanCell(cell: string): string {
@@ -117,7 +145,7 @@ function assertColumnsAreDistinct(headers: string[]): void {
 
 /** Reads the data rows of a CSV file. Throws an `ApiError` if the file as a whole is unreadable. */
 export function readTable(file: Buffer, encoding: ImportEncoding): Table {
-  const lines = decodeFile(file, encoding).split(/\r\n|\r|\n/);
+  const lines = splitLines(decodeFile(file, encoding));
   const header = findHeader(lines);
   assertColumnsAreDistinct(header.cells);
 

@@ -8,10 +8,10 @@ import {
   useUpdateCarerMutation,
   type StaffCarer,
 } from '../../../api/generated';
-import { ChipGroup, FormTextField, Grid, Notice, SelectField } from '../../../components';
+import { ChipGroup, FormTextField, Grid, Notice } from '../../../components';
 import { useCodeOptions } from '../../../hooks/useCodeOptions';
 import { createResolver } from '../../../utils/forms';
-import { FormDialog, useFormSubmit } from '../components';
+import { FormDialog, ProvinceField, useFormSubmit } from '../components';
 import { carerFormSchema, getCarerFormValues } from './carerFormSchema';
 
 interface CarerFormProps {
@@ -27,7 +27,6 @@ export function CarerForm({ carer, onCreated, onClose }: CarerFormProps): ReactE
   const [createCarer] = useCreateCarerMutation();
   const [updateCarer] = useUpdateCarerMutation();
   const kindOptions = useCodeOptions('carerKind');
-  const provinceOptions = useCodeOptions('province');
   const optionsByField = {
     languages: useCodeOptions('spokenLanguage'),
     specialties: useCodeOptions('specialty'),
@@ -91,19 +90,7 @@ export function CarerForm({ carer, onCreated, onClose }: CarerFormProps): ReactE
         <Notice tone="warning" isAlert message={t('staff.carers.kindChange')} />
       )}
       <Grid>
-        <Controller
-          control={control}
-          name="province"
-          render={({ field, fieldState }) => (
-            <SelectField
-              label={t('staff.province')}
-              options={provinceOptions}
-              value={field.value}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <ProvinceField control={control} name="province" />
         <FormTextField
           control={control}
           name="radiusKm"

@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { createId } from '../../../api/createId';
 import { useSaveHospitalMutation, type Hospital } from '../../../api/generated';
-import { FormTextField, Grid, SelectField } from '../../../components';
-import { useCodeOptions } from '../../../hooks/useCodeOptions';
+import { FormTextField, Grid } from '../../../components';
 import { createResolver } from '../../../utils/forms';
-import { FormDialog, useFormSubmit } from '../components';
+import { FormDialog, ProvinceField, useFormSubmit } from '../components';
 import { nullableTextSchema, pinTextSchema, provinceSchema } from '../components/fieldSchemas';
 
 const hospitalFormSchema = z.object({
@@ -30,7 +29,6 @@ export function HospitalForm({ hospital, onCreated, onClose }: HospitalFormProps
   const { t } = useTranslation();
   const [hospitalId] = useState(() => hospital?.id ?? createId());
   const [saveHospital] = useSaveHospitalMutation();
-  const provinceOptions = useCodeOptions('province');
   const form = useForm({
     resolver: createResolver(hospitalFormSchema),
     defaultValues: {
@@ -67,19 +65,7 @@ export function HospitalForm({ hospital, onCreated, onClose }: HospitalFormProps
         isOptional
       />
       <Grid>
-        <Controller
-          control={control}
-          name="province"
-          render={({ field, fieldState }) => (
-            <SelectField
-              label={t('staff.province')}
-              options={provinceOptions}
-              value={field.value}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <ProvinceField control={control} name="province" />
         <FormTextField
           control={control}
           name="code"

@@ -76,7 +76,7 @@ export function QueuePage<Item>({
 
 const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: 'row' },
-  queue: { width: '36%', maxWidth: 440 },
+  queue: { width: '36%', minWidth: 340, maxWidth: 440 },
   header: { padding: spacing.screen, paddingBottom: spacing.sm, paddingLeft: spacing.xl },
   list: { gap: spacing.sm, paddingTop: spacing.xs, paddingLeft: spacing.xl },
   detail: {

@@ -25,11 +25,9 @@ interface TableProps<Item> extends Pick<
 export function TableCell({ title, detail }: { title: string; detail?: string }): ReactElement {
   return (
     <View style={styles.cellText}>
-      <Text weight="medium" numberOfLines={1}>
-        {title}
-      </Text>
+      <Text weight="medium">{title}</Text>
       {detail ? (
-        <Text variant="caption" color="secondary" numberOfLines={1}>
+        <Text variant="caption" color="secondary">
           {detail}
         </Text>
       ) : null}
@@ -92,14 +90,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
-    height: 72,
+    minHeight: 72,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.screen,
     borderBottomWidth: 1,
     borderColor: colors.divider,
     outlineOffset: -2,
   },
   withoutChevron: { paddingRight: spacing.screen + spacing.lg + CHEVRON_SIZE },
-  header: { height: 44, backgroundColor: colors.muted },
+  header: { minHeight: 44, backgroundColor: colors.muted },
   cell: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   cellText: { flex: 1 },
 });

@@ -2,6 +2,7 @@ export * from './ConsolePage';
 export * from './DetailPane';
 export * from './FormDialog';
 export * from './KeyHint';
+export * from './ProvinceField';
 export * from './QueueFilters';
 export * from './QueuePage';
 export * from './ReasonDialog';
