@@ -1,0 +1,90 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { fakeApi, renderScreen, services } from '../../../../dev/testing';
+
+const MESSAGE = {
+  id: 'message-1',
+  question: 'How do I book?',
+  text: 'Tap Book.',
+  kind: 'answer',
+  phoneNumbers: [],
+  target: null,
+  suggestions: [],
+  at: '2027-01-11T02:00:00.000Z',
+};
+
+function renderChat(items = [], options = {}) {
+  fakeApi.respond('GET /assistant/messages', { items, nextCursor: null });
+  return renderScreen('Assistant', options);
+}
+
+async function sendQuestion(text) {
+  fireEvent.changeText(await screen.findByLabelText('Type a question'), text);
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+}
+
+const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
+
+it('shows the reply with the note that it is not medical advice', async () => {
+  await renderChat();
+  fakeApi.respond('POST /assistant/messages', MESSAGE);
+
+  await pressButton('How much does it cost?');
+
+  expect(await screen.findByText('Tap Book.')).toBeOnTheScreen();
+  expect(screen.getByText('This is not medical advice.')).toBeOnTheScreen();
+});
+
+it('shows a typing indicator until the reply arrives', async () => {
+  await renderChat();
+  fakeApi.respond('POST /assistant/messages', MESSAGE);
+  const resume = fakeApi.delay('POST /assistant/messages');
+
+  await sendQuestion('How do I book?');
+
+  expect(await screen.findByLabelText('The assistant is typing')).toBeOnTheScreen();
+  resume();
+  await screen.findByText('Tap Book.');
+});
+
+it('retries a failed message under the same ID', async () => {
+  await renderChat();
+  fakeApi.fail('POST /assistant/messages', 503, { code: 'service_unavailable' });
+  await sendQuestion('How do I book?');
+
+  await pressButton('Try again');
+  await screen.findByRole('button', { name: 'Try again' });
+
+  const [firstRequest, secondRequest] = fakeApi.listRequests('POST /assistant/messages');
+  expect(secondRequest.body).toEqual(firstRequest.body);
+});
+
+it('returns a refused message to the input', async () => {
+  await renderChat();
+  fakeApi.fail('POST /assistant/messages', 400, {
+    code: 'message_too_long',
+    details: { maxCharacterCount: 1000 },
+  });
+  await sendQuestion('A long story');
+  await screen.findByText('Please keep your message to 1000 characters.');
+
+  await pressButton('Edit message');
+
+  expect(screen.getByLabelText('Type a question')).toHaveDisplayValue('A long story');
+});
+
+it('dials the number of an emergency reply', async () => {
+  await renderChat([{ ...MESSAGE, kind: 'emergency', phoneNumbers: ['1669', '1367'] }]);
+
+  await pressButton('Call 1367');
+
+  expect(services.linking.dialPhone).toHaveBeenCalledWith('1367');
+});
+
+it('offers the ambulance number while offline', async () => {
+  await renderChat([], { isOnline: false });
+
+  await pressButton(/1669/);
+
+  expect(services.linking.dialPhone).toHaveBeenCalledWith('1669');
+});

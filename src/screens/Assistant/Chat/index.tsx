@@ -1,0 +1,105 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import type { AssistantMessage } from '../../../api/generated';
+import { Button, EmptyState, QueryView, Screen } from '../../../components';
+import { spacing } from '../../../theme';
+import { ClearHistoryButton } from './ClearHistoryButton';
+import { Exchange } from './Exchange';
+import { InputBar } from './InputBar';
+import { PendingExchange } from './PendingExchange';
+import { useThread } from './useThread';
+
+const STARTER_KEYS = ['nextJob', 'doses', 'prices', 'cancel'] as const;
+
+export function ChatScreen(): ReactElement {
+  const { t } = useTranslation();
+  const thread = useThread();
+  const { query, messages, pendingText } = thread;
+  const [draft, setDraft] = useState('');
+  const listRef = useRef<FlatList<AssistantMessage>>(null);
+  const hasThread = messages.length > 0 || pendingText !== undefined;
+
+  function sendText(text: string): void {
+    thread.sendText(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function sendDraft(): void {
+    sendText(draft.trim());
+    setDraft('');
+  }
+
+  function editPendingText(): void {
+    setDraft(pendingText ?? '');
+    thread.forgetLastSend();
+  }
+
+  return (
+    <Screen
+      title={t('assistant.title')}
+      subtitle={t('assistant.subtitle')}
+      action={messages.length > 0 && <ClearHistoryButton onCleared={thread.forgetLastSend} />}
+      query={query}
+      isScrollable={!hasThread}
+      footer={
+        <InputBar
+          draft={draft}
+          isSending={thread.isSending}
+          onChangeDraft={setDraft}
+          onSend={sendDraft}
+        />
+      }
+    >
+      {hasThread ? (
+        <FlatList
+          ref={listRef}
+          inverted
+          data={messages}
+          keyExtractor={message => message.id}
+          renderItem={({ item, index }) => (
+            <Exchange message={item} onSend={index === 0 && !pendingText ? sendText : undefined} />
+          )}
+          ListHeaderComponent={
+            pendingText ? (
+              <PendingExchange
+                text={pendingText}
+                error={thread.sendError}
+                onRetry={thread.retrySend}
+                onEdit={editPendingText}
+              />
+            ) : null
+          }
+          onEndReached={query.loadMore}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.thread}
+        />
+      ) : (
+        <QueryView query={query}>
+          {() => (
+            <EmptyState
+              illustration="chat"
+              title={t('assistant.welcomeTitle')}
+              message={t('assistant.welcomeMessage')}
+            >
+              {STARTER_KEYS.map(key => (
+                <Button
+                  key={key}
+                  label={t(`assistant.starters.${key}`)}
+                  variant="tinted"
+                  size="compact"
+                  onPress={() => sendText(t(`assistant.starters.${key}`))}
+                />
+              ))}
+            </EmptyState>
+          )}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  thread: { gap: spacing.screen, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
+});
