@@ -172,7 +172,7 @@ defineScenes('booking', {
   },
   async late(tools) {
     const staff = await signIn(TEST_PHONES.staff);
-    const { items } = await staff.api.get('/staff-api/bookings?status=confirmed&limit=100');
+    const { items } = await staff.api.get('/staff-api/bookings?status=in_progress&limit=100');
     const { id } = items.find((booking: BookingSummary) => booking.isLate);
     const { family } = await staff.api.get(`/staff-api/bookings/${id}`);
     return openBooking(tools, id, await signIn(family[0].phone));

@@ -27,7 +27,6 @@ interface NoticeProps {
   trailing?: ReactNode;
   /** Has the screen reader speak the notice when it appears. */
   isAlert?: boolean;
-  children?: ReactNode;
 }
 
 export function Notice({
@@ -38,7 +37,6 @@ export function Notice({
   action,
   trailing,
   isAlert = false,
-  children,
 }: NoticeProps): ReactElement {
   const { touchTarget, isStacked, getFontStyle } = useTheme();
   const { foreground, background } = tones[tone];
@@ -64,7 +62,6 @@ export function Notice({
             {message}
           </Text>
         ) : null}
-        {children}
         {isStacked && trailing}
         {action && (
           <Touchable onPress={action.onPress} style={[styles.action, { minHeight: touchTarget }]}>

@@ -41,7 +41,7 @@ export const booking = {
   detail: {
     title: 'Booking',
     headline: {
-      searching: 'Looking for a carer',
+      searching: 'Still looking',
       offered: 'Waiting for a reply',
       choice_needed: 'Please choose again',
       accepted: '{{name}} accepted',

@@ -15,7 +15,6 @@ export const common = {
   choose: 'Choose',
   optional: 'optional',
   none: 'None',
-  seeAll: 'See all',
   loading: 'Loading',
   call: 'Call',
   callName: 'Call {{name}}',

@@ -42,7 +42,7 @@ export const booking: typeof en = {
   detail: {
     title: 'การจอง',
     headline: {
-      searching: 'กำลังหาผู้ดูแล',
+      searching: 'เรากำลังหาให้อยู่',
       offered: 'รอผู้ดูแลตอบรับ',
       choice_needed: 'กรุณาเลือกผู้ดูแลอีกครั้ง',
       accepted: 'คุณ{{name}} รับงานแล้ว',
@@ -152,7 +152,7 @@ export const booking: typeof en = {
     current: 'เดิม: {{schedule}}',
     withCarer: 'ค่าบริการและมัดจำคงเดิม เวลาเดิมยังมีผลจนกว่าคุณ{{name}} จะตอบรับเวลาใหม่',
     withoutCarer: 'ค่าบริการคงเดิม และเราจะหาผู้ดูแลสำหรับเวลาใหม่',
-    otherPrice: 'ค่าบริการต่างจากเดิม',
+    otherPrice: 'ราคาไม่เท่าเดิม',
     submit: 'ขอเลื่อนเป็นเวลานี้',
     requested: 'ส่งคำขอถึงผู้ดูแลแล้ว',
     moved: 'เลื่อนเวลาแล้ว',

@@ -52,8 +52,8 @@ export const bookingWizard: typeof en = {
   },
   carers: {
     title: 'เลือกผู้ดูแล',
-    count_one: 'มีผู้ดูแลว่าง {{count}} คน',
-    count_other: 'มีผู้ดูแลว่าง {{count}} คน',
+    count_one: 'ผู้ดูแลว่าง {{count}} คน',
+    count_other: 'ผู้ดูแลว่าง {{count}} คน',
     filters: 'ปรับเงื่อนไข',
     bestMatch: 'เหมาะที่สุด',
     visitedBefore: 'เคยมาดูแล',
@@ -71,7 +71,7 @@ export const bookingWizard: typeof en = {
       language: 'พบ {{carers}} หากเพิ่ม “{{value}}”',
       other: 'พบ {{carers}} หากเลือก “{{value}}”',
     },
-    cappedCount: 'มีผู้ดูแลว่างกว่า {{count}} คน',
+    cappedCount: 'ผู้ดูแลว่างกว่า {{count}} คน',
     cappedCarerCount: 'กว่า {{count}} คน',
   },
   summary: {

@@ -17,7 +17,6 @@ export const common: typeof en = {
   choose: 'เลือก',
   optional: 'ไม่บังคับ',
   none: 'ไม่มี',
-  seeAll: 'ดูทั้งหมด',
   loading: 'กำลังโหลด',
   call: 'โทร',
   callName: 'โทรหา {{name}}',

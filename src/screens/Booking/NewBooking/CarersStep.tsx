@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormat } from '../../../hooks/useFormat';
 import { CarerSearch } from '../CarerSearch';
 import { getChangedFields } from '../CarerSearch/searchChange';
-import { useBookingText } from '../useBookingText';
 import { getJob, useWizard } from './draft';
 import type { StepProps } from './draft';
 import { useStepHeader } from './useStepHeader';
 
 export function CarersStep({ navigation }: StepProps<'Carers'>): ReactElement | null {
   const { t } = useTranslation();
-  const { formatSchedule } = useBookingText();
+  const { formatRelativeDay } = useFormat();
   const { elder, draft, updateDraft } = useWizard();
   const job = getJob(elder.id, draft);
-  const stepHeader = useStepHeader('Carers', job && formatSchedule(job));
+  const stepHeader = useStepHeader('Carers', job && formatRelativeDay(job.date));
   if (!job) {
     return null;
   }
