@@ -120,7 +120,7 @@ async function saveUntilWarning(page: Page, t: TFunction) {
 }
 
 async function showText(page: Page, text: string) {
-  await page.getByText(text).first().waitFor();
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
   return page;
 }
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import sharp from 'sharp';
+import { bookings } from '../../src/bookings/bookings.tables.js';
 import type { Transaction } from '../../src/database/transaction.js';
 import { loadDoses, type StoredDose } from '../../src/doses/doses.queries.js';
 import { doseLogs } from '../../src/doses/doses.tables.js';
@@ -67,7 +69,7 @@ async function seedElderMedications(
   const today = getThaiDate(clock.now());
   for (const { startDaysAgo = HISTORY_DAYS, dayCount, tabletColor, ...input } of seedMedications) {
     const startDate = shiftDate(today, -startDaysAgo);
-    const backdated = { ...transaction, clock: { now: () => getInstant(startDate) } };
+    const backdated = { ...transaction, clock: { now: () => getInstant(startDate, '06:30') } };
     const { id } = await createMedication(backdated, TEST_LOGINS.relative, elderId, {
       id: randomUUID(),
       dose: '1 เม็ด',
@@ -99,10 +101,17 @@ async function seedElderMedications(
     from: addDays(getInstant(today), -HISTORY_DAYS),
     until: addMinutes(clock.now(), -90),
   });
+  const visits = await database
+    .select()
+    .from(bookings)
+    .where(and(eq(bookings.elderId, elderId), isNotNull(bookings.currentStep)));
   const logs = doses
     .filter(dose => !isListed(MISSED_DOSES, dose))
     .map((dose, index) => {
       const isLate = isListed(LATE_DOSES, dose);
+      const visit = visits.find(
+        ({ startsAt, endsAt }) => dose.scheduledAt >= startsAt && dose.scheduledAt < endsAt,
+      );
       return {
         elderId,
         medicationId: dose.version.medicationId,
@@ -111,7 +120,7 @@ async function seedElderMedications(
         outcome: 'taken' as const,
         isLate,
         note: isLate ? cipher.encrypt('ออกไปข้างนอก กลับมาแล้วจึงกิน') : null,
-        confirmedBy: isLate ? TEST_LOGINS.relative.id : confirmedBy,
+        confirmedBy: visit?.carerId ?? (isLate ? TEST_LOGINS.relative.id : confirmedBy),
         confirmedAt: addMinutes(dose.scheduledAt, isLate ? 150 : 5 + (index % 20)),
       };
     });

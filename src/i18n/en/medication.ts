@@ -171,6 +171,7 @@ export const medication = {
     medicines: 'Current medicines',
     noMedicines: 'No current medicines',
     adherence: 'Doses taken in the last {{dayCount}} days',
+    recentRecord: 'Last {{dayCount}} days: {{record}}',
     noAdherence: 'No doses have been due yet',
     takenOf: '{{takenCount}} of {{dueCount}} taken',
     lateCount: '{{lateCount}} late',

@@ -170,6 +170,7 @@ export const medication: typeof en = {
     medicines: 'ยาที่ใช้อยู่',
     noMedicines: 'ไม่มียาที่ใช้อยู่',
     adherence: 'การกินยาใน {{dayCount}} วันที่ผ่านมา',
+    recentRecord: '{{dayCount}} วันล่าสุด: {{record}}',
     noAdherence: 'ยังไม่ถึงรอบยา',
     takenOf: 'กิน {{takenCount}} จาก {{dueCount}} ครั้ง',
     lateCount: 'กินช้า {{lateCount}}',

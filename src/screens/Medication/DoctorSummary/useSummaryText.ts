@@ -60,9 +60,16 @@ export function useSummaryText(): (summary: DoctorSummary) => SummaryText {
         id: medication.id,
         name: medication.name,
         instructions: [describeAmount(medication), describeSchedule(medication)],
-        details: [medication.notes, describeDates(medication), describeAdherence(adherence)].filter(
-          Boolean,
-        ),
+        details: [
+          medication.notes,
+          describeDates(medication),
+          adherence.percent === null
+            ? ''
+            : t('medication.summary.recentRecord', {
+                dayCount: summary.adherenceDayCount,
+                record: describeAdherence(adherence),
+              }),
+        ].filter(Boolean),
       })),
     };
     const paragraphs = [

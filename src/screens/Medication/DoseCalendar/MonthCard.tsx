@@ -7,7 +7,7 @@ import { Card, Icon, MonthCalendar, Row, Text, type DayMark } from '../../../com
 import { spacing, tones } from '../../../theme';
 import { STATUS_STYLES } from '../components/doses';
 
-const LEGEND_STATUSES: DoseStatus[] = ['taken', 'taken_late', 'missed', 'pending'];
+const LEGEND_STATUSES: DoseStatus[] = ['taken', 'taken_late', 'missed'];
 
 interface MonthCardProps {
   days: DoseCalendar['days'];

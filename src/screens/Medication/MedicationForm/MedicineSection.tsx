@@ -16,13 +16,29 @@ interface MedicineSectionProps {
   medicationId: string;
 }
 
+function CommonDoseChips({ control }: Pick<MedicineSectionProps, 'control'>): ReactElement {
+  const { t } = useTranslation();
+  const { field: dose } = useController({ control, name: 'dose' });
+  return (
+    <Row isWrapping gap="sm">
+      {COMMON_DOSE_KEYS.map(key => t(`medication.form.${key}`)).map(label => (
+        <Chip
+          key={label}
+          label={label}
+          isSelected={dose.value === label}
+          onPress={() => dose.onChange(label)}
+        />
+      ))}
+    </Row>
+  );
+}
+
 export function MedicineSection({
   control,
   elderId,
   medicationId,
 }: MedicineSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { field: dose } = useController({ control, name: 'dose' });
   const name = useDebouncedValue(useWatch({ control, name: 'name' }).trim());
   const [checkMedication, { data: warnings }] = useCheckMedicationMutation();
 
@@ -52,16 +68,7 @@ export function MedicineSection({
         placeholder={t('medication.form.dosePlaceholder')}
         returnKeyType="done"
       />
-      <Row isWrapping gap="sm">
-        {COMMON_DOSE_KEYS.map(key => t(`medication.form.${key}`)).map(label => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={dose.value === label}
-            onPress={() => dose.onChange(label)}
-          />
-        ))}
-      </Row>
+      <CommonDoseChips control={control} />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   Button,
@@ -29,6 +29,7 @@ const DAY_PARTS = [
 ] as const;
 
 const MEAL_CHOICES = ['before_food', 'with_food', 'after_food', 'anyTime'] as const;
+const MIN_FOUR_COLUMN_WIDTH = 375;
 const INITIAL_PICKER_TIME = '15:00';
 
 export function TimesSection({
@@ -39,6 +40,7 @@ export function TimesSection({
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const { isElder, isStacked } = useTheme();
+  const hasTwoColumns = useWindowDimensions().width < MIN_FOUR_COLUMN_WIDTH || isElder || isStacked;
   const { TimePicker, haptics } = usePhoneServices();
   const { field: times, fieldState } = useController({ control, name: 'times' });
   const { field: mealTiming } = useController({ control, name: 'mealTiming' });
@@ -67,11 +69,7 @@ export function TimesSection({
           haptics.notifySelection();
           setTimes(isSelected ? otherTimes : [...otherTimes, time]);
         }}
-        style={[
-          styles.dayPart,
-          (isElder || isStacked) && styles.wideDayPart,
-          isSelected && styles.selected,
-        ]}
+        style={[styles.dayPart, hasTwoColumns && styles.wideDayPart, isSelected && styles.selected]}
       >
         <Icon
           name={isSelected ? 'check-circle' : icon}

@@ -30,7 +30,7 @@ export function DoseSheet({
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { describeAmount, getAuthorName } = useMedicationText();
-  const isEarly = useServerNow() < new Date(dose.opensAt);
+  const isEarly = useServerNow() < new Date(dose.opensAt) && !dose.canConfirm && !dose.log;
   const [note, setNote] = useState('');
   const { log } = dose;
 
