@@ -50,7 +50,6 @@ export class FakeApi {
   }
 
   reset(now: Date): void {
-    this.server.closeAllConnections();
     this.tables = createTables();
     this.handlers = createHandlers(this.tables);
     this.overrides = [];

@@ -30,10 +30,10 @@ export const services = createMockServices();
 
 const openStores: PersistedStore[] = [];
 
-beforeAll(() => fakeApi.start());
-afterAll(() => fakeApi.stop());
 beforeEach(async () => {
   fakeApi.reset(new Date(DEFAULT_NOW));
+  // Each test gets a new port, so that no request or socket of an earlier test reaches it.
+  await fakeApi.start();
   Object.assign(services, createMockServices());
   await AsyncStorage.clear();
 });
@@ -44,6 +44,7 @@ afterEach(async () => {
     persistor.pause();
     await persistor.flush();
   }
+  await fakeApi.stop();
 });
 
 interface RenderOptions {

@@ -4,8 +4,8 @@ import type { Language } from '../../src/i18n';
 import type { TextSize } from '../../src/store/preferencesSlice';
 import type { Account } from './api';
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
-export const CONSOLE_VIEWPORT = { width: 1440, height: 900 };
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+const CONSOLE_VIEWPORT = { width: 1440, height: 900 };
 
 export interface OpenOptions {
   /** A deep link such as `/settings`. A path below `/staff` opens the console. */
