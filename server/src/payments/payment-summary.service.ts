@@ -1,28 +1,11 @@
-import { and, desc, eq, ne, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { BookingRow } from '../bookings/bookings.tables.js';
 import type { Context } from '../context.js';
-import { definePreparedQuery } from '../database/prepared-query.js';
 import { getRunningDeadline, isPastDeadline, isUnpaid } from './payment-rules.js';
 import type { PaymentSummary, RefundSummary } from './payment-summary.schemas.js';
-import { payments, refunds, type PaymentRow, type RefundRow } from './payments.tables.js';
+import { refunds, type PaymentRow, type RefundRow } from './payments.tables.js';
 
 type BookingState = Pick<BookingRow, 'id' | 'status' | 'startsAt'>;
-
-const getCurrentPaymentsQuery = definePreparedQuery(database =>
-  database
-    .select()
-    .from(payments)
-    .where(
-      and(eq(payments.bookingId, sql.placeholder('bookingId')), ne(payments.status, 'cancelled')),
-    )
-    .orderBy(desc(payments.part))
-    .prepare('list_current_payments'),
-);
-
-/** The booking's payments that are not cancelled: the deposit, then the balance. */
-export function listCurrentPayments(context: Context, bookingId: string): Promise<PaymentRow[]> {
-  return getCurrentPaymentsQuery(context.database).execute({ bookingId });
-}
 
 export function summarizePayment(
   payment: PaymentRow,
@@ -38,14 +21,6 @@ export function summarizePayment(
     isOverdue: isUnpaid(payment) && isPastDeadline(payment, booking, now),
     approvedAt: payment.approvedAt,
   };
-}
-
-export async function listPaymentSummaries(
-  context: Context,
-  booking: BookingState,
-): Promise<PaymentSummary[]> {
-  const rows = await listCurrentPayments(context, booking.id);
-  return rows.map(payment => summarizePayment(payment, booking, context.clock.now()));
 }
 
 export function summarizeRefund(context: Context, refund: RefundRow): RefundSummary {

@@ -64,7 +64,7 @@ export const payment: typeof en = {
   review: {
     title: 'เรากำลังตรวจสอบสลิป',
     titleForRelative: '{{name}} ส่งสลิปแล้ว',
-    deposit: 'ไม่ต้องโอนซ้ำ เราเก็บการจองไว้ให้ และจะแจ้งผลให้ทราบ',
+    deposit: 'ไม่ต้องโอนซ้ำ การจองยังอยู่ เราจะแจ้งผลให้ทราบ',
     balance: 'ไม่ต้องโอนซ้ำ เราจะแจ้งผลให้ทราบ',
   },
   rejected: {
@@ -120,7 +120,7 @@ export const payment: typeof en = {
     paidBy: 'ผู้ชำระ',
     paidTo: 'ผู้รับเงิน',
     method: 'ช่องทาง',
-    bankReference: 'เลขอ้างอิงธนาคาร',
+    bankReference: 'เลขอ้างอิง',
     careFor: 'ผู้รับบริการ',
     service: 'บริการ',
     visitDate: 'วันที่รับบริการ',

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Payment } from '../../../api/generated';
 import { Countdown, Notice } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTheme } from '../../../theme';
 
 interface DeadlineNoticeProps {
   payment: Pick<Payment, 'dueAt' | 'isOverdue'>;
@@ -13,6 +15,7 @@ interface DeadlineNoticeProps {
 export function DeadlineNotice({ payment, onDeadline }: DeadlineNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatRelativeDay, formatTime } = useFormat();
+  const { isStacked } = useTheme();
   const { dueAt, isOverdue } = payment;
 
   if (!dueAt) {
@@ -42,7 +45,18 @@ export function DeadlineNotice({ payment, onDeadline }: DeadlineNoticeProps): Re
       tone="warning"
       icon="clock"
       message={t('payment.deadline.payBy', deadline)}
-      trailing={<Countdown until={dueAt} color="warning" onExpire={onDeadline} />}
+      trailing={
+        <Countdown
+          until={dueAt}
+          color="warning"
+          onExpire={onDeadline}
+          style={!isStacked && styles.countdown}
+        />
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { maxWidth: '45%', textAlign: 'right' },
+});

@@ -75,7 +75,6 @@ export function SlipUploadSheet({
   const sendLabel = draft?.error ? t('common.retry') : t('payment.upload.send');
   const footer = draft && (
     <>
-      <ErrorNotice error={draft.error} />
       {isUploading && (
         <View
           accessible
@@ -112,6 +111,7 @@ export function SlipUploadSheet({
       footer={footer}
       onClose={onClose}
     >
+      <ErrorNotice error={draft?.error} />
       {pendingSlip && (
         <Notice
           message={

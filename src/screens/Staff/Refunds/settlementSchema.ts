@@ -4,7 +4,7 @@ import type { RefundSettlement } from '../../../api/generated';
 import { normalizeDigits } from '../../../utils/text';
 import { noteSchema } from '../Slips/noteSchema';
 
-export interface SettlementValues {
+interface SettlementValues {
   amount: string;
   transferReference: string;
   note: string;
