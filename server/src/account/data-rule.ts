@@ -5,7 +5,7 @@ import type { Transaction } from '../database/transaction.js';
 import type { Encrypted } from '../encryption/cipher.js';
 
 /** How one table's rows about a subject, an elder or an account, are exported and erased. */
-export interface DataRule<ColumnName = string, Values = Record<string, unknown>> {
+interface DataRule<ColumnName = string, Values = Record<string, unknown>> {
   table: PgTable;
   getCondition: (subjectId: string) => SQL;
   /** Only these columns are exported, so a new column stays private until it is listed. */
