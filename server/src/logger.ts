@@ -1,8 +1,14 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 import { getDatabaseError } from './database/errors.js';
 
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+// Lines are written in batches, at least once a second and at exit, to save a write per request.
+const BUFFERED_OUTPUT = { sync: false, minLength: 4096, periodicFlush: 1000 };
+
+export function createLogger(
+  level: string,
+  destination: DestinationStream = pino.destination(BUFFERED_OUTPUT),
+): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }
 
