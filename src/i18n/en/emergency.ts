@@ -4,7 +4,7 @@ export const emergency = {
   call: 'Call 1669',
   callHint: 'Free ambulance line, day and night',
   address: 'Read out this address',
-  coordinates: 'Coordinates {{lat}}, {{lng}}',
+  coordinates: 'Coordinates {{latitude}}, {{longitude}}',
   medicines: 'Current medicines',
   noMedicines: 'No medicines recorded',
   contacts: 'Family',

@@ -6,7 +6,7 @@ export const emergency: typeof en = {
   call: 'โทร 1669',
   callHint: 'สายด่วนเจ็บป่วยฉุกเฉิน โทรฟรี 24 ชั่วโมง',
   address: 'บอกที่อยู่นี้กับเจ้าหน้าที่',
-  coordinates: 'พิกัด {{lat}}, {{lng}}',
+  coordinates: 'พิกัด {{latitude}}, {{longitude}}',
   medicines: 'ยาที่ใช้อยู่',
   noMedicines: 'ไม่มียาที่บันทึกไว้',
   contacts: 'ครอบครัว',

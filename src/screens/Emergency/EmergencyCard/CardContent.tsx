@@ -29,8 +29,8 @@ export function CardContent({ card }: { card: EmergencyCard }): ReactElement {
           {pin && (
             <Text variant="caption" color="secondary" selectable>
               {t('emergency.coordinates', {
-                lat: pin.lat.toFixed(COORDINATE_DIGITS),
-                lng: pin.lng.toFixed(COORDINATE_DIGITS),
+                latitude: pin.lat.toFixed(COORDINATE_DIGITS),
+                longitude: pin.lng.toFixed(COORDINATE_DIGITS),
               })}
             </Text>
           )}

@@ -27,3 +27,9 @@ it('calls 1669 even when the card cannot load', async () => {
 
   expect(services.linking.dialPhone).toHaveBeenCalledWith('1669');
 });
+
+it('labels the coordinates in Thai', async () => {
+  await renderScreen('EmergencyCard', { params: { elderId: 'elder-1' }, language: 'th' });
+
+  expect(await screen.findByText(/^พิกัด 13\./)).toBeOnTheScreen();
+});
