@@ -8,7 +8,7 @@ export const navigation: typeof en = {
     Medicines: 'ยา',
     Assistant: 'ผู้ช่วย',
     Jobs: 'งาน',
-    Week: 'ตารางงาน',
+    Week: 'ตาราง',
     Profile: 'โปรไฟล์',
     Settings: 'ตั้งค่า',
   },
