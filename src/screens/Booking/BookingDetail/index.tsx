@@ -58,7 +58,7 @@ function BookingView({ booking, query }: BookingViewProps): ReactElement {
       }
     >
       <RefreshFailedNotice query={query} />
-      {booking.recordedStepCount > 0 && <IncidentList bookingId={booking.id} />}
+      <IncidentList bookingId={booking.id} />
       <StatusSummary booking={booking} />
       <BookingNotices booking={booking} onDeadline={query.refetch} />
       {matching && <MatchingCard booking={booking} matching={matching} />}
