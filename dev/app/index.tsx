@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { listStackRoutes, listTabRoutes } from '../../src/navigation/routes';
 import { ConsoleApp } from '../../src/root/ConsoleApp';
 import { PhoneApp } from '../../src/root/PhoneApp';
 import { CodeEntryAccessoryContext } from '../../src/screens/Auth/CodeEntry/accessory';
@@ -22,6 +23,8 @@ function getApiUrl(bundleHost: string): string {
 function createBrowserApp(): ReactElement {
   // Playwright stores the address of the server that it started.
   const apiUrl = localStorage.getItem('dev.apiUrl') ?? getApiUrl(location.hostname);
+  // Playwright cannot import screens, so it reads the registered routes from the page.
+  Object.assign(window, { devRoutes: { listStackRoutes, listTabRoutes } });
   return location.pathname.startsWith('/staff') ? (
     <ConsoleApp apiUrl={apiUrl} services={browserServices} />
   ) : (

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 
-import { colors, spacing, useTheme } from '../theme';
+import { colors, radii, spacing, useTheme } from '../theme';
 import { countCharacters } from '../utils/text';
 import { Field, controlStyles } from './Field';
 import type { FieldProps } from './Field';
@@ -18,6 +18,8 @@ interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   value: string;
   /** Shows a counter of user-perceived characters, and an error above the limit. */
   maxCharacterCount?: number;
+  /** Gives the box the pill shape of a chat input. */
+  isRounded?: boolean;
   icon?: IconName;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -45,6 +47,7 @@ export function TextField({
   hint,
   error,
   maxCharacterCount,
+  isRounded,
   icon,
   trailing,
   onFocus,
@@ -69,6 +72,7 @@ export function TextField({
       <View
         style={[
           controlStyles.box,
+          isRounded && styles.rounded,
           isFocused && controlStyles.focused,
           Boolean(fieldError) && controlStyles.invalid,
         ]}
@@ -171,6 +175,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  rounded: { borderRadius: radii.round, paddingHorizontal: spacing.xl },
   multiline: { paddingVertical: spacing.sm, textAlignVertical: 'top' },
   clearButton: { marginRight: -spacing.md },
 });

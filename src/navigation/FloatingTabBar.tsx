@@ -12,8 +12,8 @@ import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { colors, gradients, radii, shadows, spacing, useTheme } from '../theme';
 import { TAB_ICONS, type TabName } from './tabs';
 
-/** The width of each language's longest tab label, in multiples of the font size. */
-const LONGEST_LABEL_WIDTH_EM = { th: 4, en: 5.3 };
+/** The width of each language's longest tab label and its margins, in multiples of the font size. */
+const LONGEST_LABEL_WIDTH_EM = { th: 4.5, en: 5.4 };
 
 interface TabButtonProps {
   name: TabName;

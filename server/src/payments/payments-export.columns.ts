@@ -51,7 +51,7 @@ const COLUMNS: (Label & { getCell(row: ExportRow, language: Language): Cell })[]
     th: 'รับแล้ว (บาท)',
     getCell: row => (row.status === 'approved' ? row.amount : 0),
   },
-  { en: 'Receipt', th: 'ใบรับเงิน', getCell: row => getReceiptNumber(row, row.bookingReference) },
+  { en: 'Receipt', th: 'ใบเสร็จ', getCell: row => getReceiptNumber(row, row.bookingReference) },
   { en: 'Paid by', th: 'ผู้ชำระ', getCell: row => row.payerName },
   { en: 'Bank code', th: 'รหัสธนาคาร', getCell: row => formatCode(row.bankCode) },
   {

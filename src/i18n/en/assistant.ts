@@ -37,7 +37,7 @@ export const assistant = {
     jobs: 'See jobs',
     carerWeek: 'See the week',
     medication: 'See medicines',
-    doctorSummary: 'See the doctor’s summary',
+    doctorSummary: 'See the summary for the doctor',
     addElder: 'Add an elder',
     elderProfile: 'See the profile',
     family: 'See the family',

@@ -3,7 +3,7 @@ export const auth = {
   sessionExpired: 'You were signed out. Please sign in again.',
   welcome: {
     tagline: 'However far, care stays close',
-    description: 'Book a checked carer for care at home or a trip to the hospital.',
+    description: 'Book a verified carer for care at home or a trip to the hospital.',
     start: 'Start with your mobile number',
     noPassword: 'No password needed',
   },

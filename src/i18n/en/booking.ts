@@ -27,8 +27,8 @@ export const booking = {
     paymentHistory: 'Payment history',
     empty: {
       upcoming: {
-        title: 'No visits planned',
-        message: 'Book a verified carer for a visit at home or a trip to the hospital.',
+        title: 'No visits booked',
+        message: 'Book a verified carer for care at home or a trip to the hospital.',
       },
       past: {
         title: 'No past bookings',
@@ -157,7 +157,7 @@ export const booking = {
     otherPrice: 'Different price',
     submit: 'Ask for this time',
     requested: 'We’ve asked your carer',
-    moved: 'The time is changed',
+    moved: 'Time changed',
     pendingTitle: 'Waiting for your carer to accept the new time',
     pendingMessage: 'You asked for {{schedule}}. Until then, the current time stands.',
     declinedTitle: 'Your carer can’t make the new time',

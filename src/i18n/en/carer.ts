@@ -86,9 +86,9 @@ export const carer = {
     pendingMessage: 'Offers start once our staff have verified you. We’ll send you a notification.',
     rejectedTitle: 'We couldn’t verify you',
     rejectedMessage: 'Please speak to the staff member who registered you about what to do next.',
-    suspendedTitle: 'Your account is paused',
+    suspendedTitle: 'Your account is suspended',
     suspendedMessage:
-      'You get no offers for now, and your coming jobs have gone to other carers. Please speak to our staff.',
+      'You get no offers for now, and your upcoming jobs have gone to other carers. Please speak to our staff.',
     reason: 'Reason from our staff',
     identity: 'Identity check',
     background: 'Background check',

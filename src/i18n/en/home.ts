@@ -15,7 +15,7 @@ export const home = {
   },
   noBooking: {
     title: 'No visits booked',
-    message: 'Book a screened carer for care at home or a trip to the hospital.',
+    message: 'Book a verified carer for care at home or a trip to the hospital.',
   },
   shortcuts: {
     profile: 'Profile',

@@ -26,7 +26,7 @@ export const medication = {
     confirmedByYou: 'confirmed by you',
     recordedBy: 'recorded by {{name}}',
     recordedByYou: 'recorded by you',
-    formerUser: 'someone',
+    formerUser: 'a former member',
     time: 'Time',
     amount: 'Dose',
     statusLabel: 'Status',

@@ -93,7 +93,7 @@ export const report = {
     book: 'Book an escort',
     remind: 'Remind me to book',
     cancelReminder: 'Cancel the reminder',
-    viewBooking: 'View the booking',
+    viewBooking: 'View booking',
     too_far: 'It’s too early to book. We can remind you on {{date}}.',
     reminder_set: 'We’ll remind the family to book on {{date}}.',
     too_soon: 'This appointment is too close to book an escort.',

@@ -80,7 +80,7 @@ export const staffPayments = {
     from: 'From',
     to: 'To',
     download: 'Download CSV',
-    done: 'The file is downloaded',
+    done: 'File downloaded',
     contentsTitle: 'What’s in the file',
     contents: {
       payments: 'One row for each deposit and balance, with its status, payer and bank reference.',

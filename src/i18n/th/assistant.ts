@@ -21,7 +21,7 @@ export const assistant: typeof en = {
   offline: 'ถามได้อีกครั้งเมื่อเชื่อมต่ออินเทอร์เน็ต',
   edit: 'แก้ไขข้อความ',
   clear: 'ล้างประวัติ',
-  clearTitle: 'ล้างบทสนทนานี้ไหม',
+  clearTitle: 'ล้างบทสนทนานี้ใช่ไหม',
   clearMessage: 'คำถามและคำตอบทั้งหมดจะถูกลบถาวร',
   cleared: 'ล้างประวัติแล้ว',
   open: {
@@ -47,7 +47,7 @@ export const assistant: typeof en = {
     emergencyCard: 'เปิดบัตรฉุกเฉิน',
     notifications: 'ดูการแจ้งเตือน',
     settings: 'เปิดการตั้งค่า',
-    privacy: 'เปิดความเป็นส่วนตัว',
+    privacy: 'ดูเรื่องความเป็นส่วนตัว',
     assistant: 'เปิดผู้ช่วย',
     attention: 'ไปหน้าหลัก',
   },

@@ -28,7 +28,7 @@ export const codes: typeof en = {
     matched: 'ได้ผู้ดูแลแล้ว',
     awaiting_deposit: 'รอชำระมัดจำ',
     confirmed: 'ยืนยันแล้ว',
-    in_progress: 'กำลังให้บริการ',
+    in_progress: 'กำลังดูแล',
     completed: 'ดูแลเสร็จแล้ว',
     awaiting_balance: 'รอชำระยอดคงเหลือ',
     closed: 'เสร็จสมบูรณ์',
@@ -200,7 +200,7 @@ export const codes: typeof en = {
     other: 'เหตุผลอื่น',
   },
   refundStatus: {
-    open: 'กำลังดำเนินการคืนเงิน',
+    open: 'กำลังพิจารณาคืนเงิน',
     refunded: 'คืนเงินแล้ว',
     declined: 'ไม่ได้คืนเงิน',
   },

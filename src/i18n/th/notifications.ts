@@ -2,7 +2,7 @@ import type { notifications as en } from '../en/notifications';
 
 export const notifications: typeof en = {
   title: 'การแจ้งเตือน',
-  channelName: 'ข่าวการดูแลและการเตือน',
+  channelName: 'ความคืบหน้าการดูแลและการเตือน',
   filterLabel: 'แสดง',
   all: 'ทั้งหมด',
   unread: 'ยังไม่อ่าน',
@@ -15,7 +15,7 @@ export const notifications: typeof en = {
   },
   permission: {
     askTitle: 'ไม่พลาดเรื่องสำคัญ',
-    askMessage: 'อนุญาตการแจ้งเตือน เพื่อรับข่าวการดูแลและเตือนเวลากินยา',
+    askMessage: 'อนุญาตการแจ้งเตือน เพื่อติดตามการดูแลและรับการเตือนกินยา',
     allow: 'อนุญาตการแจ้งเตือน',
     blockedTitle: 'การแจ้งเตือนปิดอยู่',
     blockedMessage: 'คุณจะไม่ได้รับการแจ้งเตือนและการเตือนกินยา แต่ยังดูความคืบหน้าได้เมื่อเปิดแอป',

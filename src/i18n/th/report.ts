@@ -126,7 +126,7 @@ export const report: typeof en = {
     report_required: 'กรุณาส่งรายงานการดูแลก่อนจบงาน',
     report_before_arrival: 'ส่งรายงานได้เมื่อไปถึงบ้านแล้ว',
     report_consent_required: 'ครอบครัวยังไม่ได้ยินยอมให้เก็บข้อมูลสุขภาพ',
-    reading_impossible: 'ค่านี้เป็นไปไม่ได้ กรุณาตรวจสอบ',
+    reading_impossible: 'ค่านี้ไม่น่าจะถูกต้อง กรุณาตรวจสอบ',
     reading_unusual: 'ค่านี้ไม่ค่อยพบ กรุณาตรวจสอบ',
     appointment_not_in_future: 'กรุณาเลือกวันหลังจากวันนี้',
     reminder_not_needed: 'นัดนี้จองได้แล้ว',

@@ -36,7 +36,7 @@ export const settings: typeof en = {
   },
   account: 'บัญชีและความเป็นส่วนตัว',
   linkedAccounts: 'บัญชีที่เชื่อมไว้',
-  privacy: 'ข้อมูลส่วนบุคคล',
+  privacy: 'ความเป็นส่วนตัว',
   deleteAccount: 'ลบบัญชี',
   signOut: {
     label: 'ออกจากระบบ',

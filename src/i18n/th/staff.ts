@@ -28,7 +28,7 @@ export const staff: typeof en = {
   details: 'รายละเอียด',
   activity: 'ประวัติการแก้ไข',
   province: 'จังหวัด',
-  deletedName: 'บัญชีที่ลบแล้ว',
+  deletedName: 'ผู้ใช้ที่ลบบัญชีแล้ว',
   kilometres: '{{distance}} กม.',
   pinHint: 'วางพิกัด เช่น 13.7262, 100.5293 หรือลิงก์แผนที่',
   keyboardHint: 'กด ↑ และ ↓ เพื่อเลื่อนรายการ และกด / เพื่อค้นหา',
@@ -52,7 +52,7 @@ export const staff: typeof en = {
       returned: 'ต้องหาผู้ดูแลคนใหม่',
       slip: 'สลิปรอตรวจ งานใกล้เริ่ม',
       inactive_hospital: 'โรงพยาบาลปิดรับการจอง',
-      overdue_balance: 'ยอดคงเหลือเกินกำหนด',
+      overdue_balance: 'ยอดคงเหลือเลยกำหนด',
       license: 'ต้องต่ออายุใบอนุญาต',
     },
     actions: {
@@ -87,7 +87,7 @@ export const staff: typeof en = {
     actions: {
       health_profile_viewed: 'เปิดดูข้อมูลสุขภาพ',
       slip_approved: 'อนุมัติสลิป',
-      slip_rejected: 'ปฏิเสธสลิป',
+      slip_rejected: 'ไม่อนุมัติสลิป',
       refund_settled: 'ปิดเรื่องคืนเงิน',
       payments_exported: 'ส่งออกการชำระเงิน',
       booking_directed: 'ส่งงานให้ผู้ดูแล',

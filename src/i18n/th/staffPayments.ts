@@ -30,7 +30,7 @@ export const staffPayments: typeof en = {
     },
     approve: 'อนุมัติ',
     approved: 'อนุมัติ {{reference}} แล้ว',
-    approveReusedTitle: 'อนุมัติสลิปที่ซ้ำไหม',
+    approveReusedTitle: 'อนุมัติสลิปที่ซ้ำใช่ไหม',
     approveReusedMessage: 'สลิปนี้เคยส่งมากับการชำระเงินอื่น อนุมัติเฉพาะเมื่อรายการเดินบัญชีมียอดโอนของรายการนี้จริง',
     approveAnyway: 'ยืนยันอนุมัติ',
     reject: 'ไม่อนุมัติ พร้อมเหตุผล',
@@ -69,7 +69,7 @@ export const staffPayments: typeof en = {
     done: 'บันทึก {{reference}} และแจ้งครอบครัวแล้ว',
   },
   export: {
-    title: 'ส่งออกรายการชำระเงิน',
+    title: 'ส่งออกการชำระเงิน',
     subtitle: 'ไฟล์ CSV สำหรับ Excel',
     period: 'ช่วงเวลา',
     periods: { today: 'วันนี้', thisMonth: 'เดือนนี้', lastMonth: 'เดือนที่แล้ว', thisYear: 'ปีนี้' },

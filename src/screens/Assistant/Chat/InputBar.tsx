@@ -34,6 +34,7 @@ export function InputBar({ draft, isSending, onChangeDraft, onSend }: InputBarPr
         <TextField
           label={t('assistant.inputLabel')}
           isLabelHidden
+          isRounded
           placeholder={t('assistant.inputLabel')}
           value={draft}
           returnKeyType="send"
