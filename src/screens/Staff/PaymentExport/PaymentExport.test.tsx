@@ -14,7 +14,7 @@ it.each([
 
   fireEvent.press(screen.getByRole('button', { name: 'Download CSV' }));
 
-  await screen.findByText('The file is downloaded');
+  await screen.findByText('File downloaded');
   expect(fakeApi.listRequests(ENDPOINT)).toMatchObject([{ query: expectedRange }]);
 });
 
