@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { FormScrollView } from './FormScrollView';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ErrorNotice } from './Notice';
@@ -51,7 +52,7 @@ export function ConfirmDialog({
 
   return (
     <Dialog label={title} position="center" onClose={onCancel}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <FormScrollView contentContainerStyle={styles.content}>
         <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={52} />
         <Stack gap="xs">
           <Text variant="header" role="heading">
@@ -71,7 +72,7 @@ export function ConfirmDialog({
           />
           <Button label={cancelLabel ?? t('common.cancel')} variant="neutral" onPress={onCancel} />
         </Stack>
-      </ScrollView>
+      </FormScrollView>
     </Dialog>
   );
 }

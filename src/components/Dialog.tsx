@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReducedMotion } from '../hooks/useReducedMotion';
@@ -27,6 +27,15 @@ export function Dialog({
   const isReducedMotion = useReducedMotion();
   const isBottom = position === 'bottom';
 
+  // A multiline input has no Done key on iOS, so a tap outside it is how the keyboard is closed.
+  function handleScrimPress(): void {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else {
+      onClose();
+    }
+  }
+
   return (
     <Modal
       transparent
@@ -50,7 +59,8 @@ export function Dialog({
             aria-hidden
             accessible={false}
             tabIndex={-1}
-            onPress={onClose}
+            testID="scrim"
+            onPress={handleScrimPress}
             style={StyleSheet.absoluteFill}
           />
           <View

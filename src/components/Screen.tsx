@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConnection } from '../hooks/useConnection';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { colors, shadows, spacing, useTheme } from '../theme';
+import { FormScrollView } from './FormScrollView';
 import { OfflineBanner } from './OfflineBanner';
 import type { QueryStatus } from './QueryView';
 import { ScreenHeader } from './ScreenHeader';
@@ -31,7 +32,7 @@ interface ScreenProps {
   /** The screen's main query: enables pull to refresh, and gives the offline banner its age. */
   query?: Pick<QueryStatus, 'refetch' | 'fulfilledTimeStamp'>;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -89,10 +90,9 @@ export function Screen({
       {!isOnline && <OfflineBanner updatedAt={query?.fulfilledTimeStamp} />}
       {isHeaderPinned && headers}
       {isScrollable ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
           refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={[
             styles.scrollContent,
@@ -101,7 +101,7 @@ export function Screen({
         >
           {!isHeaderPinned && headers}
           <View style={[styles.content, contentStyle]}>{children}</View>
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <ScreenBottomInsetContext value={contentBottomInset}>
           <View style={[styles.fill, contentStyle]}>{children}</View>

@@ -10,6 +10,7 @@ import { colors, radii, spacing, useTheme } from '../theme';
 import { countCharacters } from '../utils/text';
 import { Field, controlStyles } from './Field';
 import type { FieldProps } from './Field';
+import { useKeyboardAvoidance } from './FormScrollView';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -56,6 +57,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const boxRef = useKeyboardAvoidance(isFocused);
   const { lineHeight, ...font } = theme.getFontStyle('body', 'regular');
   const characterCount = maxCharacterCount ? countCharacters(inputProps.value) : 0;
   const fieldError = maxCharacterCount && characterCount > maxCharacterCount ? 'too_long' : error;
@@ -70,6 +72,7 @@ export function TextField({
       counter={maxCharacterCount ? `${characterCount}/${maxCharacterCount}` : undefined}
     >
       <View
+        ref={boxRef}
         style={[
           controlStyles.box,
           isRounded && styles.rounded,

@@ -11,6 +11,7 @@ export * from './Countdown';
 export * from './DateField';
 export * from './EmptyState';
 export * from './Field';
+export * from './FormScrollView';
 export * from './HeroCard';
 export * from './Icon';
 export * from './IconButton';

@@ -2,7 +2,7 @@ import type { ScreenTarget } from '../api/generated';
 import type { TabName } from './tabs';
 import type { PhoneRole, StackName, StackParams } from './types';
 
-export type Destination = {
+type Destination = {
   [Name in StackName]: { name: Name; params?: StackParams[Name] };
 }[StackName];
 

@@ -7,6 +7,7 @@ import { api } from '../api/generated';
 import { i18n } from '../i18n';
 import type { PhoneServices, Services } from '../services';
 import { createEncryptedStorage } from './encryptedStorage';
+import { dropUnlinkedElderReads } from './readCacheThunks';
 import {
   createRootReducer,
   READ_CACHE_KEY,
@@ -30,7 +31,7 @@ interface StoreOptions extends RootReducerOptions {
 }
 
 function createStore({ clearAccountData, ...reducerOptions }: StoreOptions): PersistedStore {
-  const listeners = createListenerMiddleware<RootState>();
+  const listeners = createListenerMiddleware<RootState, AppDispatch>();
   listeners.startListening({
     matcher: isAccountChange,
     effect: async (_action, { dispatch }) => {
@@ -42,6 +43,12 @@ function createStore({ clearAccountData, ...reducerOptions }: StoreOptions): Per
     matcher: api.endpoints.getCurrentUser.matchFulfilled,
     effect: (action, { dispatch }) => {
       dispatch(userLoaded(action.payload));
+    },
+  });
+  listeners.startListening({
+    matcher: api.endpoints.getHome.matchFulfilled,
+    effect: (action, { dispatch, getOriginalState }) => {
+      dispatch(dropUnlinkedElderReads(getOriginalState(), action.payload));
     },
   });
   listeners.startListening({

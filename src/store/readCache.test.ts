@@ -170,3 +170,30 @@ describe('end of a session', () => {
     expect(store.getState().session).toMatchObject({ token: null, hasExpired: true });
   });
 });
+
+describe('after home is refetched', () => {
+  async function fetchHome(store, elderIds) {
+    fakeApi.respond('GET /home', { elders: elderIds.map(id => ({ id })) });
+    await store.dispatch(
+      api.endpoints.getHome.initiate({}, { forceRefetch: true, subscribe: false }),
+    );
+  }
+
+  it('lacks the reads of an elder that it no longer lists', async () => {
+    const { store } = await openStoreWithProfile();
+    await fetchHome(store, ['elder-1', 'elder-2']);
+
+    await fetchHome(store, ['elder-2']);
+
+    expect(selectProfile(store)).toBeUndefined();
+  });
+
+  it('has the reads of an elder that it still lists', async () => {
+    const { store } = await openStoreWithProfile();
+    await fetchHome(store, ['elder-1', 'elder-2']);
+
+    await fetchHome(store, ['elder-1']);
+
+    expect(selectProfile(store)).toEqual(PROFILE);
+  });
+});

@@ -1,7 +1,8 @@
-import { addTagTypes, api } from '../api/generated';
+import { addTagTypes, api, type Home } from '../api/generated';
 import type { AppThunk } from './createStore';
 import { findCacheKeys, readsDropped, type Read } from './readCache';
 import { elderDraftsDropped, expiredDraftsDropped } from './reportDraftsSlice';
+import type { RootState } from './rootReducer';
 
 /** Refetches every read that a mounted screen uses. */
 export function refetchActiveReads(): AppThunk {
@@ -25,6 +26,20 @@ export function dropElderReads(elderId: string): AppThunk {
   return dispatch => {
     dispatch(elderDraftsDropped(elderId));
     dispatch(dropReads(read => JSON.stringify([read.originalArgs, read.data]).includes(elderId)));
+  };
+}
+
+/**
+ * Deletes the reads of each elder that a home in `previousState` lists and `home` does not. It covers
+ * an `access_ended` event that was sent while the app was closed.
+ */
+export function dropUnlinkedElderReads(previousState: RootState, home: Home): AppThunk {
+  return dispatch => {
+    api.util
+      .selectCachedArgsForQuery(previousState, 'getHome')
+      .flatMap(args => api.endpoints.getHome.select(args)(previousState).data?.elders ?? [])
+      .filter(({ id }) => !home.elders.some(elder => elder.id === id))
+      .forEach(({ id }) => dispatch(dropElderReads(id)));
   };
 }
 

@@ -88,3 +88,18 @@ it('offers the ambulance number while offline', async () => {
 
   expect(services.linking.dialPhone).toHaveBeenCalledWith('1669');
 });
+
+it('disables the starter questions while offline', async () => {
+  await renderChat([], { isOnline: false });
+
+  expect(await screen.findByRole('button', { name: 'How much does it cost?' })).toBeDisabled();
+});
+
+it('hides the suggested questions while offline', async () => {
+  const { setOnline } = await renderChat([{ ...MESSAGE, suggestions: ['How do I pay?'] }]);
+  await screen.findByRole('button', { name: 'How do I pay?' });
+
+  setOnline(false);
+
+  expect(screen.queryByRole('button', { name: 'How do I pay?' })).toBeNull();
+});

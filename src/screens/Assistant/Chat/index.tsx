@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import type { AssistantMessage } from '../../../api/generated';
 import { Button, EmptyState, QueryView, Screen } from '../../../components';
+import { useConnection } from '../../../hooks/useConnection';
 import { spacing } from '../../../theme';
 import { ClearHistoryButton } from './ClearHistoryButton';
 import { Exchange } from './Exchange';
@@ -15,6 +16,7 @@ const STARTER_KEYS = ['nextJob', 'doses', 'prices', 'cancel'] as const;
 
 export function ChatScreen(): ReactElement {
   const { t } = useTranslation();
+  const { isOnline } = useConnection();
   const thread = useThread();
   const { query, messages, pendingText } = thread;
   const [draft, setDraft] = useState('');
@@ -59,7 +61,10 @@ export function ChatScreen(): ReactElement {
           data={messages}
           keyExtractor={message => message.id}
           renderItem={({ item, index }) => (
-            <Exchange message={item} onSend={index === 0 && !pendingText ? sendText : undefined} />
+            <Exchange
+              message={item}
+              onSend={index === 0 && !pendingText && isOnline ? sendText : undefined}
+            />
           )}
           ListHeaderComponent={
             pendingText ? (
@@ -89,6 +94,7 @@ export function ChatScreen(): ReactElement {
                   label={t(`assistant.starters.${key}`)}
                   variant="tinted"
                   size="compact"
+                  isDisabled={!isOnline}
                   onPress={() => sendText(t(`assistant.starters.${key}`))}
                 />
               ))}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Field, Text } from '../../../components';
+import { Field, Text, useKeyboardAvoidance } from '../../../components';
 import { colors, radii, spacing } from '../../../theme';
 import { normalizeDigits } from '../../../utils/text';
 
@@ -19,11 +19,12 @@ interface CodeInputProps {
 export function CodeInput({ value, error, isEditable, onChange }: CodeInputProps): ReactElement {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const controlRef = useKeyboardAvoidance(isFocused);
   const activeIndex = Math.min(value.length, CODE_LENGTH - 1);
 
   return (
     <Field error={error}>
-      <View>
+      <View ref={controlRef}>
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
             <View

@@ -47,7 +47,11 @@ export function HelpActions({ job, elderId }: HelpActionsProps): ReactElement {
         )}
       </ListGroup>
       {openForm === 'incident' && <IncidentSheet bookingId={job.id} onClose={closeForm} />}
-      {openForm === 'withdrawal' && <WithdrawDialog bookingId={job.id} onClose={closeForm} />}
+      <WithdrawDialog
+        bookingId={job.id}
+        isVisible={openForm === 'withdrawal'}
+        onClose={closeForm}
+      />
     </>
   );
 }

@@ -115,3 +115,14 @@ it('reports an incident', async () => {
     kind: 'fall',
   });
 });
+
+it('keeps the reason to withdraw when its dialog is closed', async () => {
+  await renderJob(createJob());
+  await pressButton('Withdraw from this job');
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'Fever');
+
+  fireEvent.press(screen.getByTestId('scrim', { includeHiddenElements: true }));
+  await pressButton('Withdraw from this job');
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Fever');
+});

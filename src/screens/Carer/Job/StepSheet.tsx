@@ -60,6 +60,7 @@ export function StepSheet({ bookingId, nextStep, onClose }: StepSheetProps): Rea
     <BottomSheet
       isVisible
       title={t(`codes.step.${step}`)}
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
       footer={
         <>

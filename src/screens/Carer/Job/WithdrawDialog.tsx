@@ -14,10 +14,16 @@ const withdrawalSchema = z.object({ reason: z.string().trim().min(1) });
 
 interface WithdrawDialogProps {
   bookingId: string;
+  isVisible: boolean;
   onClose: () => void;
 }
 
-export function WithdrawDialog({ bookingId, onClose }: WithdrawDialogProps): ReactElement {
+/** It stays mounted while hidden, so that closing it keeps the typed reason. */
+export function WithdrawDialog({
+  bookingId,
+  isVisible,
+  onClose,
+}: WithdrawDialogProps): ReactElement {
   const { t } = useTranslation();
   const openTarget = useOpenTarget();
   const { showSuccess } = useToast();
@@ -33,13 +39,14 @@ export function WithdrawDialog({ bookingId, onClose }: WithdrawDialogProps): Rea
       setFieldErrors(result.error, form);
       return;
     }
+    onClose();
     showSuccess(t('carer.withdraw.done'));
     openTarget({ screen: 'jobs' });
   });
 
   return (
     <ConfirmDialog
-      isVisible
+      isVisible={isVisible}
       isDestructive
       requiresConnection
       title={t('carer.withdraw.title')}

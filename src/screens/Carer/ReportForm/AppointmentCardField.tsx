@@ -44,6 +44,7 @@ export function AppointmentCardField({
           label={t('common.retry')}
           icon="refresh-cw"
           variant="text"
+          requiresConnection
           onPress={() => uploadPhoto(failure.image)}
         />
       )}

@@ -45,6 +45,17 @@ describe('TodayDoses', () => {
     ]);
   });
 
+  it('asks before a typed note is lost', async () => {
+    await renderToday([createDose()]);
+    await press(/Metformin/);
+    fireEvent.changeText(screen.getByLabelText('Note'), 'After lunch');
+
+    await press('Close');
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('After lunch');
+  });
+
   it('says who confirmed first', async () => {
     fakeApi.respond(CONFIRM, { items: [createTakenDose({ confirmedByName: 'Phum' })] });
     await renderToday([createDose()]);

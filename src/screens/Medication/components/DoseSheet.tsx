@@ -38,6 +38,7 @@ export function DoseSheet({
     <BottomSheet
       isVisible
       title={dose.name}
+      hasUnsavedChanges={dose.canConfirm && note.trim() !== ''}
       onClose={onClose}
       footer={
         (dose.canConfirm || dose.canUndo) && (

@@ -15,7 +15,7 @@ import { useMedicationText } from './useMedicationText';
 
 type DoseAction = DoseOutcome | 'undo';
 
-export interface DoseActions {
+interface DoseActions {
   /** Each resolves to whether the server accepted the request. */
   confirmDoses: (doses: Dose[], outcome: DoseOutcome, note?: string) => Promise<boolean>;
   undoDoses: (doses: Dose[]) => Promise<boolean>;

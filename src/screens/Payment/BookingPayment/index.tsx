@@ -60,7 +60,8 @@ export function BookingPaymentScreen({ route, navigation }: ScreenProps<'Payment
         <SlipUploadSheet
           payment={payment}
           isVisible={overlay === 'upload'}
-          onOpen={() => setOverlay('upload')}
+          // iOS cannot present one modal while it dismisses another, so an open dialog stays.
+          onOpen={() => setOverlay(current => current ?? 'upload')}
           onClose={closeOverlay}
         />
       )}

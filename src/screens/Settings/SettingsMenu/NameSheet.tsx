@@ -45,6 +45,7 @@ export function NameSheet({ displayName, onClose }: NameSheetProps): ReactElemen
     <BottomSheet
       isVisible
       title={t('settings.name.edit')}
+      hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
       footer={
         <Button

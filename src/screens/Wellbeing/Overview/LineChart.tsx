@@ -10,7 +10,7 @@ import { calculateFraction, calculateTicks } from './chartScale';
 const TICK_HEIGHT = 34;
 const MARGIN_PERCENT = 4;
 
-export interface ChartPoint {
+interface ChartPoint {
   at: string;
   /** One value for each line. */
   values: number[];
