@@ -1,7 +1,7 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { assistantMessages } from '../assistant/assistant.tables.js';
 import { sessions, signInCodes } from '../auth/auth.tables.js';
-import { bookings } from '../bookings/bookings.tables.js';
+import { bookingHistory, bookings } from '../bookings/bookings.tables.js';
 import { carers, carerTimeOff } from '../carers/carers.tables.js';
 import { elderLinks } from '../elders/elders.tables.js';
 import { files } from '../files/files.tables.js';
@@ -11,12 +11,31 @@ import { reviews } from '../reviews/reviews.tables.js';
 import { users } from '../users/users.tables.js';
 import { defineDataRule, matchColumn } from './data-rule.js';
 
+/** A slip's image names its payer. Staff still need one that awaits review or a refund. */
+function matchSettledSlipImages(userId: string): SQL {
+  return sql`${files.id} IN (
+    SELECT slips.file_id FROM slips
+    WHERE slips.uploaded_by = ${userId} AND slips.status <> 'pending' AND NOT EXISTS (
+      SELECT 1 FROM refunds WHERE refunds.payment_id = slips.payment_id AND refunds.settled_at IS NULL))`;
+}
+
+function selectPhone(userId: string): SQL {
+  return sql`(SELECT phone FROM users WHERE id = ${userId})`;
+}
+
 /** Every table that holds data about an account of any role. */
 export const ACCOUNT_DATA_RULES = [
   defineDataRule({
     table: signInCodes,
+    getCondition: userId => eq(signInCodes.phone, selectPhone(userId)),
+    exportedColumns: [],
+    erasure: 'delete',
+  }),
+  // The sessions that the number opened before it had an account, and that never registered.
+  defineDataRule({
+    table: sessions,
     getCondition: userId =>
-      sql`${signInCodes.phone} = (SELECT phone FROM users WHERE id = ${userId})`,
+      sql`${sessions.userId} IS NULL AND ${sessions.phone} = ${selectPhone(userId)}`,
     exportedColumns: [],
     erasure: 'delete',
   }),
@@ -69,6 +88,12 @@ export const ACCOUNT_DATA_RULES = [
     getCondition: userId => sql`${reviews.authorId} = ${userId} OR ${reviews.carerId} = ${userId}`,
     exportedColumns: ['stars', 'text', 'tags', 'createdAt'],
     erasure: { text: null },
+  }),
+  defineDataRule({
+    table: files,
+    getCondition: matchSettledSlipImages,
+    exportedColumns: [],
+    erasure: 'delete',
   }),
 ];
 
@@ -124,6 +149,13 @@ export const CARER_DATA_RULES = [
     getCondition: matchColumn(carerTimeOff.carerId),
     exportedColumns: ['startDate', 'endDate'],
     erasure: 'delete',
+  }),
+  defineDataRule({
+    table: bookingHistory,
+    getCondition: userId =>
+      sql`${bookingHistory.byUserId} = ${userId} AND ${bookingHistory.note} IS NOT NULL`,
+    exportedColumns: ['note', 'at'],
+    erasure: { note: null },
   }),
   defineDataRule({
     table: bookings,

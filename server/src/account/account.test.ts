@@ -2,10 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import {
+  cancelBooking,
+  createAcceptedBooking,
+  withdrawFromJob,
+} from '../../testing/booking-factories.js';
+import {
   createElder,
   createFamily,
   createJpeg,
   createRelative,
+  createStaff,
   createVerifiedCarer,
   HEALTH_PROFILE,
   insertBooking,
@@ -19,13 +25,15 @@ import {
 } from '../../testing/family-factories.js';
 import { MEDICATION_INPUT, postMedication } from '../../testing/medication-factories.js';
 import {
+  approveSlip,
   createBalance,
   createDeposit,
   createPendingSlip,
   uploadSlip,
 } from '../../testing/payment-factories.js';
 import { useTestServer } from '../../testing/test-server.js';
-import { bookings } from '../bookings/bookings.tables.js';
+import { createSession } from '../auth/sessions.service.js';
+import { bookingHistory, bookings } from '../bookings/bookings.tables.js';
 import { carers } from '../carers/carers.tables.js';
 import { elders } from '../elders/elders.tables.js';
 import { storeFile } from '../files/files.service.js';
@@ -162,6 +170,39 @@ describe('deleting an account', () => {
     expect(await listRows(elders)).toMatchObject([{ name: '', health: null }]);
   });
 
+  it('erases the image of its approved slip from a shared profile', async () => {
+    const deposit = await createDeposit(server);
+    await addRelative(server, deposit.elder);
+    await approveSlip(server, await createStaff(server), await createPendingSlip(server, deposit));
+
+    await deleteAccount(deposit.relative).expect(204);
+
+    expect(await listRows(files)).toEqual([]);
+  });
+
+  it.each([
+    ['review', () => undefined],
+    ['refund', deposit => cancelBooking(server, deposit).expect(200)],
+  ])('keeps the image of a slip that staff still have to %s', async (_name, arrange) => {
+    const deposit = await createDeposit(server);
+    await addRelative(server, deposit.elder);
+    await createPendingSlip(server, deposit);
+    await arrange(deposit);
+
+    await deleteAccount(deposit.relative).expect(204);
+
+    expect(await listRows(files)).toHaveLength(1);
+  });
+
+  it('ends a session that its number opened before registering', async () => {
+    const relative = await createRelative(server);
+    const token = await createSession(server.context, relative.phone, null);
+
+    await deleteAccount(relative);
+
+    expect((await server.request({ token }).post('/auth/signout')).status).toBe(401);
+  });
+
   it("leaves an elder's profile unclaimed, owned by the longest-linked relative", async () => {
     const { elderUser, elder } = await createClaimedElder(server);
     const daughter = await addRelative(server, elder);
@@ -191,6 +232,15 @@ describe('deleting an account', () => {
     const { carer } = await createDeposit(server);
 
     expect((await deleteAccount(carer)).body.code).toBe('carer_has_active_job');
+  });
+
+  it("erases a carer's reason for a withdrawal", async () => {
+    const job = await createAcceptedBooking(server);
+    await withdrawFromJob(server, job);
+
+    await deleteAccount(job.carer).expect(204);
+
+    expect((await listRows(bookingHistory)).filter(entry => entry.note)).toEqual([]);
   });
 
   it("erases a carer's photo, licence and location, and ends their verification", async () => {

@@ -28,6 +28,9 @@ export const sessions = pgTable(
   },
   table => [
     index('sessions_user_index').on(table.userId),
+    index('sessions_unregistered_index')
+      .on(table.phone)
+      .where(sql`${table.userId} IS NULL`),
     index('sessions_expiry_index').on(table.expiresAt),
     index('sessions_push_token_index')
       .on(table.pushToken)

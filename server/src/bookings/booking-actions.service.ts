@@ -58,7 +58,11 @@ export async function runFamilyAction(
 ): Promise<void> {
   const booking = await getBookingRow(context, user, bookingId);
   await assertFamilyAccess(context, user, booking.elderId);
-  await runBookingAction(context, user, booking, action);
+  await runBookingAction(context, user, booking, async (transaction, lockedBooking) => {
+    // The user can have been unlinked while this request waited for the locks.
+    await assertFamilyAccess(transaction, user, booking.elderId);
+    await action(transaction, lockedBooking);
+  });
 }
 
 export async function runCarerAction(

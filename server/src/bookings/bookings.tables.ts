@@ -103,7 +103,12 @@ export const bookingHistory = pgTable(
     note: encrypted<string>(),
     at: instant().notNull(),
   },
-  table => [index('booking_history_booking_index').on(table.bookingId)],
+  table => [
+    index('booking_history_booking_index').on(table.bookingId),
+    index('booking_history_note_author_index')
+      .on(table.byUserId)
+      .where(sql`${table.note} IS NOT NULL`),
+  ],
 );
 
 export const statusEvents = pgTable(

@@ -5,6 +5,7 @@ import {
   isProfileManager,
   listFamilyUserIds,
 } from '../access/access.service.js';
+import { assistantMessages } from '../assistant/assistant.tables.js';
 import type { CurrentUser } from '../auth/sessions.service.js';
 import type { Context } from '../context.js';
 import { getOnlyRow } from '../database/rows.js';
@@ -103,7 +104,7 @@ export async function leaveFamily(
   await publishElderChange(transaction, elder.id);
 }
 
-/** Deletes the link with the account's notifications about the elder, and clears its phones. */
+/** Deletes the link with the account's messages about the elder, and clears its phones. */
 export async function deleteLink(
   transaction: Transaction,
   elderId: string,
@@ -116,6 +117,9 @@ export async function deleteLink(
   await database
     .delete(notifications)
     .where(and(eq(notifications.elderId, elderId), eq(notifications.userId, userId)));
+  await database
+    .delete(assistantMessages)
+    .where(and(eq(assistantMessages.elderId, elderId), eq(assistantMessages.userId, userId)));
   await publishAccessEnded(transaction, userId, elderId);
   await publishChange(transaction, [userId], ['Elders', 'Bookings', 'Payments', 'Notifications']);
 }

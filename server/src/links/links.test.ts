@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { cancelBooking, getBooking } from '../../testing/booking-factories.js';
 import {
   createFamily,
   createRelative,
@@ -12,14 +14,25 @@ import {
   listElderIds,
   requestLinkCode,
 } from '../../testing/family-factories.js';
+import { postMedication } from '../../testing/medication-factories.js';
 import { useTestServer } from '../../testing/test-server.js';
+import { runTransaction } from '../database/transaction.js';
+import { lockElder } from '../elders/elders.service.js';
 import { publishChange, publishStatus } from '../realtime/realtime.service.js';
+import { leaveFamily } from './links.service.js';
 
 const server = useTestServer();
 
 const getFamily = (user, elder) => server.request(user).get(`/elders/${elder.id}/links`);
 const unlink = (user, elder, member = user) =>
   server.request(user).delete(`/elders/${elder.id}/links/${member.id}`);
+
+async function countWaitingLocks() {
+  const { rowCount } = await server.database.$client.query(
+    `SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`,
+  );
+  return rowCount;
+}
 
 describe('the family list', () => {
   it('offers the owner both codes and the removal of any relative', async () => {
@@ -107,6 +120,38 @@ describe('unlinking', () => {
       'last_family_member',
       undefined,
     ]);
+  });
+
+  it("leaves the elder's medicines out of the relative's later export", async () => {
+    const family = await createFamily(server);
+    await postMedication(server, family, { times: ['20:00'] });
+    const brother = await addRelative(server, family.elder);
+    const { text: reply } = await server
+      .request(brother)
+      .post('/assistant/messages')
+      .send({ id: randomUUID(), text: 'What medicines are due today?' });
+    expect(reply).toContain('Metformin');
+
+    await unlink(family.relative, family.elder, brother);
+
+    const { text } = await server.request(brother).post('/me/export').expect(200);
+    expect(text).not.toContain('Metformin');
+  });
+
+  it("refuses the relative's cancellation that was waiting for the elder's lock", async () => {
+    const family = await createFamily(server);
+    const brother = await addRelative(server, family.elder);
+    const booking = await insertBooking(server, family, { status: 'confirmed' });
+
+    const { cancellation } = await runTransaction(server.context, async transaction => {
+      await leaveFamily(transaction, await lockElder(transaction, family.elder.id), brother.id);
+      const cancellation = Promise.resolve(cancelBooking(server, { relative: brother, booking }));
+      await expect.poll(countWaitingLocks).toBe(1);
+      return { cancellation };
+    });
+
+    expect((await cancellation).status).toBe(403);
+    expect((await getBooking(server, { ...family, booking })).status).toBe('confirmed');
   });
 
   it('sends no further job event to a relative who is unlinked while watching', async () => {

@@ -81,6 +81,7 @@ export const slips = pgTable(
   },
   table => [
     index('slips_payment_index').on(table.paymentId),
+    index('slips_uploader_index').on(table.uploadedBy),
     index('slips_file_index').on(table.fileId),
     index('slips_file_hash_index').on(table.fileHash),
     index('slips_reference_index').on(table.transactionReference),
