@@ -452,9 +452,11 @@ CREATE INDEX "audit_log_carer_index" ON "audit_log" USING btree ("carer_id","id"
 CREATE INDEX "audit_log_time_index" ON "audit_log" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "audit_log_action_index" ON "audit_log" USING btree ("action","at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_unregistered_index" ON "sessions" USING btree ("phone") WHERE "sessions"."user_id" IS NULL;--> statement-breakpoint
 CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_push_token_index" ON "sessions" USING btree ("push_token") WHERE "sessions"."push_token" IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "booking_history_booking_index" ON "booking_history" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "booking_history_note_author_index" ON "booking_history" USING btree ("by_user_id") WHERE "booking_history"."note" IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "bookings_elder_index" ON "bookings" USING btree ("elder_id","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_carer_index" ON "bookings" USING btree ("carer_id","starts_at");--> statement-breakpoint
 CREATE INDEX "bookings_start_index" ON "bookings" USING btree ("starts_at","id");--> statement-breakpoint
@@ -498,6 +500,7 @@ CREATE UNIQUE INDEX "payments_current_unique" ON "payments" USING btree ("bookin
 CREATE INDEX "refunds_open_index" ON "refunds" USING btree ("created_at","id") WHERE "refunds"."settled_at" IS NULL;--> statement-breakpoint
 CREATE INDEX "refunds_settled_index" ON "refunds" USING btree ("settled_at","id") WHERE "refunds"."settled_at" IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "slips_payment_index" ON "slips" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "slips_uploader_index" ON "slips" USING btree ("uploaded_by");--> statement-breakpoint
 CREATE INDEX "slips_file_index" ON "slips" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "slips_file_hash_index" ON "slips" USING btree ("file_hash");--> statement-breakpoint
 CREATE INDEX "slips_reference_index" ON "slips" USING btree ("transaction_reference");--> statement-breakpoint

@@ -18,7 +18,7 @@ interface Cancellation {
   note?: string;
 }
 
-/** Cancels a locked booking, closes all that hangs on it, and tells the family and the carer. */
+/** Cancels a locked booking, closes its offers, reschedule and payments, and notifies both sides. */
 export async function cancelBooking(
   transaction: Transaction,
   booking: BookingRow,

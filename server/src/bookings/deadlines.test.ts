@@ -88,6 +88,29 @@ describe('an unmatched booking', () => {
   });
 });
 
+describe('a withdrawal after the start', () => {
+  it('cancels the booking at once, with a refund case', async () => {
+    const job = await createConfirmedBooking(server);
+    setThaiTime(server, '2027-11-11T08:10');
+
+    await withdrawFromJob(server, job).expect(204);
+
+    expect((await listStatusHistory(server, job)).at(-1)).toBe('cancelled');
+    expect((await getBooking(server, job)).refund.status).toBe('open');
+  });
+
+  it('offers the job to nobody, and promises the family no other carer', async () => {
+    const job = await createConfirmedBooking(server);
+    const otherCarer = await createVerifiedCarer(server);
+    setThaiTime(server, '2027-11-11T08:10');
+
+    await withdrawFromJob(server, job);
+
+    expect(await listNotificationTypes(server, otherCarer)).toEqual([]);
+    expect(JSON.stringify(await server.listPushes(job.relative))).not.toContain('another carer');
+  });
+});
+
 describe('late arrival', () => {
   it.each([
     ['has not departed', () => createConfirmedBooking(server)],

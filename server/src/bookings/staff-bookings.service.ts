@@ -156,6 +156,7 @@ export function cancelStaffBooking(
   });
 }
 
+/** A retry with the same `reason` and `adjustment` changes nothing. */
 export function endJob(
   context: Context,
   user: CurrentUser,
@@ -163,6 +164,10 @@ export function endJob(
   { reason, adjustment }: JobEnd,
 ): Promise<void> {
   return runStaffAction(context, user, bookingId, async (transaction, booking) => {
+    const { cipher } = transaction;
+    const isRetry =
+      cipher.decryptNullable(booking.endReason) === reason && booking.adjustment === adjustment;
+    if (isRetry) return;
     assertBookingStatus(booking, ['in_progress']);
     const minAdjustment = getMinAdjustment(booking);
     if (adjustment < minAdjustment) {
@@ -176,7 +181,7 @@ export function endJob(
       );
     }
     const { elderId, carerId } = booking;
-    const endReason = transaction.cipher.encrypt(reason);
+    const endReason = cipher.encrypt(reason);
     await completeJob(
       transaction,
       await updateBooking(transaction, booking, { adjustment, endReason }),

@@ -137,6 +137,18 @@ describe('ending a stuck job', () => {
     });
   });
 
+  it('accepts a retry', async () => {
+    const job = await createJobAtStep(server, 'arrived');
+    await postAsStaff(job, 'end', { reason, adjustment: -600 });
+    expect((await postAsStaff(job, 'end', { reason, adjustment: -600 })).status).toBe(204);
+  });
+
+  it('refuses a second request with another adjustment', async () => {
+    const job = await createJobAtStep(server, 'arrived');
+    await postAsStaff(job, 'end', { reason, adjustment: -600 });
+    expect((await postAsStaff(job, 'end', { reason, adjustment: -300 })).status).toBe(409);
+  });
+
   it('closes the booking when no balance remains', async () => {
     const job = await createJobAtStep(server, 'arrived');
     await postAsStaff(job, 'end', { reason, adjustment: -1050 });

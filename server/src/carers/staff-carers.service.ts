@@ -88,6 +88,13 @@ export function updateCarer(
       .set(buildProfile(context, input))
       .where(eq(carers.userId, carerId));
 
+    if (carer.kind === 'nurse' && input.kind !== 'nurse') {
+      // Staff see only a nurse's licence, so its expiry would end matching with no visible cause.
+      await database
+        .update(carers)
+        .set({ licenseNumber: null, licenseExpiresOn: null })
+        .where(eq(carers.userId, carerId));
+    }
     if (phone !== carer.phone) await endUserSessions(transaction, carerId);
     if (input.kind !== carer.kind && carer.status === 'verified') {
       await setCarerStatus(transaction, carer, 'pending', null);

@@ -95,6 +95,15 @@ describe('creating and editing', () => {
     expect(response.body.status).toBe('pending');
   });
 
+  it('removes the licence of a nurse whose kind changes, so that its expiry blocks no match', async () => {
+    const license = { licenseNumber: '5511200000', licenseExpiresOn: '2027-01-01' };
+    const nurse = await createVerifiedCarer(server, { kind: 'nurse', ...license });
+
+    const response = await sendAsStaff('put', `/${nurse.id}`, CARER_INPUT);
+
+    expect(response.body).toMatchObject({ licenseNumber: null, licenseExpiresOn: null });
+  });
+
   it('deletes the photo that a new one replaces', async () => {
     const carer = await createVerifiedCarer(server);
     const agent = server.request(await createStaff(server));

@@ -23,6 +23,7 @@ import {
 } from '../http/pagination.js';
 import { notifyFamily } from '../notifications/notify.service.js';
 import { openDeposit } from '../payments/payment-lifecycle.service.js';
+import { forwardOpenReschedule } from '../reschedules/open-reschedule.service.js';
 import { buildFreeCondition, buildLicenseCondition } from './availability.js';
 import { describeAcceptance } from './matching.notifications.js';
 import type { Offer } from './offers.schemas.js';
@@ -143,6 +144,7 @@ async function assignCarer(
     booking.elderId,
     describeAcceptance(booking, formatShortName(user.displayName), deposit),
   );
+  await forwardOpenReschedule(transaction, booking, user.id);
 }
 
 /** The first acceptance wins, and a retry changes nothing. Returns the booking's ID. */

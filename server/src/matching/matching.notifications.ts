@@ -1,7 +1,7 @@
 import { buildBookingMessage, type NotifiedBooking } from '../bookings/bookings.notifications.js';
 import type { NotificationMessage } from '../notifications/notify.service.js';
 import type { PaymentRow } from '../payments/payments.tables.js';
-import { formatDateTime } from '../time/format.js';
+import { formatBaht, formatDateTime } from '../time/format.js';
 
 export function describeOffer(booking: NotifiedBooking): NotificationMessage {
   return buildBookingMessage(booking, {
@@ -17,7 +17,7 @@ export function describeAcceptance(
   carerName: string,
   deposit: PaymentRow,
 ): NotificationMessage {
-  const amount = `฿${deposit.amount.toLocaleString('en')}`;
+  const amount = formatBaht(deposit.amount);
   const isPaid = deposit.status === 'approved' || deposit.status === 'slip_uploaded';
   return buildBookingMessage(booking, {
     type: 'carer_accepted',
@@ -59,14 +59,23 @@ export function describeNoMatch(booking: NotifiedBooking): NotificationMessage {
   });
 }
 
-export function describeReturn(booking: NotifiedBooking): NotificationMessage {
+export function describeReturn(
+  booking: NotifiedBooking,
+  isRematching: boolean,
+): NotificationMessage {
+  const nextAction = isRematching
+    ? {
+        th: 'เรากำลังหาผู้ดูแลคนใหม่ให้ มัดจำที่ชำระแล้วยังใช้ได้',
+        en: 'We are looking for another carer, and any deposit you paid carries over.',
+      }
+    : {
+        th: 'เลยเวลาเริ่มแล้ว การจองจึงถูกยกเลิก',
+        en: 'The start has passed, so the booking is cancelled.',
+      };
   return buildBookingMessage(booking, {
     type: 'carer_withdrew',
     category: 'urgent',
-    th: visit => ['ผู้ดูแลมาไม่ได้', `${visit} เรากำลังหาผู้ดูแลคนใหม่ให้ มัดจำที่ชำระแล้วยังใช้ได้`],
-    en: visit => [
-      'Your carer can no longer come',
-      `${visit}. We are looking for another carer, and any deposit you paid carries over.`,
-    ],
+    th: visit => ['ผู้ดูแลมาไม่ได้', `${visit} ${nextAction.th}`],
+    en: visit => ['Your carer can no longer come', `${visit}. ${nextAction.en}`],
   });
 }

@@ -3,7 +3,9 @@ import { changeBookingStatus, lockBooking } from '../bookings/booking-status.ser
 import { ACCEPTED_STATUSES, type ReturnReason } from '../bookings/bookings.codes.js';
 import { describeJobCancellation } from '../bookings/bookings.notifications.js';
 import { bookings, type BookingRow } from '../bookings/bookings.tables.js';
+import { cancelBooking } from '../bookings/cancellation.service.js';
 import { endCarerAccess } from '../bookings/carer-access.service.js';
+import { getMatchDeadline } from '../bookings/deadline-rules.js';
 import { acquireLock, type Transaction } from '../database/transaction.js';
 import { notifyFamily, notifyUsers } from '../notifications/notify.service.js';
 import { publishAccessEnded } from '../realtime/realtime.service.js';
@@ -49,16 +51,25 @@ export async function unassignCarer(
   return returnedBooking;
 }
 
-/** Looks for another carer for a locked booking whose carer cannot come, and tells the family. */
+/**
+ * Looks for another carer for a locked booking whose carer cannot come, and tells the family. Past
+ * the match deadline nobody could accept an offer, so it cancels the booking.
+ */
 export async function returnBooking(
   transaction: Transaction,
   booking: BookingRow,
   details: Return,
 ): Promise<void> {
   const returnedBooking = await unassignCarer(transaction, booking, details);
-  await declineOpenReschedule(transaction, booking.id);
-  await notifyFamily(transaction, booking.elderId, describeReturn(booking));
-  await offerToNextCandidate(transaction, returnedBooking);
+  const { config, clock } = transaction;
+  const isRematching = clock.now() < getMatchDeadline(config.rules, returnedBooking);
+  await notifyFamily(transaction, booking.elderId, describeReturn(booking, isRematching));
+  if (isRematching) {
+    await declineOpenReschedule(transaction, booking.id);
+    await offerToNextCandidate(transaction, returnedBooking);
+  } else {
+    await cancelBooking(transaction, returnedBooking, { reason: 'no_match', byUserId: null });
+  }
 }
 
 /**

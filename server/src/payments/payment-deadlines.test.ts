@@ -101,6 +101,17 @@ describe('an unpaid deposit', () => {
     });
   });
 
+  it('is no longer payable once its booking is past the match deadline, when no job has run', async () => {
+    const returned = { status: 'pending_match', carerId: null, returnReason: 'carer_withdrew' };
+    const deposit = await createDeposit(server, returned);
+    server.clock.set(deposit.booking.startsAt);
+
+    expect(await getPayments(server, deposit)).toMatchObject({
+      booking: { status: 'cancelled' },
+      current: { qrPayload: null, canUploadSlip: false },
+    });
+  });
+
   it('gets one reminder, 2 hours before the deadline', async () => {
     const { relative } = await createDeposit(server);
     await runJobsAt('09T06:59');

@@ -4,6 +4,7 @@ import type { CurrentUser } from '../auth/sessions.service.js';
 import { BOOKING_TRANSITIONS } from '../bookings/booking-status.service.js';
 import { bookings } from '../bookings/bookings.tables.js';
 import { cancelExpiredBooking } from '../bookings/cancellation.service.js';
+import { getExpiryReason } from '../bookings/deadline-rules.js';
 import type { Context } from '../context.js';
 import { definePreparedQuery } from '../database/prepared-query.js';
 import { elderLinks, elders } from '../elders/elders.tables.js';
@@ -17,13 +18,7 @@ import {
 } from '../http/pagination.js';
 import { users } from '../users/users.tables.js';
 import { decryptSlip, PAYMENT_BOOKING_COLUMNS, SLIP_COLUMNS } from './payment-columns.js';
-import {
-  calculateBalance,
-  canCancelPayment,
-  getDepositExpiryReason,
-  getReceiptNumber,
-  isOpen,
-} from './payment-rules.js';
+import { calculateBalance, canCancelPayment, getReceiptNumber, isOpen } from './payment-rules.js';
 import { findRefundSummary, summarizePayment, summarizeRefund } from './payment-summary.service.js';
 import type {
   BookingPayments,
@@ -37,7 +32,10 @@ import { createPromptPayPayload } from './promptpay.js';
 
 const getBookingPaymentsQuery = definePreparedQuery(database =>
   database
-    .select({ booking: PAYMENT_BOOKING_COLUMNS, payment: payments })
+    .select({
+      booking: { ...PAYMENT_BOOKING_COLUMNS, returnReason: bookings.returnReason },
+      payment: payments,
+    })
     .from(bookings)
     .innerJoin(elders, eq(elders.id, bookings.elderId))
     .leftJoin(payments, eq(payments.bookingId, bookings.id))
@@ -69,7 +67,7 @@ export async function getBookingPayments(
   await assertFamilyAccess(context, user, booking.elderId);
 
   const paymentRows = rows.flatMap(row => row.payment ?? []);
-  if (paymentRows.some(row => getDepositExpiryReason(config.rules, row, booking, clock.now()))) {
+  if (paymentRows.some(row => getExpiryReason(config.rules, booking, row, clock.now()))) {
     await cancelExpiredBooking(context, bookingId);
     return getBookingPayments(context, user, bookingId);
   }

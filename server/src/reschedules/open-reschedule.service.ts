@@ -1,8 +1,15 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import type { NotifiedBooking } from '../bookings/bookings.notifications.js';
 import type { Transaction } from '../database/transaction.js';
+import { notifyUsers } from '../notifications/notify.service.js';
+import { describeRescheduleRequest } from './reschedules.notifications.js';
 import { reschedules } from './reschedules.tables.js';
 
-// Both functions expect the caller to hold `lockBooking`, and do nothing without an open request.
+// Each export expects the caller to hold `lockBooking`, and does nothing without an open request.
+
+function buildOpenCondition(bookingId: string): SQL | undefined {
+  return and(eq(reschedules.bookingId, bookingId), isNull(reschedules.closedAt));
+}
 
 export async function closeOpenReschedule(
   { database, clock }: Transaction,
@@ -12,7 +19,7 @@ export async function closeOpenReschedule(
   await database
     .update(reschedules)
     .set({ status, closedAt: clock.now() })
-    .where(and(eq(reschedules.bookingId, bookingId), isNull(reschedules.closedAt)));
+    .where(buildOpenCondition(bookingId));
 }
 
 /** Hands the open request back to the family, who keep the old time or choose a new match. */
@@ -23,5 +30,24 @@ export async function declineOpenReschedule(
   await database
     .update(reschedules)
     .set({ status: 'declined' })
-    .where(and(eq(reschedules.bookingId, bookingId), isNull(reschedules.closedAt)));
+    .where(buildOpenCondition(bookingId));
+}
+
+/** Asks `carerId`, who has just accepted the old time, about the request of a returned booking. */
+export async function forwardOpenReschedule(
+  transaction: Transaction,
+  booking: NotifiedBooking,
+  carerId: string,
+): Promise<void> {
+  const [reschedule] = await transaction.database
+    .update(reschedules)
+    .set({ status: 'pending' })
+    .where(buildOpenCondition(booking.id))
+    .returning();
+  if (!reschedule) return;
+  await notifyUsers(
+    transaction,
+    [carerId],
+    describeRescheduleRequest(booking, reschedule.startsAt),
+  );
 }

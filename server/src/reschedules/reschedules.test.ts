@@ -104,6 +104,17 @@ describe('a request', () => {
     await withdrawFromJob(server, job);
     expect((await getBooking(server, job)).reschedule.status).toBe('declined');
   });
+
+  it('goes to the next carer who accepts the old time', async () => {
+    const job = await createRequest();
+    const nextCarer = await createVerifiedCarer(server);
+    await withdrawFromJob(server, job);
+
+    await answerOffer(server, nextCarer, 'accept');
+
+    expect((await getBooking(server, job)).reschedule.status).toBe('pending');
+    expect(await listNotificationTypes(server, nextCarer)).toContain('reschedule_requested');
+  });
 });
 
 describe("the carer's acceptance", () => {
