@@ -39,12 +39,18 @@ beforeEach(async () => {
 });
 afterEach(async () => {
   cleanup();
+  const runningQueries = openStores.flatMap(({ store }) =>
+    store.dispatch(api.util.getRunningQueriesThunk()),
+  );
   for (const { store, persistor } of openStores.splice(0)) {
     store.dispatch(api.util.resetApiState());
     persistor.pause();
     await persistor.flush();
   }
   await fakeApi.stop();
+  // A query that fails now notifies the store on the next frame, which must precede Jest's teardown.
+  await Promise.all(runningQueries);
+  await new Promise(requestAnimationFrame);
 });
 
 interface RenderOptions {
