@@ -29,7 +29,11 @@ import { stepRoutes } from './steps/steps.routes.js';
 import { userRoutes } from './users/users.routes.js';
 import { wellbeingRoutes } from './wellbeing/wellbeing.routes.js';
 
+// Express tries routes in order, so the most requested come first. A literal path must precede a
+// parameterised one that also matches it.
 export const routes: Route[] = [
+  ...bookingRoutes,
+  ...homeRoutes,
   ...healthRoutes,
   ...authRoutes,
   ...userRoutes,
@@ -41,8 +45,6 @@ export const routes: Route[] = [
   ...auditRoutes,
   ...elderRoutes,
   ...linkRoutes,
-  ...homeRoutes,
-  ...bookingRoutes,
   ...matchingRoutes,
   ...stepRoutes,
   ...rescheduleRoutes,
@@ -59,5 +61,4 @@ export const routes: Route[] = [
   ...incidentRoutes,
   ...carerAccountRoutes,
   ...assistantRoutes,
-  // Express matches in order: list a literal path before a parameterised one that also matches it.
 ];

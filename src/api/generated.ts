@@ -1,20 +1,20 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "Bookings",
+  "Payments",
+  "Elders",
+  "Doses",
+  "Notifications",
   "Health",
   "Auth",
   "Me",
-  "Notifications",
   "Files",
   "Hospitals",
-  "Bookings",
   "Attention",
   "Carers",
-  "Payments",
   "Refunds",
   "Audit",
-  "Elders",
   "Links",
-  "Doses",
   "Medications",
   "MedicationWarnings",
   "Reports",
@@ -27,6 +27,102 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      getBooking: build.query<GetBookingApiResponse, GetBookingApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}`,
+        }),
+        providesTags: ["Bookings"],
+      }),
+      listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
+        query: (queryArg) => ({
+          url: `/bookings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            scope: queryArg.scope,
+            elderId: queryArg.elderId,
+          },
+        }),
+        providesTags: ["Bookings"],
+      }),
+      createBooking: build.mutation<
+        CreateBookingApiResponse,
+        CreateBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings`,
+          method: "POST",
+          body: queryArg.newBooking,
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      getBookingOptions: build.query<
+        GetBookingOptionsApiResponse,
+        GetBookingOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/booking-options`,
+          params: {
+            elderId: queryArg.elderId,
+            date: queryArg.date,
+            bookingId: queryArg.bookingId,
+          },
+        }),
+        providesTags: ["Bookings"],
+      }),
+      getBookingQuote: build.query<
+        GetBookingQuoteApiResponse,
+        GetBookingQuoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/booking-quote`,
+          params: {
+            elderId: queryArg.elderId,
+            service: queryArg.service,
+            date: queryArg.date,
+            slot: queryArg.slot,
+            appointmentTime: queryArg.appointmentTime,
+            carerKind: queryArg.carerKind,
+          },
+        }),
+        providesTags: [],
+      }),
+      changeBookingMatching: build.mutation<
+        ChangeBookingMatchingApiResponse,
+        ChangeBookingMatchingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/matching`,
+          method: "PUT",
+          body: queryArg.matchingChange,
+        }),
+        invalidatesTags: ["Bookings"],
+      }),
+      cancelBooking: build.mutation<
+        CancelBookingApiResponse,
+        CancelBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Bookings", "Payments"],
+      }),
+      getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+        query: (queryArg) => ({
+          url: `/home`,
+          params: {
+            elderId: queryArg.elderId,
+          },
+        }),
+        providesTags: [
+          "Elders",
+          "Bookings",
+          "Payments",
+          "Doses",
+          "Notifications",
+        ],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["Health"],
@@ -482,102 +578,6 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ["Links", "Elders", "Bookings", "Payments"],
-      }),
-      getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
-        query: (queryArg) => ({
-          url: `/home`,
-          params: {
-            elderId: queryArg.elderId,
-          },
-        }),
-        providesTags: [
-          "Elders",
-          "Bookings",
-          "Payments",
-          "Doses",
-          "Notifications",
-        ],
-      }),
-      getBooking: build.query<GetBookingApiResponse, GetBookingApiArg>({
-        query: (queryArg) => ({
-          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}`,
-        }),
-        providesTags: ["Bookings"],
-      }),
-      listBookings: build.query<ListBookingsApiResponse, ListBookingsApiArg>({
-        query: (queryArg) => ({
-          url: `/bookings`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-            scope: queryArg.scope,
-            elderId: queryArg.elderId,
-          },
-        }),
-        providesTags: ["Bookings"],
-      }),
-      createBooking: build.mutation<
-        CreateBookingApiResponse,
-        CreateBookingApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/bookings`,
-          method: "POST",
-          body: queryArg.newBooking,
-        }),
-        invalidatesTags: ["Bookings"],
-      }),
-      getBookingOptions: build.query<
-        GetBookingOptionsApiResponse,
-        GetBookingOptionsApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/booking-options`,
-          params: {
-            elderId: queryArg.elderId,
-            date: queryArg.date,
-            bookingId: queryArg.bookingId,
-          },
-        }),
-        providesTags: ["Bookings"],
-      }),
-      getBookingQuote: build.query<
-        GetBookingQuoteApiResponse,
-        GetBookingQuoteApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/booking-quote`,
-          params: {
-            elderId: queryArg.elderId,
-            service: queryArg.service,
-            date: queryArg.date,
-            slot: queryArg.slot,
-            appointmentTime: queryArg.appointmentTime,
-            carerKind: queryArg.carerKind,
-          },
-        }),
-        providesTags: [],
-      }),
-      changeBookingMatching: build.mutation<
-        ChangeBookingMatchingApiResponse,
-        ChangeBookingMatchingApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/matching`,
-          method: "PUT",
-          body: queryArg.matchingChange,
-        }),
-        invalidatesTags: ["Bookings"],
-      }),
-      cancelBooking: build.mutation<
-        CancelBookingApiResponse,
-        CancelBookingApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/bookings/${encodeURIComponent(String(queryArg.bookingId))}/cancel`,
-          method: "POST",
-        }),
-        invalidatesTags: ["Bookings", "Payments"],
       }),
       searchCarers: build.query<SearchCarersApiResponse, SearchCarersApiArg>({
         query: (queryArg) => ({
@@ -1310,6 +1310,52 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type GetBookingApiResponse = /** status 200 OK */ Booking;
+export type GetBookingApiArg = {
+  bookingId: string;
+};
+export type ListBookingsApiResponse = /** status 200 OK */ {
+  items: BookingSummary[];
+  nextCursor: string | null;
+};
+export type ListBookingsApiArg = {
+  cursor?: string;
+  limit?: number;
+  scope: "upcoming" | "past";
+  elderId?: string;
+};
+export type CreateBookingApiResponse = /** status 200 OK */ Booking;
+export type CreateBookingApiArg = {
+  newBooking: NewBooking;
+};
+export type GetBookingOptionsApiResponse = /** status 200 OK */ BookingOptions;
+export type GetBookingOptionsApiArg = {
+  elderId?: string;
+  date?: string;
+  bookingId?: string;
+};
+export type GetBookingQuoteApiResponse = /** status 200 OK */ Quote;
+export type GetBookingQuoteApiArg = {
+  elderId: string;
+  service: Service;
+  date: string;
+  slot?: Slot;
+  appointmentTime?: string;
+  carerKind: CarerKind;
+};
+export type ChangeBookingMatchingApiResponse = /** status 200 OK */ Booking;
+export type ChangeBookingMatchingApiArg = {
+  bookingId: string;
+  matchingChange: MatchingChange;
+};
+export type CancelBookingApiResponse = /** status 200 OK */ Booking;
+export type CancelBookingApiArg = {
+  bookingId: string;
+};
+export type GetHomeApiResponse = /** status 200 OK */ Home;
+export type GetHomeApiArg = {
+  elderId?: string;
+};
 export type GetHealthApiResponse = /** status 200 OK */ {
   status: "ok";
 };
@@ -1600,52 +1646,6 @@ export type RedeemLinkCodeApiArg = {
     code: string;
     consent?: NewConsent;
   };
-};
-export type GetHomeApiResponse = /** status 200 OK */ Home;
-export type GetHomeApiArg = {
-  elderId?: string;
-};
-export type GetBookingApiResponse = /** status 200 OK */ Booking;
-export type GetBookingApiArg = {
-  bookingId: string;
-};
-export type ListBookingsApiResponse = /** status 200 OK */ {
-  items: BookingSummary[];
-  nextCursor: string | null;
-};
-export type ListBookingsApiArg = {
-  cursor?: string;
-  limit?: number;
-  scope: "upcoming" | "past";
-  elderId?: string;
-};
-export type CreateBookingApiResponse = /** status 200 OK */ Booking;
-export type CreateBookingApiArg = {
-  newBooking: NewBooking;
-};
-export type GetBookingOptionsApiResponse = /** status 200 OK */ BookingOptions;
-export type GetBookingOptionsApiArg = {
-  elderId?: string;
-  date?: string;
-  bookingId?: string;
-};
-export type GetBookingQuoteApiResponse = /** status 200 OK */ Quote;
-export type GetBookingQuoteApiArg = {
-  elderId: string;
-  service: Service;
-  date: string;
-  slot?: Slot;
-  appointmentTime?: string;
-  carerKind: CarerKind;
-};
-export type ChangeBookingMatchingApiResponse = /** status 200 OK */ Booking;
-export type ChangeBookingMatchingApiArg = {
-  bookingId: string;
-  matchingChange: MatchingChange;
-};
-export type CancelBookingApiResponse = /** status 200 OK */ Booking;
-export type CancelBookingApiArg = {
-  bookingId: string;
 };
 export type SearchCarersApiResponse = /** status 200 OK */ CarerMatchPage;
 export type SearchCarersApiArg = {
@@ -2059,6 +2059,186 @@ export type ListAssistantMessagesApiArg = {
 };
 export type ClearAssistantMessagesApiResponse = unknown;
 export type ClearAssistantMessagesApiArg = void;
+export type BookingStatus =
+  | "pending_match"
+  | "matched"
+  | "awaiting_deposit"
+  | "confirmed"
+  | "in_progress"
+  | "completed"
+  | "awaiting_balance"
+  | "closed"
+  | "cancelled";
+export type Service = "home_care" | "escort";
+export type Slot = "morning" | "afternoon" | "evening" | "full_day";
+export type BookingHospital = {
+  id: string;
+  nameTh: string;
+  nameEn: string | null;
+  active: boolean;
+};
+export type Department =
+  | "internal_medicine"
+  | "cardiology"
+  | "surgery"
+  | "orthopedics"
+  | "eye"
+  | "ear_nose_throat"
+  | "neurology"
+  | "oncology"
+  | "family_medicine"
+  | "physiotherapy"
+  | "dentistry"
+  | "psychiatry"
+  | "dialysis"
+  | "other";
+export type Step =
+  | "departed"
+  | "arrived"
+  | "registered"
+  | "seeing_doctor"
+  | "medicine"
+  | "returning"
+  | "home"
+  | "done";
+export type CancelReason =
+  "family" | "staff" | "no_match" | "deposit_unpaid" | "slip_unreviewed";
+export type Reschedule = {
+  id: string;
+  status: "pending" | "declined";
+  date: string;
+  slot: Slot | null;
+  appointmentTime: string | null;
+  startsAt: string;
+  endsAt: string;
+};
+export type NamedPerson = {
+  id: string;
+  name: string;
+};
+export type CarerKind = "carer" | "nursing_assistant" | "nurse";
+export type BookingCarer = {
+  id: string;
+  name: string;
+  kind: CarerKind;
+  photoFileId: string | null;
+  phone: string | null;
+  ratingAverage: number;
+  ratingCount: number;
+};
+export type ReturnReason =
+  "carer_withdrew" | "carer_unavailable" | "rescheduled";
+export type Matching = {
+  state: "searching" | "offered" | "choice_needed";
+  chosenCarer: NamedPerson | null;
+  openOfferCount: number;
+  nextOfferAt: string | null;
+  isDelayed: boolean;
+  cancelsAt: string;
+  returnReason: ReturnReason | null;
+};
+export type PaymentPart = "deposit" | "balance";
+export type PaymentStatus =
+  "awaiting" | "slip_uploaded" | "approved" | "rejected" | "cancelled";
+export type PaymentSummary = {
+  id: string;
+  part: PaymentPart;
+  amount: number;
+  status: PaymentStatus;
+  dueAt: string | null;
+  isOverdue: boolean;
+  approvedAt: string | null;
+};
+export type BookingActions = {
+  canCancel: boolean;
+  canRematch: boolean;
+  canReschedule: boolean;
+  canPay: boolean;
+  canReview: boolean;
+};
+export type Trait = "overnight" | "own_vehicle" | "pet_friendly" | "vaccinated";
+export type SpokenLanguage =
+  | "thai"
+  | "english"
+  | "isan"
+  | "northern_thai"
+  | "southern_thai"
+  | "chinese"
+  | "malay"
+  | "burmese"
+  | "khmer";
+export type StepOutcome = "done" | "not_needed";
+export type TimelineStep = {
+  step: Step;
+  outcome: StepOutcome | null;
+  at: string | null;
+  note: string | null;
+};
+export type RefundStatus = "open" | "refunded" | "declined";
+export type RefundSummary = {
+  id: string;
+  status: RefundStatus;
+  amount: number | null;
+  transferReference: string | null;
+  note: string | null;
+  createdAt: string;
+  settledAt: string | null;
+};
+export type ReviewTag =
+  | "punctual"
+  | "gentle"
+  | "attentive"
+  | "skilled"
+  | "good_communication"
+  | "friendly"
+  | "clean"
+  | "would_book_again";
+export type Booking = {
+  id: string;
+  reference: string;
+  status: BookingStatus;
+  service: Service;
+  date: string;
+  slot: Slot | null;
+  appointmentTime: string | null;
+  startsAt: string;
+  endsAt: string;
+  hospital: BookingHospital | null;
+  department: Department | null;
+  price: number;
+  currentStep: Step | null;
+  currentStepAt: string | null;
+  recordedStepCount: number;
+  stepCount: number;
+  isLate: boolean;
+  hasReport: boolean;
+  cancelReason: CancelReason | null;
+  reschedule: Reschedule | null;
+  elder: NamedPerson;
+  carerKind: CarerKind;
+  carer: BookingCarer | null;
+  matching: Matching | null;
+  openPayment: PaymentSummary | null;
+  actions: BookingActions;
+  traits: Trait[];
+  languages: SpokenLanguage[];
+  deposit: number;
+  adjustment: number;
+  balance: number;
+  endReason: string | null;
+  steps: TimelineStep[];
+  payments: PaymentSummary[];
+  refund: RefundSummary | null;
+  cancellationOpensRefund: boolean;
+  review: {
+    stars: number;
+    text: string | null;
+    tags: ReviewTag[];
+  } | null;
+  bookedByName: string;
+  cancelledByName: string | null;
+  createdAt: string;
+};
 export type ErrorCode =
   | "invalid_input"
   | "malformed_request"
@@ -2181,6 +2361,136 @@ export type ErrorBody = {
   details?: {
     [key: string]: string | number;
   };
+};
+export type BookingSummary = {
+  id: string;
+  reference: string;
+  status: BookingStatus;
+  service: Service;
+  date: string;
+  slot: Slot | null;
+  appointmentTime: string | null;
+  startsAt: string;
+  endsAt: string;
+  hospital: BookingHospital | null;
+  department: Department | null;
+  price: number;
+  currentStep: Step | null;
+  currentStepAt: string | null;
+  recordedStepCount: number;
+  stepCount: number;
+  isLate: boolean;
+  hasReport: boolean;
+  cancelReason: CancelReason | null;
+  reschedule: Reschedule | null;
+  elder: NamedPerson;
+  carerKind: CarerKind;
+  carer: BookingCarer | null;
+  matching: Matching | null;
+  openPayment: PaymentSummary | null;
+  actions: BookingActions;
+};
+export type NewBooking = {
+  id: string;
+  elderId: string;
+  service: Service;
+  date: string;
+  slot?: Slot;
+  appointmentTime?: string;
+  carerKind: CarerKind;
+  hospitalId?: string;
+  department?: Department;
+  traits?: Trait[];
+  languages?: SpokenLanguage[];
+  carerId?: string;
+  expectedPrice: number;
+};
+export type SlotOption = {
+  slot: Slot;
+  startTime: string;
+  endTime: string;
+  unavailableReason: ("too_soon" | "too_far" | "overlap") | null;
+};
+export type PriceOption = {
+  service: Service;
+  slot: Slot | null;
+  carerKind: CarerKind;
+  price: number;
+  deposit: number;
+};
+export type BookingOptions = {
+  minDate: string;
+  maxDate: string;
+  earliestAppointmentAt: string;
+  latestAppointmentAt: string;
+  slots: SlotOption[];
+  prices: PriceOption[];
+  minLeadHours: number;
+  maxLeadDays: number;
+  escortLeadHours: number;
+  escortDurationHours: number;
+  depositPercent: number;
+  depositDueHours: number;
+  reviewMaxCharacters: number;
+};
+export type Quote = {
+  startsAt: string;
+  endsAt: string;
+  rate: number;
+  blockCount: number;
+  travelFee: number;
+  price: number;
+  deposit: number;
+  balance: number;
+};
+export type MatchingChange = {
+  carerId?: string;
+  traits?: Trait[];
+  languages?: SpokenLanguage[];
+};
+export type ElderSummary = {
+  id: string;
+  name: string;
+};
+export type MealTiming = "before_food" | "with_food" | "after_food";
+export type DoseStatus = "pending" | "taken" | "taken_late" | "missed";
+export type DoseLog = {
+  confirmedByName: string;
+  isOwn: boolean;
+  confirmedAt: string;
+  note: string | null;
+};
+export type Dose = {
+  medicationId: string;
+  scheduledAt: string;
+  name: string;
+  dose: string;
+  mealTiming: MealTiming | null;
+  notes: string;
+  photoFileId: string | null;
+  status: DoseStatus;
+  log: DoseLog | null;
+  opensAt: string;
+  dueUntil: string;
+  canConfirm: boolean;
+  canMarkMissed: boolean;
+  canUndo: boolean;
+};
+export type DayDoses = {
+  date: string;
+  doses: Dose[];
+  refreshAt: string | null;
+  presentCarerName: string | null;
+};
+export type ElderDay = {
+  elder: ElderSummary;
+  nextBooking: BookingSummary | null;
+  dayDoses: DayDoses;
+};
+export type Home = {
+  elders: ElderSummary[];
+  selected: ElderDay | null;
+  unreadCount: number;
 };
 export type Role = "relative" | "elder" | "carer" | "staff";
 export type Language = "th" | "en";
@@ -2389,7 +2699,6 @@ export type ImportReport = {
   problems: ImportProblem[];
 };
 export type ImportEncoding = "utf-8" | "windows-874";
-export type CarerKind = "carer" | "nursing_assistant" | "nurse";
 export type CarerStatus = "pending" | "verified" | "rejected" | "suspended";
 export type StaffCarerSummary = {
   id: string;
@@ -2413,17 +2722,6 @@ export type Specialty =
   | "palliative"
   | "parkinsons"
   | "companionship";
-export type Trait = "overnight" | "own_vehicle" | "pet_friendly" | "vaccinated";
-export type SpokenLanguage =
-  | "thai"
-  | "english"
-  | "isan"
-  | "northern_thai"
-  | "southern_thai"
-  | "chinese"
-  | "malay"
-  | "burmese"
-  | "khmer";
 export type StaffCarer = {
   id: string;
   displayName: string;
@@ -2479,7 +2777,6 @@ export type AttentionKind =
   | "inactive_hospital"
   | "overdue_balance"
   | "license";
-export type Service = "home_care" | "escort";
 export type AttentionItem = {
   kind: AttentionKind;
   id: string;
@@ -2547,10 +2844,6 @@ export type AuditEntry = {
   details: {
     [key: string]: string | number;
   } | null;
-};
-export type ElderSummary = {
-  id: string;
-  name: string;
 };
 export type Sex = "female" | "male" | "other";
 export type Condition =
@@ -2671,299 +2964,6 @@ export type LinkCode = {
   code: string;
   issuedAt: string;
   expiresAt: string;
-};
-export type BookingStatus =
-  | "pending_match"
-  | "matched"
-  | "awaiting_deposit"
-  | "confirmed"
-  | "in_progress"
-  | "completed"
-  | "awaiting_balance"
-  | "closed"
-  | "cancelled";
-export type Slot = "morning" | "afternoon" | "evening" | "full_day";
-export type BookingHospital = {
-  id: string;
-  nameTh: string;
-  nameEn: string | null;
-  active: boolean;
-};
-export type Department =
-  | "internal_medicine"
-  | "cardiology"
-  | "surgery"
-  | "orthopedics"
-  | "eye"
-  | "ear_nose_throat"
-  | "neurology"
-  | "oncology"
-  | "family_medicine"
-  | "physiotherapy"
-  | "dentistry"
-  | "psychiatry"
-  | "dialysis"
-  | "other";
-export type Step =
-  | "departed"
-  | "arrived"
-  | "registered"
-  | "seeing_doctor"
-  | "medicine"
-  | "returning"
-  | "home"
-  | "done";
-export type CancelReason =
-  "family" | "staff" | "no_match" | "deposit_unpaid" | "slip_unreviewed";
-export type Reschedule = {
-  id: string;
-  status: "pending" | "declined";
-  date: string;
-  slot: Slot | null;
-  appointmentTime: string | null;
-  startsAt: string;
-  endsAt: string;
-};
-export type NamedPerson = {
-  id: string;
-  name: string;
-};
-export type BookingCarer = {
-  id: string;
-  name: string;
-  kind: CarerKind;
-  photoFileId: string | null;
-  phone: string | null;
-  ratingAverage: number;
-  ratingCount: number;
-};
-export type ReturnReason =
-  "carer_withdrew" | "carer_unavailable" | "rescheduled";
-export type Matching = {
-  state: "searching" | "offered" | "choice_needed";
-  chosenCarer: NamedPerson | null;
-  openOfferCount: number;
-  nextOfferAt: string | null;
-  isDelayed: boolean;
-  cancelsAt: string;
-  returnReason: ReturnReason | null;
-};
-export type PaymentPart = "deposit" | "balance";
-export type PaymentStatus =
-  "awaiting" | "slip_uploaded" | "approved" | "rejected" | "cancelled";
-export type PaymentSummary = {
-  id: string;
-  part: PaymentPart;
-  amount: number;
-  status: PaymentStatus;
-  dueAt: string | null;
-  isOverdue: boolean;
-  approvedAt: string | null;
-};
-export type BookingActions = {
-  canCancel: boolean;
-  canRematch: boolean;
-  canReschedule: boolean;
-  canPay: boolean;
-  canReview: boolean;
-};
-export type BookingSummary = {
-  id: string;
-  reference: string;
-  status: BookingStatus;
-  service: Service;
-  date: string;
-  slot: Slot | null;
-  appointmentTime: string | null;
-  startsAt: string;
-  endsAt: string;
-  hospital: BookingHospital | null;
-  department: Department | null;
-  price: number;
-  currentStep: Step | null;
-  currentStepAt: string | null;
-  recordedStepCount: number;
-  stepCount: number;
-  isLate: boolean;
-  hasReport: boolean;
-  cancelReason: CancelReason | null;
-  reschedule: Reschedule | null;
-  elder: NamedPerson;
-  carerKind: CarerKind;
-  carer: BookingCarer | null;
-  matching: Matching | null;
-  openPayment: PaymentSummary | null;
-  actions: BookingActions;
-};
-export type MealTiming = "before_food" | "with_food" | "after_food";
-export type DoseStatus = "pending" | "taken" | "taken_late" | "missed";
-export type DoseLog = {
-  confirmedByName: string;
-  isOwn: boolean;
-  confirmedAt: string;
-  note: string | null;
-};
-export type Dose = {
-  medicationId: string;
-  scheduledAt: string;
-  name: string;
-  dose: string;
-  mealTiming: MealTiming | null;
-  notes: string;
-  photoFileId: string | null;
-  status: DoseStatus;
-  log: DoseLog | null;
-  opensAt: string;
-  dueUntil: string;
-  canConfirm: boolean;
-  canMarkMissed: boolean;
-  canUndo: boolean;
-};
-export type DayDoses = {
-  date: string;
-  doses: Dose[];
-  refreshAt: string | null;
-  presentCarerName: string | null;
-};
-export type ElderDay = {
-  elder: ElderSummary;
-  nextBooking: BookingSummary | null;
-  dayDoses: DayDoses;
-};
-export type Home = {
-  elders: ElderSummary[];
-  selected: ElderDay | null;
-  unreadCount: number;
-};
-export type StepOutcome = "done" | "not_needed";
-export type TimelineStep = {
-  step: Step;
-  outcome: StepOutcome | null;
-  at: string | null;
-  note: string | null;
-};
-export type RefundStatus = "open" | "refunded" | "declined";
-export type RefundSummary = {
-  id: string;
-  status: RefundStatus;
-  amount: number | null;
-  transferReference: string | null;
-  note: string | null;
-  createdAt: string;
-  settledAt: string | null;
-};
-export type ReviewTag =
-  | "punctual"
-  | "gentle"
-  | "attentive"
-  | "skilled"
-  | "good_communication"
-  | "friendly"
-  | "clean"
-  | "would_book_again";
-export type Booking = {
-  id: string;
-  reference: string;
-  status: BookingStatus;
-  service: Service;
-  date: string;
-  slot: Slot | null;
-  appointmentTime: string | null;
-  startsAt: string;
-  endsAt: string;
-  hospital: BookingHospital | null;
-  department: Department | null;
-  price: number;
-  currentStep: Step | null;
-  currentStepAt: string | null;
-  recordedStepCount: number;
-  stepCount: number;
-  isLate: boolean;
-  hasReport: boolean;
-  cancelReason: CancelReason | null;
-  reschedule: Reschedule | null;
-  elder: NamedPerson;
-  carerKind: CarerKind;
-  carer: BookingCarer | null;
-  matching: Matching | null;
-  openPayment: PaymentSummary | null;
-  actions: BookingActions;
-  traits: Trait[];
-  languages: SpokenLanguage[];
-  deposit: number;
-  adjustment: number;
-  balance: number;
-  endReason: string | null;
-  steps: TimelineStep[];
-  payments: PaymentSummary[];
-  refund: RefundSummary | null;
-  cancellationOpensRefund: boolean;
-  review: {
-    stars: number;
-    text: string | null;
-    tags: ReviewTag[];
-  } | null;
-  bookedByName: string;
-  cancelledByName: string | null;
-  createdAt: string;
-};
-export type NewBooking = {
-  id: string;
-  elderId: string;
-  service: Service;
-  date: string;
-  slot?: Slot;
-  appointmentTime?: string;
-  carerKind: CarerKind;
-  hospitalId?: string;
-  department?: Department;
-  traits?: Trait[];
-  languages?: SpokenLanguage[];
-  carerId?: string;
-  expectedPrice: number;
-};
-export type SlotOption = {
-  slot: Slot;
-  startTime: string;
-  endTime: string;
-  unavailableReason: ("too_soon" | "too_far" | "overlap") | null;
-};
-export type PriceOption = {
-  service: Service;
-  slot: Slot | null;
-  carerKind: CarerKind;
-  price: number;
-  deposit: number;
-};
-export type BookingOptions = {
-  minDate: string;
-  maxDate: string;
-  earliestAppointmentAt: string;
-  latestAppointmentAt: string;
-  slots: SlotOption[];
-  prices: PriceOption[];
-  minLeadHours: number;
-  maxLeadDays: number;
-  escortLeadHours: number;
-  escortDurationHours: number;
-  depositPercent: number;
-  depositDueHours: number;
-  reviewMaxCharacters: number;
-};
-export type Quote = {
-  startsAt: string;
-  endsAt: string;
-  rate: number;
-  blockCount: number;
-  travelFee: number;
-  price: number;
-  deposit: number;
-  balance: number;
-};
-export type MatchingChange = {
-  carerId?: string;
-  traits?: Trait[];
-  languages?: SpokenLanguage[];
 };
 export type CarerMatch = {
   id: string;
@@ -3638,6 +3638,19 @@ export type AssistantMessage = {
   at: string;
 };
 export const {
+  useGetBookingQuery,
+  useLazyGetBookingQuery,
+  useListBookingsQuery,
+  useLazyListBookingsQuery,
+  useCreateBookingMutation,
+  useGetBookingOptionsQuery,
+  useLazyGetBookingOptionsQuery,
+  useGetBookingQuoteQuery,
+  useLazyGetBookingQuoteQuery,
+  useChangeBookingMatchingMutation,
+  useCancelBookingMutation,
+  useGetHomeQuery,
+  useLazyGetHomeQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useRequestSignInCodeMutation,
@@ -3703,19 +3716,6 @@ export const {
   useIssueLinkCodeMutation,
   usePreviewLinkCodeMutation,
   useRedeemLinkCodeMutation,
-  useGetHomeQuery,
-  useLazyGetHomeQuery,
-  useGetBookingQuery,
-  useLazyGetBookingQuery,
-  useListBookingsQuery,
-  useLazyListBookingsQuery,
-  useCreateBookingMutation,
-  useGetBookingOptionsQuery,
-  useLazyGetBookingOptionsQuery,
-  useGetBookingQuoteQuery,
-  useLazyGetBookingQuoteQuery,
-  useChangeBookingMatchingMutation,
-  useCancelBookingMutation,
   useSearchCarersQuery,
   useLazySearchCarersQuery,
   useGetCarerProfileQuery,
