@@ -1,4 +1,11 @@
-import { createContext, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import { useForegroundEffect } from '../hooks/useForegroundEffect';
 import { useServices } from '../services';
@@ -8,6 +15,12 @@ import { useGetCurrentUserQuery } from './generated';
 import { connectSocket, createSocket, type RealtimeSocket } from './realtime';
 
 export const SocketContext = createContext<RealtimeSocket | null>(null);
+
+/**
+ * True once the socket's first attempt has succeeded or failed. Connecting refetches every mounted
+ * read, so a read that no screen waits for starts then, and is requested once.
+ */
+export const SocketSettledContext = createContext(false);
 
 interface RealtimeProviderProps {
   token: string;
@@ -20,10 +33,15 @@ export function RealtimeProvider({ token, children }: RealtimeProviderProps): Re
   const { network } = useServices();
   const apiUrl = useAppSelector(state => state.config.apiUrl);
   const socket = useMemo(() => createSocket(apiUrl, token), [apiUrl, token]);
+  const [isSettled, setIsSettled] = useState(false);
   // The store copies each result into the session.
-  useGetCurrentUserQuery();
+  useGetCurrentUserQuery(undefined, { skip: !isSettled });
 
-  useEffect(() => connectSocket(socket, dispatch, network.refresh), [socket, dispatch, network]);
+  useEffect(() => {
+    socket.once('connect', () => setIsSettled(true));
+    socket.once('connect_error', () => setIsSettled(true));
+    return connectSocket(socket, dispatch, network.refresh);
+  }, [socket, dispatch, network]);
 
   useEffect(() => {
     let wasOnline = network.isOnline();
@@ -40,5 +58,9 @@ export function RealtimeProvider({ token, children }: RealtimeProviderProps): Re
     dispatch(refetchActiveReads());
   });
 
-  return <SocketContext value={socket}>{children}</SocketContext>;
+  return (
+    <SocketContext value={socket}>
+      <SocketSettledContext value={isSettled}>{children}</SocketSettledContext>
+    </SocketContext>
+  );
 }
