@@ -33,7 +33,7 @@ interface AppDependencies {
   createMiddleware?: (context: Context) => RequestHandler[];
 }
 
-export interface App {
+interface App {
   context: Context;
   /** Starts accepting requests on `config.port` and returns the bound port. */
   listen(host?: string): Promise<number>;

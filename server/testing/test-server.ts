@@ -17,7 +17,7 @@ import { runDueJobs, runQueuedJobs } from '../src/jobs/background-jobs.js';
 import { createLogger } from '../src/logger.js';
 
 /** Monday 8 November 2027, 09:00 Thai time. */
-export const TEST_START_TIME = new Date('2027-11-08T09:00:00+07:00');
+const TEST_START_TIME = new Date('2027-11-08T09:00:00+07:00');
 
 /** One server process on loopback, with a fixed clock and recording gateways. */
 export class TestServer {

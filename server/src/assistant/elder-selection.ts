@@ -13,7 +13,7 @@ export interface ElderCandidate {
   sex: Sex;
 }
 
-export type ElderSelection<Elder> =
+type ElderSelection<Elder> =
   | { kind: 'selected'; elder: Elder }
   /** The question refers to someone, and that fits several of the elders or none. */
   | { kind: 'ambiguous'; candidates: Elder[] }

@@ -16,7 +16,7 @@ import type { OwnDataIntent } from './own-data-intents.js';
 
 export type ElderIntent = Exclude<OwnDataIntent, 'prices'>;
 
-export interface OwnDataReply {
+interface OwnDataReply {
   text: LocalizedText;
   target: ScreenTarget;
 }

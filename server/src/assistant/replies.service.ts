@@ -19,7 +19,7 @@ import { HELP_TOPICS } from './help/topics.js';
 import { describeElderData, describePrices, type ElderIntent } from './own-data-replies.js';
 import { detectLanguage } from './text/normalization.js';
 
-export interface ComposedReply {
+interface ComposedReply {
   reply: Reply;
   /** The elder whose data the reply quotes. */
   elderId?: string;
@@ -28,7 +28,7 @@ export interface ComposedReply {
 }
 
 /** The previous question, if its reply asked which elder was meant. */
-export interface PendingQuestion {
+interface PendingQuestion {
   text: string;
   intent: ElderIntent;
 }

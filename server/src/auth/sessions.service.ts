@@ -32,7 +32,7 @@ export const currentUserColumns = {
   language: users.language,
 };
 
-export function hashToken(token: string): string {
+function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 

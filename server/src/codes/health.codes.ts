@@ -18,7 +18,6 @@ export const conditionSchema = z
     'pressure_sore',
   ])
   .meta({ id: 'Condition' });
-export type Condition = z.output<typeof conditionSchema>;
 
 export const assistiveDeviceSchema = z
   .enum([
@@ -34,15 +33,11 @@ export const assistiveDeviceSchema = z
     'oxygen_concentrator',
   ])
   .meta({ id: 'AssistiveDevice' });
-export type AssistiveDevice = z.output<typeof assistiveDeviceSchema>;
 
 export const bloodGroupSchema = z.enum(['A', 'B', 'AB', 'O', 'unknown']).meta({ id: 'BloodGroup' });
-export type BloodGroup = z.output<typeof bloodGroupSchema>;
 
 export const rhFactorSchema = z.enum(['positive', 'negative', 'unknown']).meta({ id: 'RhFactor' });
-export type RhFactor = z.output<typeof rhFactorSchema>;
 
 export const selfCareLevelSchema = z
   .enum(['independent', 'partial', 'dependent', 'bedridden'])
   .meta({ id: 'SelfCareLevel' });
-export type SelfCareLevel = z.output<typeof selfCareLevelSchema>;

@@ -5,7 +5,7 @@ export type Environment = Record<string, string | undefined>;
 /** A fault in the operator's set-up. Entry points print its message without a stack trace. */
 export class StartupError extends Error {}
 
-export function getVariableName(key: string): string {
+function getVariableName(key: string): string {
   return key.replace(/[A-Z]/g, letter => `_${letter}`).toUpperCase();
 }
 

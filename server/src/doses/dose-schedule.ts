@@ -8,7 +8,7 @@ export interface Period {
   until: Date;
 }
 
-export type VersionedSchedule = Pick<
+type VersionedSchedule = Pick<
   MedicationVersionRow,
   'times' | 'weekdays' | 'startDate' | 'endDate' | 'effectiveFrom' | 'effectiveUntil'
 >;

@@ -33,7 +33,7 @@ declare const plaintextType: unique symbol;
 /** `keyId:base64(nonce, tag, ciphertext)` of the JSON of a `Value`. */
 export type Encrypted<Value> = string & { readonly [plaintextType]: Value };
 
-export interface EncryptedBytes {
+interface EncryptedBytes {
   keyId: string;
   content: Buffer;
 }

@@ -15,7 +15,7 @@ export const newIncidentSchema = z
 export type NewIncident = z.output<typeof newIncidentSchema>;
 export type IncidentDetails = Omit<NewIncident, 'id'>;
 
-export const incidentSchema = z
+const incidentSchema = z
   .object({
     id: idSchema,
     bookingId: idSchema,
@@ -27,7 +27,6 @@ export const incidentSchema = z
     resolution: z.string().nullable(),
   })
   .meta({ id: 'Incident' });
-export type Incident = z.output<typeof incidentSchema>;
 
 export const incidentListSchema = z
   .object({

@@ -10,7 +10,7 @@ import {
 
 const MAX_DAILY_TIME_COUNT = 12;
 
-export const mealTimingSchema = z
+const mealTimingSchema = z
   .enum(['before_food', 'with_food', 'after_food'])
   .meta({ id: 'MealTiming' });
 

@@ -2,7 +2,7 @@ import type { Readings } from './reports.schemas.js';
 
 type ReadingName = keyof Readings;
 type Range = [minimum: number, maximum: number];
-export type ReadingIssue = 'required' | 'reading_impossible' | 'reading_unusual';
+type ReadingIssue = 'required' | 'reading_impossible' | 'reading_unusual';
 
 /** These ranges catch typing mistakes. They are not clinical thresholds. */
 export const READING_RANGES: Record<ReadingName, { possible: Range; usual: Range }> = {

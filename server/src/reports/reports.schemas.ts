@@ -53,7 +53,6 @@ const nextAppointmentSchema = z
     department: departmentSchema.nullable(),
   })
   .meta({ id: 'NextAppointment' });
-export type NextAppointment = z.output<typeof nextAppointmentSchema>;
 
 const reportContentSchema = z
   .object({

@@ -9,7 +9,7 @@ export interface SearchEntry<Value> {
   examples: readonly string[];
 }
 
-export interface SearchResult<Value> {
+interface SearchResult<Value> {
   value: Value;
   /** False when much of the question is absent from the entry's closest example. */
   isCloseMatch: boolean;

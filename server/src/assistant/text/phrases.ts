@@ -12,7 +12,7 @@ export interface PhraseMatch {
   end: number;
 }
 
-export type PhraseMatcher = (text: FoldedText) => PhraseMatch[];
+type PhraseMatcher = (text: FoldedText) => PhraseMatch[];
 
 const PREFIX_LENGTH = 2;
 // Shorter Thai phrases occur inside unrelated words, such as ยา in อยาก.
