@@ -1,4 +1,4 @@
-import { defineRoute, FAMILY_ROLES } from '../http/route.js';
+import { defineRoute, FAMILY_AND_CARER_ROLES } from '../http/route.js';
 import { deleteAccount } from './deletion.service.js';
 import { dataExportSchema, exportAccount } from './export.service.js';
 
@@ -9,7 +9,7 @@ export const accountRoutes = [
     method: 'post',
     path: '/me/export',
     tags: ['Auth'],
-    access: [...FAMILY_ROLES, 'carer'],
+    access: FAMILY_AND_CARER_ROLES,
     rateLimit: 'export',
     response: dataExportSchema,
     handle: ({ context, user }) => exportAccount(context, user),
@@ -20,7 +20,7 @@ export const accountRoutes = [
     method: 'delete',
     path: '/me',
     tags: ['Auth'],
-    access: [...FAMILY_ROLES, 'carer'],
+    access: FAMILY_AND_CARER_ROLES,
     handle: ({ context, user }) => deleteAccount(context, user),
   }),
 ];

@@ -5,13 +5,7 @@ import type { BookingStatus } from '../codes/booking.codes.js';
 import type { Context } from '../context.js';
 import { definePreparedQuery } from '../database/prepared-query.js';
 import { ApiError } from '../http/api-error.js';
-import {
-  buildPage,
-  decodeCursor,
-  instantCursorSchema,
-  type Page,
-  type PageQuery,
-} from '../http/pagination.js';
+import { buildCursorCondition, buildPage, type Page, type PageQuery } from '../http/pagination.js';
 import type { BookingListQuery, ScopeQuery } from './booking-input.schemas.js';
 import { selectBookingRecords, type BookingRecord } from './booking-record.js';
 import { buildBooking, buildBookingSummary } from './booking-views.js';
@@ -113,11 +107,8 @@ export async function listBookingRecords(
   { cursor, limit }: PageQuery,
   direction: 'ascending' | 'descending',
 ): Promise<Page<BookingRecord>> {
-  const [order, operator] = direction === 'ascending' ? [asc, sql`>`] : [desc, sql`<`];
-  const sortKey = decodeCursor(cursor, instantCursorSchema);
-  const afterCursor =
-    sortKey &&
-    sql`(${bookings.startsAt}, ${bookings.id}) ${operator} (${sortKey[0]}, ${sortKey[1]})`;
+  const order = direction === 'ascending' ? asc : desc;
+  const afterCursor = buildCursorCondition(cursor, [bookings.startsAt, bookings.id], direction);
   const rows = await context.database
     .select({ id: bookings.id, startsAt: bookings.startsAt })
     .from(bookings)

@@ -57,7 +57,7 @@ export function buildBookingMessage(
   };
 }
 
-export function describeNewBooking(
+export function buildNewBookingMessage(
   booking: NotifiedBooking,
   bookerName: string,
 ): NotificationMessage {
@@ -68,7 +68,7 @@ export function describeNewBooking(
   });
 }
 
-export function describeCancellation(
+export function buildCancellationMessage(
   booking: NotifiedBooking,
   reason: CancelReason,
   hasRefund: boolean,
@@ -87,7 +87,7 @@ export function describeCancellation(
   });
 }
 
-export function describeJobCancellation(booking: NotifiedBooking): NotificationMessage {
+export function buildJobCancellationMessage(booking: NotifiedBooking): NotificationMessage {
   return buildBookingMessage(booking, {
     type: 'job_cancelled',
     category: 'urgent',

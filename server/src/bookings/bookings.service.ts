@@ -2,7 +2,8 @@ import { eq } from 'drizzle-orm';
 import { assertFamilyAccess } from '../access/access.service.js';
 import type { CurrentUser } from '../auth/sessions.service.js';
 import type { Context } from '../context.js';
-import { acquireLock, runTransaction, type Transaction } from '../database/transaction.js';
+import { runTransaction, type Transaction } from '../database/transaction.js';
+import { lockFamilyElder } from '../elders/elders.service.js';
 import { hospitals } from '../hospitals/hospitals.tables.js';
 import { ApiError } from '../http/api-error.js';
 import { REFUSED_OFFER_STATUSES } from '../matching/offers.codes.js';
@@ -22,7 +23,7 @@ import {
   publishBookingChange,
   updateBooking,
 } from './booking-status.service.js';
-import { describeNewBooking } from './bookings.notifications.js';
+import { buildNewBookingMessage } from './bookings.notifications.js';
 import { bookingHistory, bookings, type BookingRow } from './bookings.tables.js';
 import { cancelBooking, cancelExpiredBooking } from './cancellation.service.js';
 import { generateReference } from './reference.js';
@@ -129,9 +130,7 @@ export async function createBooking(
   }
 
   await runTransaction(context, async transaction => {
-    await acquireLock(transaction, `elder:${input.elderId}`);
-    // The profile can have been deleted while this request waited for the lock.
-    await assertFamilyAccess(transaction, user, input.elderId);
+    await lockFamilyElder(transaction, user, input.elderId);
     const existingBooking = await findBookingRow(transaction, input.id);
     if (existingBooking?.elderId === input.elderId) return;
 
@@ -140,7 +139,7 @@ export async function createBooking(
     await notifyFamily(
       transaction,
       booking.elderId,
-      describeNewBooking(booking, user.displayName),
+      buildNewBookingMessage(booking, user.displayName),
       user.id,
     );
   });

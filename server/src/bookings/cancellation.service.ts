@@ -6,7 +6,7 @@ import { notifyFamily, notifyUsers } from '../notifications/notify.service.js';
 import { closePayments, findCurrentPayment } from '../payments/payment-lifecycle.service.js';
 import { closeOpenReschedule } from '../reschedules/open-reschedule.service.js';
 import { changeBookingStatus, lockBooking } from './booking-status.service.js';
-import { describeCancellation, describeJobCancellation } from './bookings.notifications.js';
+import { buildCancellationMessage, buildJobCancellationMessage } from './bookings.notifications.js';
 import type { BookingRow } from './bookings.tables.js';
 import { endCarerAccess } from './carer-access.service.js';
 import { getExpiryReason } from './deadline-rules.js';
@@ -37,11 +37,11 @@ export async function cancelBooking(
   await notifyFamily(
     transaction,
     booking.elderId,
-    describeCancellation(booking, reason, hasRefund),
+    buildCancellationMessage(booking, reason, hasRefund),
     byUserId,
   );
   if (booking.carerId) {
-    await notifyUsers(transaction, [booking.carerId], describeJobCancellation(booking));
+    await notifyUsers(transaction, [booking.carerId], buildJobCancellationMessage(booking));
     await endCarerAccess(transaction, booking);
   }
   return cancelledBooking;

@@ -8,11 +8,11 @@ import {
   buildLicenseCondition,
   buildWorkingCondition,
 } from '../matching/availability.js';
-import { describeNoMatch } from '../matching/matching.notifications.js';
+import { buildNoMatchMessage } from '../matching/matching.notifications.js';
 import { offerToNextCandidate, releaseOffer } from '../matching/offers.service.js';
 import { offers } from '../matching/offers.tables.js';
 import { notifyFamily, notifyStaff } from '../notifications/notify.service.js';
-import { describeLateArrival, describeOverrun } from '../steps/steps.notifications.js';
+import { buildLateArrivalMessage, buildOverrunMessage } from '../steps/steps.notifications.js';
 import { addHours, addMinutes } from '../time/thai-time.js';
 import type { BookingAction } from './booking-actions.service.js';
 import { lockBooking, publishBookingChange, updateBooking } from './booking-status.service.js';
@@ -98,7 +98,7 @@ export function sendNoMatchNotices(context: Context): Promise<void> {
     async (transaction, booking) => {
       await updateBooking(transaction, booking, { noMatchNoticeAt: null, noMatchNoticedAt: now });
       await publishBookingChange(transaction, booking);
-      await notifyFamily(transaction, booking.elderId, describeNoMatch(booking));
+      await notifyFamily(transaction, booking.elderId, buildNoMatchMessage(booking));
     },
   );
 }
@@ -114,8 +114,8 @@ export function alertLateArrivals(context: Context): Promise<void> {
   return processDueBookings(context, isDue, async (transaction, booking) => {
     await updateBooking(transaction, booking, { lateAlertedAt: now });
     await publishBookingChange(transaction, booking);
-    await notifyFamily(transaction, booking.elderId, describeLateArrival(booking, 'booking'));
-    await notifyStaff(transaction, describeLateArrival(booking, 'attention'));
+    await notifyFamily(transaction, booking.elderId, buildLateArrivalMessage(booking, 'booking'));
+    await notifyStaff(transaction, buildLateArrivalMessage(booking, 'attention'));
   });
 }
 
@@ -129,6 +129,6 @@ export function alertOverruns(context: Context): Promise<void> {
   return processDueBookings(context, isDue, async (transaction, booking) => {
     await updateBooking(transaction, booking, { overrunAlertedAt: now });
     await publishBookingChange(transaction, booking);
-    await notifyStaff(transaction, describeOverrun(booking));
+    await notifyStaff(transaction, buildOverrunMessage(booking));
   });
 }

@@ -2,6 +2,7 @@ import { and, eq, ilike, inArray, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { convertThaiDigits, phoneSchema } from '../auth/phone.js';
 import type { Context } from '../context.js';
+import { buildSubstringPattern } from '../database/text-search.js';
 import { elderLinks, elders } from '../elders/elders.tables.js';
 import type { Page } from '../http/pagination.js';
 import { users } from '../users/users.tables.js';
@@ -17,7 +18,7 @@ const MAX_MATCHED_PERSON_COUNT = 200;
 
 function buildSearchCondition({ database }: Context, search: string): SQL {
   const phone = phoneSchema.safeParse(search).data;
-  const namePattern = `%${search.replace(/[\\%_]/g, '\\$&').replace(/\s+/g, '%')}%`;
+  const namePattern = buildSubstringPattern(search).replace(/\s+/g, '%');
   const userIds = database
     .select({ id: users.id })
     .from(users)

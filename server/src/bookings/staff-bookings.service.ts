@@ -12,7 +12,7 @@ import { offerToCarer } from '../matching/offers.service.js';
 import { offers } from '../matching/offers.tables.js';
 import { notifyFamily, notifyUsers } from '../notifications/notify.service.js';
 import { reschedules } from '../reschedules/reschedules.tables.js';
-import { describeStaffEnd } from '../steps/steps.notifications.js';
+import { buildStaffEndMessage } from '../steps/steps.notifications.js';
 import { completeJob } from '../steps/steps.service.js';
 import { users } from '../users/users.tables.js';
 import { getBookingRow, runBookingAction, type BookingAction } from './booking-actions.service.js';
@@ -188,8 +188,8 @@ export function endJob(
       user.id,
       reason,
     );
-    await notifyFamily(transaction, elderId, describeStaffEnd(booking, 'booking'));
-    if (carerId) await notifyUsers(transaction, [carerId], describeStaffEnd(booking, 'jobs'));
+    await notifyFamily(transaction, elderId, buildStaffEndMessage(booking, 'booking'));
+    if (carerId) await notifyUsers(transaction, [carerId], buildStaffEndMessage(booking, 'jobs'));
     await recordAuditEntry(transaction, {
       actorId: user.id,
       action: 'booking_ended',

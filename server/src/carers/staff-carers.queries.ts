@@ -1,7 +1,7 @@
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../context.js';
 import { ApiError } from '../http/api-error.js';
-import { buildPage, decodeCursor, instantCursorSchema, type Page } from '../http/pagination.js';
+import { buildCursorCondition, buildPage, type Page } from '../http/pagination.js';
 import { getThaiDate } from '../time/thai-time.js';
 import { users } from '../users/users.tables.js';
 import { buildUserSearchCondition } from '../users/user-search.js';
@@ -49,7 +49,6 @@ export async function searchCarers(
   context: Context,
   query: CarerSearch,
 ): Promise<Page<StaffCarer>> {
-  const cursor = decodeCursor(query.cursor, instantCursorSchema);
   const rows = await context.database
     .select(CARER_COLUMNS)
     .from(carers)
@@ -59,7 +58,7 @@ export async function searchCarers(
         isNull(users.deletedAt),
         query.status && eq(carers.status, query.status),
         buildUserSearchCondition(query.search),
-        cursor && sql`(${carers.createdAt}, ${carers.userId}) < (${cursor[0]}, ${cursor[1]})`,
+        buildCursorCondition(query.cursor, [carers.createdAt, carers.userId], 'descending'),
       ),
     )
     .orderBy(desc(carers.createdAt), desc(carers.userId))

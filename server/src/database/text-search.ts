@@ -16,3 +16,8 @@ export function buildNormalizedSql(expression: string): SQL {
     `regexp_replace(translate(lower(${expression}), '๐๑๒๓๔๕๖๗๘๙', '0123456789'), '${IGNORED_CHARACTERS}', '', 'g')`,
   );
 }
+
+/** A LIKE pattern that matches `text` literally, at any position. */
+export function buildSubstringPattern(text: string): string {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}

@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context.js';
-import { getOnlyRow } from '../database/rows.js';
-import { elders } from '../elders/elders.tables.js';
+import { getElderRow } from '../elders/elders.service.js';
 import { listCurrentMedications } from '../medications/medications.queries.js';
 import { medications } from '../medications/medications.tables.js';
 import { getThaiDate, getWeekday, shiftDate } from '../time/thai-time.js';
@@ -86,9 +85,7 @@ export async function getDoctorSummary(
   const date = getThaiDate(context.clock.now());
   const adherenceDayCount = context.config.rules.doctorSummaryDays;
   const period = getDatePeriod(shiftDate(date, 1 - adherenceDayCount), adherenceDayCount);
-  const elder = getOnlyRow(
-    await context.database.select().from(elders).where(eq(elders.id, elderId)),
-  );
+  const elder = await getElderRow(context, elderId);
   const currentMedications = await listCurrentMedications(context, elderId);
   const doses = await listStatuses(context, elderId, period);
   return {

@@ -9,7 +9,7 @@ import { ApiError } from '../http/api-error.js';
 import { canUndoLog, getDoseStatus, getOpeningTime } from './dose-rules.js';
 import { loadDoses, type StoredDose, type StoredDoses } from './doses.queries.js';
 import type { Dose, DoseConfirmation, DoseKey } from './doses.schemas.js';
-import { toDose } from './doses.service.js';
+import { buildDose } from './doses.service.js';
 import { doseLogs } from './doses.tables.js';
 import { rewindAlertCursor, sendMissedDoseAlerts } from './missed-doses.service.js';
 import { loadVisit } from './visit-doses.service.js';
@@ -126,7 +126,7 @@ export function confirmDoses(
 
     const recorded = await loadSelectedDoses(transaction, elderId, keys);
     const viewer = { userId: user.id, confirmsAs: isCarer ? 'carer' : 'family' } as const;
-    return recorded.doses.map(dose => toDose(transaction, dose, viewer));
+    return recorded.doses.map(dose => buildDose(transaction, dose, viewer));
   });
 }
 

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { assertFamilyAccess, assertHealthAccess } from '../access/access.service.js';
-import { defineRoute, FAMILY_ROLES } from '../http/route.js';
-import { dateSchema, idSchema } from '../http/schemas.js';
+import { bookingParamsSchema } from '../bookings/booking-input.schemas.js';
+import { elderParamsSchema } from '../elders/elders.schemas.js';
+import { defineRoute, FAMILY_AND_CARER_ROLES, FAMILY_ROLES } from '../http/route.js';
+import { dateSchema } from '../http/schemas.js';
 import { getDoctorSummary, getDoseCalendar } from './adherence.service.js';
 import { confirmDoses, undoDoses } from './dose-logs.service.js';
 import { listDoseReminders, setDoseReminders } from './dose-reminders.service.js';
@@ -19,9 +21,6 @@ import {
 import { listDayDoses } from './doses.service.js';
 import { getCarerVisitDoses } from './visit-doses.service.js';
 
-const FAMILY_AND_CARER_ROLES = [...FAMILY_ROLES, 'carer'] as const;
-const elderParams = z.strictObject({ elderId: idSchema });
-
 export const doseRoutes = [
   defineRoute({
     operationId: 'getDoseCalendar',
@@ -30,7 +29,7 @@ export const doseRoutes = [
     path: '/elders/{elderId}/dose-calendar',
     tags: ['Doses'],
     access: FAMILY_ROLES,
-    params: elderParams,
+    params: elderParamsSchema,
     query: z.strictObject({ month: monthSchema }),
     response: doseCalendarSchema,
     async handle({ context, user, params, query }) {
@@ -45,7 +44,7 @@ export const doseRoutes = [
     path: '/elders/{elderId}/doses',
     tags: ['Doses'],
     access: FAMILY_ROLES,
-    params: elderParams,
+    params: elderParamsSchema,
     query: z.strictObject({ date: dateSchema }),
     response: dayDosesSchema,
     async handle({ context, user, params, query }) {
@@ -60,7 +59,7 @@ export const doseRoutes = [
     path: '/elders/{elderId}/doses/confirm',
     tags: ['Doses'],
     access: FAMILY_AND_CARER_ROLES,
-    params: elderParams,
+    params: elderParamsSchema,
     body: doseConfirmationSchema,
     response: z.object({ items: z.array(doseSchema) }),
     async handle({ context, user, params, body }) {
@@ -74,7 +73,7 @@ export const doseRoutes = [
     path: '/elders/{elderId}/doses/undo',
     tags: ['Doses'],
     access: FAMILY_AND_CARER_ROLES,
-    params: elderParams,
+    params: elderParamsSchema,
     body: doseSelectionSchema,
     handle: ({ context, user, params, body }) =>
       undoDoses(context, user, params.elderId, body.doses),
@@ -86,7 +85,7 @@ export const doseRoutes = [
     path: '/bookings/{bookingId}/doses',
     tags: ['Doses', 'Bookings'],
     access: ['carer'],
-    params: z.strictObject({ bookingId: idSchema }),
+    params: bookingParamsSchema,
     response: carerVisitDosesSchema,
     handle: ({ context, user, params }) => getCarerVisitDoses(context, user, params.bookingId),
   }),
@@ -97,7 +96,7 @@ export const doseRoutes = [
     path: '/elders/{elderId}/doctor-summary',
     tags: ['Doses', 'Medications', 'Elders'],
     access: FAMILY_AND_CARER_ROLES,
-    params: elderParams,
+    params: elderParamsSchema,
     response: doctorSummarySchema,
     async handle({ context, user, params }) {
       const access = await assertHealthAccess(context, user, params.elderId);
@@ -123,7 +122,7 @@ export const doseRoutes = [
     path: '/elders/{elderId}/dose-reminders',
     tags: ['Doses'],
     access: FAMILY_ROLES,
-    params: elderParams,
+    params: elderParamsSchema,
     body: z.strictObject({ isEnabled: z.boolean() }),
     handle: ({ context, user, params, body }) =>
       setDoseReminders(context, user, params.elderId, body.isEnabled),

@@ -17,7 +17,7 @@ export interface DoseViewer {
   confirmsAs: 'family' | 'carer' | null;
 }
 
-export function toDose(context: Context, dose: StoredDose, viewer: DoseViewer): Dose {
+export function buildDose(context: Context, dose: StoredDose, viewer: DoseViewer): Dose {
   const { cipher, clock, config } = context;
   const { version, scheduledAt, log } = dose;
   const now = clock.now();
@@ -68,7 +68,7 @@ export async function listDayDoses(
   const nextChangeTime = findNextChangeTime(doses, now, context.config.rules);
   return {
     date: date ?? getThaiDate(now),
-    doses: doses.map(dose => toDose(context, dose, viewer)),
+    doses: doses.map(dose => buildDose(context, dose, viewer)),
     presentCarerName,
     refreshAt: date ? nextChangeTime : findEarliest([nextChangeTime ?? period.until, period.until]),
   };

@@ -1,9 +1,7 @@
-import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
+import { and, gte, inArray, lt, sql } from 'drizzle-orm';
 import type { Context } from '../context.js';
-import { getOnlyRow } from '../database/rows.js';
 import { runTransaction, type Transaction } from '../database/transaction.js';
-import { publishElderChange } from '../elders/elders.service.js';
-import { elders } from '../elders/elders.tables.js';
+import { getElderRow, publishElderChange } from '../elders/elders.service.js';
 import { medicationVersions } from '../medications/medications.tables.js';
 import { notifyFamily } from '../notifications/notify.service.js';
 import { addHours, getThaiDate } from '../time/thai-time.js';
@@ -37,12 +35,7 @@ export async function sendMissedDoseAlerts(
   elderId: string,
   doseTimes: Date[],
 ): Promise<void> {
-  const elder = getOnlyRow(
-    await transaction.database
-      .select({ id: elders.id, name: elders.name, elderUserId: elders.elderUserId })
-      .from(elders)
-      .where(eq(elders.id, elderId)),
-  );
+  const elder = await getElderRow(transaction, elderId);
   for (const doseTime of new Set(doseTimes.map(Number))) {
     const message = buildMissedDoseMessage(elder, new Date(doseTime));
     await notifyFamily(transaction, elderId, message, elder.elderUserId);

@@ -1,15 +1,15 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { assertHealthAccess, findWatchableBooking } from '../access/access.service.js';
+import { assertHealthAccess, assertJobAccess } from '../access/access.service.js';
 import type { CurrentUser } from '../auth/sessions.service.js';
-import { bookings, statusEvents, type BookingRow } from '../bookings/bookings.tables.js';
+import { getBookingRow } from '../bookings/booking-actions.service.js';
+import { statusEvents, type BookingRow } from '../bookings/bookings.tables.js';
 import type { Context } from '../context.js';
-import { getOnlyRow } from '../database/rows.js';
 import { ApiError } from '../http/api-error.js';
 import { addHours } from '../time/thai-time.js';
 import { findNextChangeTime } from './dose-rules.js';
 import { loadDoses, type StoredDose } from './doses.queries.js';
 import type { CarerVisitDoses, VisitDoses } from './doses.schemas.js';
-import { toDose, type DoseViewer } from './doses.service.js';
+import { buildDose, type DoseViewer } from './doses.service.js';
 
 type VisitBooking = Pick<
   BookingRow,
@@ -72,7 +72,7 @@ export async function listVisitDoses(
   const isConfirming = isCarerPresent && userId === booking.carerId;
   const viewer: DoseViewer = { userId, confirmsAs: isConfirming ? 'carer' : null };
   return {
-    doses: doses.map(dose => toDose(context, dose, viewer)),
+    doses: doses.map(dose => buildDose(context, dose, viewer)),
     isCarerPresent,
     unresolvedCount,
     refreshAt: findNextChangeTime(doses, context.clock.now(), context.config.rules),
@@ -84,12 +84,8 @@ export async function getCarerVisitDoses(
   user: CurrentUser,
   bookingId: string,
 ): Promise<CarerVisitDoses> {
-  if (!(await findWatchableBooking(context, user, bookingId))) {
-    throw new ApiError('forbidden', `User ${user.id} has no access to booking ${bookingId}`);
-  }
-  const booking = getOnlyRow(
-    await context.database.select().from(bookings).where(eq(bookings.id, bookingId)),
-  );
+  const booking = await getBookingRow(context, user, bookingId);
+  await assertJobAccess(context, user, booking);
   const { elderId } = booking;
   const { offlineExpiresAt } = await assertHealthAccess(context, user, elderId);
   return { ...(await listVisitDoses(context, booking, user.id)), elderId, offlineExpiresAt };

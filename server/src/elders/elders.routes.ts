@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { assertFamilyAccess } from '../access/access.service.js';
 import { deleteElder } from '../account/deletion.service.js';
 import { createPageSchema, pageQuerySchema } from '../http/pagination.js';
-import { defineRoute, FAMILY_ROLES } from '../http/route.js';
+import { defineRoute, FAMILY_AND_CARER_ROLES, FAMILY_ROLES } from '../http/route.js';
 import {
   elderEditSchema,
   elderParamsSchema,
@@ -48,7 +48,7 @@ export const elderRoutes = [
     method: 'get',
     path: '/elders/{elderId}',
     tags: ['Elders'],
-    access: [...FAMILY_ROLES, 'carer'],
+    access: FAMILY_AND_CARER_ROLES,
     params: elderParamsSchema,
     response: elderSchema,
     handle: ({ context, user, params }) => getElder(context, user, params.elderId),

@@ -65,10 +65,15 @@ export async function getElder(
   };
 }
 
+/** The caller checks access. */
+export async function getElderRow({ database }: Context, elderId: string): Promise<ElderRow> {
+  return getOnlyRow(await database.select().from(elders).where(eq(elders.id, elderId)));
+}
+
 /** Serialises changes to an elder's profile, family and bookings, and returns the profile. */
 export async function lockElder(transaction: Transaction, elderId: string): Promise<ElderRow> {
   await acquireLock(transaction, `elder:${elderId}`);
-  return getOnlyRow(await transaction.database.select().from(elders).where(eq(elders.id, elderId)));
+  return getElderRow(transaction, elderId);
 }
 
 /** Like `lockElder`, but throws 403 unless `user` is in the family once the lock is held. */
@@ -79,7 +84,7 @@ export async function lockFamilyElder(
 ): Promise<ElderRow> {
   await acquireLock(transaction, `elder:${elderId}`);
   await assertFamilyAccess(transaction, user, elderId);
-  return lockElder(transaction, elderId);
+  return getElderRow(transaction, elderId);
 }
 
 /** Serialises changes to the set of elders of `user`. Take it before any elder lock. */

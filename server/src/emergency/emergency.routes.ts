@@ -1,5 +1,5 @@
 import { elderParamsSchema } from '../elders/elders.schemas.js';
-import { defineRoute, FAMILY_ROLES } from '../http/route.js';
+import { defineRoute, FAMILY_AND_CARER_ROLES } from '../http/route.js';
 import { emergencyCardSchema } from './emergency.schemas.js';
 import { getEmergencyCard } from './emergency.service.js';
 
@@ -10,7 +10,7 @@ export const emergencyRoutes = [
     method: 'get',
     path: '/elders/{elderId}/emergency-card',
     tags: ['Elders', 'Links', 'Medications'],
-    access: [...FAMILY_ROLES, 'carer'],
+    access: FAMILY_AND_CARER_ROLES,
     params: elderParamsSchema,
     response: emergencyCardSchema,
     handle: ({ context, user, params }) => getEmergencyCard(context, user, params.elderId),

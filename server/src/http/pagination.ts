@@ -1,3 +1,4 @@
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { ApiError } from './api-error.js';
 
@@ -36,6 +37,17 @@ export function decodeCursor<SortKey>(
       fields: { cursor: 'invalid' },
     });
   }
+}
+
+/** Selects the rows after `cursor` in a list ordered by an instant, then by ID. */
+export function buildCursorCondition(
+  cursor: string | undefined,
+  [instantColumn, idColumn]: [Column, Column],
+  direction: 'ascending' | 'descending',
+): SQL | undefined {
+  const sortKey = decodeCursor(cursor, instantCursorSchema);
+  const operator = direction === 'ascending' ? sql`>` : sql`<`;
+  return sortKey && sql`(${instantColumn}, ${idColumn}) ${operator} ${sortKey}`;
 }
 
 /** Builds a page from a query that selected `limit + 1` rows. */

@@ -10,6 +10,7 @@ type Access = 'public' | 'session' | readonly Role[];
 
 export const ALL_ROLES = ['relative', 'elder', 'carer', 'staff'] as const;
 export const FAMILY_ROLES = ['relative', 'elder'] as const;
+export const FAMILY_AND_CARER_ROLES = [...FAMILY_ROLES, 'carer'] as const;
 
 /** The result of a route whose `response` is a content type. */
 export interface FileResponse {

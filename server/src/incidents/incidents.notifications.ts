@@ -1,7 +1,7 @@
 import { buildBookingMessage, type NotifiedBooking } from '../bookings/bookings.notifications.js';
 import type { NotificationMessage } from '../notifications/notify.service.js';
 
-export function describeIncident(
+export function buildIncidentMessage(
   booking: NotifiedBooking,
   screen: 'booking' | 'attention',
 ): NotificationMessage {
@@ -14,7 +14,7 @@ export function describeIncident(
   });
 }
 
-export function describeResolution(booking: NotifiedBooking): NotificationMessage {
+export function buildIncidentResolvedMessage(booking: NotifiedBooking): NotificationMessage {
   return buildBookingMessage(booking, {
     type: 'incident_resolved',
     category: 'job_status',

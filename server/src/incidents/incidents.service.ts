@@ -8,7 +8,7 @@ import type { Context } from '../context.js';
 import { runTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/api-error.js';
 import { notifyFamily, notifyStaff } from '../notifications/notify.service.js';
-import { describeIncident, describeResolution } from './incidents.notifications.js';
+import { buildIncidentMessage, buildIncidentResolvedMessage } from './incidents.notifications.js';
 import type { IncidentList, NewIncident } from './incidents.schemas.js';
 import { incidents } from './incidents.tables.js';
 
@@ -34,8 +34,8 @@ export function reportIncident(
       details: cipher.encrypt(details),
       reportedAt: clock.now(),
     });
-    await notifyFamily(transaction, booking.elderId, describeIncident(booking, 'booking'));
-    await notifyStaff(transaction, describeIncident(booking, 'attention'));
+    await notifyFamily(transaction, booking.elderId, buildIncidentMessage(booking, 'booking'));
+    await notifyStaff(transaction, buildIncidentMessage(booking, 'attention'));
     await publishBookingChange(transaction, booking);
   });
 }
@@ -97,7 +97,7 @@ export function resolveIncident(
       bookingId: booking.id,
       elderId: booking.elderId,
     });
-    await notifyFamily(transaction, booking.elderId, describeResolution(booking));
+    await notifyFamily(transaction, booking.elderId, buildIncidentResolvedMessage(booking));
     await publishBookingChange(transaction, booking);
   });
 }

@@ -8,9 +8,8 @@ import {
 import { assistantMessages } from '../assistant/assistant.tables.js';
 import type { CurrentUser } from '../auth/sessions.service.js';
 import type { Context } from '../context.js';
-import { getOnlyRow } from '../database/rows.js';
 import { runTransaction, type Transaction } from '../database/transaction.js';
-import { lockFamilyElder, publishElderChange } from '../elders/elders.service.js';
+import { getElderRow, lockFamilyElder, publishElderChange } from '../elders/elders.service.js';
 import { elderLinks, elders, type ElderRow } from '../elders/elders.tables.js';
 import { ApiError } from '../http/api-error.js';
 import { notifications } from '../notifications/notifications.tables.js';
@@ -27,9 +26,8 @@ export async function getFamily(
   elderId: string,
 ): Promise<Family> {
   await assertFamilyAccess(context, user, elderId);
-  const { database } = context;
-  const elder = getOnlyRow(await database.select().from(elders).where(eq(elders.id, elderId)));
-  const rows = await database
+  const elder = await getElderRow(context, elderId);
+  const rows = await context.database
     .select({ member: users, linkedAt: elderLinks.createdAt })
     .from(elderLinks)
     .innerJoin(users, eq(users.id, elderLinks.userId))

@@ -14,18 +14,12 @@ import type { Context } from '../context.js';
 import type { Transaction } from '../database/transaction.js';
 import { hospitals } from '../hospitals/hospitals.tables.js';
 import { ApiError } from '../http/api-error.js';
-import {
-  buildPage,
-  decodeCursor,
-  instantCursorSchema,
-  type Page,
-  type PageQuery,
-} from '../http/pagination.js';
+import { buildCursorCondition, buildPage, type Page, type PageQuery } from '../http/pagination.js';
 import { notifyFamily } from '../notifications/notify.service.js';
 import { openDeposit } from '../payments/payment-lifecycle.service.js';
 import { forwardOpenReschedule } from '../reschedules/open-reschedule.service.js';
 import { buildFreeCondition, buildLicenseCondition } from './availability.js';
-import { describeAcceptance } from './matching.notifications.js';
+import { buildAcceptanceMessage } from './matching.notifications.js';
 import type { Offer } from './offers.schemas.js';
 import { closeOpenOffers, releaseOffer, setOfferStatus } from './offers.service.js';
 import { offers, type OfferRow } from './offers.tables.js';
@@ -44,7 +38,6 @@ export async function listOffers(
   user: CurrentUser,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Offer>> {
-  const sortKey = decodeCursor(cursor, instantCursorSchema);
   const rows = await context.database
     .select({ offer: offers, booking: bookings, hospital: hospitals })
     .from(offers)
@@ -57,7 +50,7 @@ export async function listOffers(
         eq(offers.status, 'open'),
         eq(carers.status, 'verified'),
         buildFreeCondition(offers.carerId, bookings),
-        sortKey && sql`(${offers.startsAt}, ${offers.id}) > (${sortKey[0]}, ${sortKey[1]})`,
+        buildCursorCondition(cursor, [offers.startsAt, offers.id], 'ascending'),
       ),
     )
     .orderBy(offers.startsAt, offers.id)
@@ -142,7 +135,7 @@ async function assignCarer(
   await notifyFamily(
     transaction,
     booking.elderId,
-    describeAcceptance(booking, formatShortName(user.displayName), deposit),
+    buildAcceptanceMessage(booking, formatShortName(user.displayName), deposit),
   );
   await forwardOpenReschedule(transaction, booking, user.id);
 }

@@ -3,7 +3,7 @@ import type { NotificationMessage } from '../notifications/notify.service.js';
 import type { PaymentRow } from '../payments/payments.tables.js';
 import { formatBaht, formatDateTime } from '../time/format.js';
 
-export function describeOffer(booking: NotifiedBooking): NotificationMessage {
+export function buildOfferMessage(booking: NotifiedBooking): NotificationMessage {
   return buildBookingMessage(booking, {
     type: 'job_offered',
     screen: 'jobs',
@@ -12,7 +12,7 @@ export function describeOffer(booking: NotifiedBooking): NotificationMessage {
   });
 }
 
-export function describeAcceptance(
+export function buildAcceptanceMessage(
   booking: NotifiedBooking,
   carerName: string,
   deposit: PaymentRow,
@@ -37,7 +37,7 @@ export function describeAcceptance(
   });
 }
 
-export function describeChosenCarerRefusal(booking: NotifiedBooking): NotificationMessage {
+export function buildChosenCarerRefusalMessage(booking: NotifiedBooking): NotificationMessage {
   return buildBookingMessage(booking, {
     type: 'carer_declined',
     th: visit => ['ผู้ดูแลที่เลือกรับงานนี้ไม่ได้', `${visit} เลือกผู้ดูแลคนอื่น หรือให้เราเลือกให้ก็ได้`],
@@ -48,7 +48,7 @@ export function describeChosenCarerRefusal(booking: NotifiedBooking): Notificati
   });
 }
 
-export function describeNoMatch(booking: NotifiedBooking): NotificationMessage {
+export function buildNoMatchMessage(booking: NotifiedBooking): NotificationMessage {
   return buildBookingMessage(booking, {
     type: 'no_match_yet',
     th: visit => ['ยังไม่มีผู้ดูแลรับงาน', `${visit} ลองลดเงื่อนไขเพื่อให้พบผู้ดูแลมากขึ้น`],
@@ -59,7 +59,7 @@ export function describeNoMatch(booking: NotifiedBooking): NotificationMessage {
   });
 }
 
-export function describeReturn(
+export function buildReturnMessage(
   booking: NotifiedBooking,
   isRematching: boolean,
 ): NotificationMessage {

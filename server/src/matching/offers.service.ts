@@ -13,7 +13,7 @@ import {
   loadCriteria,
   type Candidate,
 } from './candidates.service.js';
-import { describeChosenCarerRefusal, describeOffer } from './matching.notifications.js';
+import { buildChosenCarerRefusalMessage, buildOfferMessage } from './matching.notifications.js';
 import { REFUSED_OFFER_STATUSES, type OfferSource, type OfferStatus } from './offers.codes.js';
 import { offers, type OfferRow } from './offers.tables.js';
 
@@ -61,7 +61,7 @@ async function insertOffer(
     .returning({ id: offers.id });
   if (insertedRows.length === 0) return;
 
-  await notifyUsers(transaction, [candidate.id], describeOffer(booking));
+  await notifyUsers(transaction, [candidate.id], buildOfferMessage(booking));
   await publishBookingChange(transaction, { elderId: booking.elderId, carerId: candidate.id });
 }
 
@@ -132,7 +132,7 @@ export async function releaseOffer(
   if (!booking.chosenCarerId) {
     await offerToNextCandidate(transaction, booking);
   } else if (booking.chosenCarerId === offer.carerId) {
-    await notifyFamily(transaction, booking.elderId, describeChosenCarerRefusal(booking));
+    await notifyFamily(transaction, booking.elderId, buildChosenCarerRefusalMessage(booking));
   }
 }
 
@@ -175,6 +175,6 @@ export async function restartOffers(transaction: Transaction, booking: BookingRo
   } else if (!booking.chosenCarerId) {
     await offerToNextCandidate(transaction, booking);
   } else {
-    await notifyFamily(transaction, booking.elderId, describeChosenCarerRefusal(booking));
+    await notifyFamily(transaction, booking.elderId, buildChosenCarerRefusalMessage(booking));
   }
 }

@@ -1,7 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { changeBookingStatus, lockBooking } from '../bookings/booking-status.service.js';
 import { ACCEPTED_STATUSES, type ReturnReason } from '../bookings/bookings.codes.js';
-import { describeJobCancellation } from '../bookings/bookings.notifications.js';
+import { buildJobCancellationMessage } from '../bookings/bookings.notifications.js';
 import { bookings, type BookingRow } from '../bookings/bookings.tables.js';
 import { cancelBooking } from '../bookings/cancellation.service.js';
 import { endCarerAccess } from '../bookings/carer-access.service.js';
@@ -11,7 +11,7 @@ import { notifyFamily, notifyUsers } from '../notifications/notify.service.js';
 import { publishAccessEnded } from '../realtime/realtime.service.js';
 import { declineOpenReschedule } from '../reschedules/open-reschedule.service.js';
 import { addHours } from '../time/thai-time.js';
-import { describeReturn } from './matching.notifications.js';
+import { buildReturnMessage } from './matching.notifications.js';
 import { offerToNextCandidate } from './offers.service.js';
 import { offers } from './offers.tables.js';
 
@@ -63,7 +63,7 @@ export async function returnBooking(
   const returnedBooking = await unassignCarer(transaction, booking, details);
   const { config, clock } = transaction;
   const isRematching = clock.now() < getMatchDeadline(config.rules, returnedBooking);
-  await notifyFamily(transaction, booking.elderId, describeReturn(booking, isRematching));
+  await notifyFamily(transaction, booking.elderId, buildReturnMessage(booking, isRematching));
   if (isRematching) {
     await declineOpenReschedule(transaction, booking.id);
     await offerToNextCandidate(transaction, returnedBooking);
@@ -95,7 +95,7 @@ export async function returnCarerJobs(transaction: Transaction, carerId: string)
       await publishAccessEnded(transaction, carerId, booking.elderId);
     } else if (ACCEPTED_STATUSES.includes(booking.status)) {
       await returnBooking(transaction, booking, { reason: 'carer_unavailable', byUserId: null });
-      await notifyUsers(transaction, [carerId], describeJobCancellation(booking));
+      await notifyUsers(transaction, [carerId], buildJobCancellationMessage(booking));
     }
   }
 }

@@ -1,17 +1,15 @@
-import { eq } from 'drizzle-orm';
 import type { Context } from '../context.js';
-import { getOnlyRow } from '../database/rows.js';
 import { isDoseRepeated } from '../doses/dose-rules.js';
 import { getDatePeriod, listDoseTimes } from '../doses/dose-schedule.js';
 import { loadDoses } from '../doses/doses.queries.js';
-import { elders } from '../elders/elders.tables.js';
+import { getElderRow } from '../elders/elders.service.js';
 import { getThaiDate } from '../time/thai-time.js';
 import { listCurrentMedications } from './medications.queries.js';
 import type { MedicationDraft, MedicationWarnings, Schedule } from './medications.schemas.js';
 import { matchesAllergy, matchesMedication } from './name-matching.js';
 
 /** Tells whether applying `schedule` now would repeat one of the medication's doses today. */
-export async function checkRepeatedDose(
+export async function hasRepeatedDose(
   context: Context,
   elderId: string,
   medicationId: string,
@@ -34,12 +32,7 @@ export async function getMedicationWarnings(
   elderId: string,
   { name, medicationId, schedule }: MedicationDraft,
 ): Promise<MedicationWarnings> {
-  const { health } = getOnlyRow(
-    await context.database
-      .select({ health: elders.health })
-      .from(elders)
-      .where(eq(elders.id, elderId)),
-  );
+  const { health } = await getElderRow(context, elderId);
   const allergies = context.cipher.decryptNullable(health)?.drugAllergies ?? [];
   const medications = await listCurrentMedications(context, elderId);
   return {
@@ -50,6 +43,6 @@ export async function getMedicationWarnings(
     repeatsDoseToday:
       medicationId !== undefined &&
       schedule !== undefined &&
-      (await checkRepeatedDose(context, elderId, medicationId, schedule)),
+      (await hasRepeatedDose(context, elderId, medicationId, schedule)),
   };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { assertFamilyAccess } from '../access/access.service.js';
+import { elderParamsSchema } from '../elders/elders.schemas.js';
 import { IMAGE_UPLOAD, normalizeImage } from '../files/image.js';
 import { defineRoute, FAMILY_ROLES } from '../http/route.js';
 import { idSchema } from '../http/schemas.js';
@@ -19,8 +20,7 @@ import {
   updateMedication,
 } from './medications.service.js';
 
-const elderParams = z.strictObject({ elderId: idSchema });
-const medicationParams = elderParams.extend({ medicationId: idSchema });
+const medicationParamsSchema = elderParamsSchema.extend({ medicationId: idSchema });
 
 export const medicationRoutes = [
   defineRoute({
@@ -30,7 +30,7 @@ export const medicationRoutes = [
     path: '/elders/{elderId}/medications',
     tags: ['Medications'],
     access: FAMILY_ROLES,
-    params: elderParams,
+    params: elderParamsSchema,
     response: z.object({ items: z.array(medicationSchema) }),
     async handle({ context, user, params }) {
       await assertFamilyAccess(context, user, params.elderId);
@@ -44,7 +44,7 @@ export const medicationRoutes = [
     path: '/elders/{elderId}/medications',
     tags: ['Medications', 'Doses'],
     access: FAMILY_ROLES,
-    params: elderParams,
+    params: elderParamsSchema,
     body: newMedicationSchema,
     response: medicationSchema,
     handle: ({ context, user, params, body }) =>
@@ -57,7 +57,7 @@ export const medicationRoutes = [
     path: '/elders/{elderId}/medication-warnings',
     tags: ['MedicationWarnings'],
     access: FAMILY_ROLES,
-    params: elderParams,
+    params: elderParamsSchema,
     body: medicationDraftSchema,
     response: medicationWarningsSchema,
     async handle({ context, user, params, body }) {
@@ -72,7 +72,7 @@ export const medicationRoutes = [
     path: '/elders/{elderId}/medications/{medicationId}',
     tags: ['Medications', 'Doses'],
     access: FAMILY_ROLES,
-    params: medicationParams,
+    params: medicationParamsSchema,
     body: medicationEditSchema,
     response: medicationSchema,
     handle: ({ context, user, params, body }) => updateMedication(context, user, params, body),
@@ -84,7 +84,7 @@ export const medicationRoutes = [
     path: '/elders/{elderId}/medications/{medicationId}',
     tags: ['Medications', 'Doses'],
     access: FAMILY_ROLES,
-    params: medicationParams,
+    params: medicationParamsSchema,
     handle: ({ context, user, params }) => deleteMedication(context, user, params),
   }),
   defineRoute({
@@ -96,7 +96,7 @@ export const medicationRoutes = [
     access: FAMILY_ROLES,
     rateLimit: 'upload',
     upload: IMAGE_UPLOAD,
-    params: medicationParams,
+    params: medicationParamsSchema,
     body: z.strictObject({}),
     response: medicationSchema,
     async handle({ context, user, params, file }) {
@@ -111,7 +111,7 @@ export const medicationRoutes = [
     path: '/elders/{elderId}/medications/{medicationId}/photo',
     tags: ['Medications', 'Doses'],
     access: FAMILY_ROLES,
-    params: medicationParams,
+    params: medicationParamsSchema,
     response: medicationSchema,
     handle: ({ context, user, params }) => setMedicationPhoto(context, user, params, null),
   }),

@@ -8,7 +8,7 @@ import { lockFamilyElder, publishElderChange } from '../elders/elders.service.js
 import { deleteFile, storeFile } from '../files/files.service.js';
 import { ApiError } from '../http/api-error.js';
 import { addHours, getInstant, getThaiDate, shiftDate } from '../time/thai-time.js';
-import { checkRepeatedDose } from './medication-warnings.service.js';
+import { hasRepeatedDose } from './medication-warnings.service.js';
 import { getMedication, listCurrentMedications } from './medications.queries.js';
 import type {
   Medication,
@@ -127,7 +127,7 @@ export function updateMedication(
 
     const now = transaction.clock.now();
     const startsTomorrow =
-      !allowRepeatedDose && (await checkRepeatedDose(transaction, elderId, medicationId, input));
+      !allowRepeatedDose && (await hasRepeatedDose(transaction, elderId, medicationId, input));
     const effectiveFrom = startsTomorrow ? getInstant(shiftDate(getThaiDate(now), 1)) : now;
     await closeVersions(transaction, medicationId, effectiveFrom);
     const values = { elderId, medicationId, version: version + 1, effectiveFrom };

@@ -3,7 +3,7 @@ import type { CurrentUser } from '../auth/sessions.service.js';
 import type { Context } from '../context.js';
 import { definePreparedQuery } from '../database/prepared-query.js';
 import { ApiError } from '../http/api-error.js';
-import { buildPage, decodeCursor, instantCursorSchema, type Page } from '../http/pagination.js';
+import { buildCursorCondition, buildPage, type Page } from '../http/pagination.js';
 import { publishChange } from '../realtime/realtime.service.js';
 import type { Notification, NotificationQuery } from './notifications.schemas.js';
 import { notifications } from './notifications.tables.js';
@@ -13,7 +13,6 @@ export async function listNotifications(
   user: CurrentUser,
   query: NotificationQuery,
 ): Promise<Page<Notification>> {
-  const cursor = decodeCursor(query.cursor, instantCursorSchema);
   const rows = await database
     .select()
     .from(notifications)
@@ -21,7 +20,11 @@ export async function listNotifications(
       and(
         eq(notifications.userId, user.id),
         query.filter === 'unread' ? isNull(notifications.readAt) : undefined,
-        cursor && sql`(${notifications.createdAt}, ${notifications.id}) < ${cursor}`,
+        buildCursorCondition(
+          query.cursor,
+          [notifications.createdAt, notifications.id],
+          'descending',
+        ),
       ),
     )
     .orderBy(desc(notifications.createdAt), desc(notifications.id))

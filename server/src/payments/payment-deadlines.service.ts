@@ -9,7 +9,7 @@ import { notifyFamily } from '../notifications/notify.service.js';
 import { addHours } from '../time/thai-time.js';
 import { findCurrentPayment, updatePayment } from './payment-lifecycle.service.js';
 import { needsReminder, UNPAID_STATUSES } from './payment-rules.js';
-import { createReminderMessage } from './payments.notifications.js';
+import { buildPaymentReminderMessage } from './payments.notifications.js';
 import { payments, type PaymentRow } from './payments.tables.js';
 
 /** Periodic task: cancels the bookings whose deposit is unpaid, or unreviewed, for too long. */
@@ -57,6 +57,6 @@ async function sendReminder(
   await updatePayment(transaction, payment, {});
   if (!needsReminder(payment, booking, now)) return;
 
-  await notifyFamily(transaction, booking.elderId, createReminderMessage(booking, payment));
+  await notifyFamily(transaction, booking.elderId, buildPaymentReminderMessage(booking, payment));
   await publishBookingChange(transaction, booking);
 }

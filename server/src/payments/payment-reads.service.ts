@@ -9,13 +9,7 @@ import type { Context } from '../context.js';
 import { definePreparedQuery } from '../database/prepared-query.js';
 import { elderLinks, elders } from '../elders/elders.tables.js';
 import { ApiError } from '../http/api-error.js';
-import {
-  buildPage,
-  decodeCursor,
-  instantCursorSchema,
-  type Page,
-  type PageQuery,
-} from '../http/pagination.js';
+import { buildCursorCondition, buildPage, type Page, type PageQuery } from '../http/pagination.js';
 import { users } from '../users/users.tables.js';
 import { decryptSlip, PAYMENT_BOOKING_COLUMNS, SLIP_COLUMNS } from './payment-columns.js';
 import { calculateBalance, canCancelPayment, getReceiptNumber, isOpen } from './payment-rules.js';
@@ -114,7 +108,6 @@ export async function listPaymentHistory(
   user: CurrentUser,
   { cursor, limit }: PageQuery,
 ): Promise<Page<PaymentHistoryItem>> {
-  const sortKey = decodeCursor(cursor, instantCursorSchema);
   const rows = await context.database
     .select({ payment: payments, booking: PAYMENT_BOOKING_COLUMNS, refund: refunds })
     .from(elderLinks)
@@ -125,7 +118,7 @@ export async function listPaymentHistory(
     .where(
       and(
         eq(elderLinks.userId, user.id),
-        sortKey && sql`(${payments.createdAt}, ${payments.id}) < (${sortKey[0]}, ${sortKey[1]})`,
+        buildCursorCondition(cursor, [payments.createdAt, payments.id], 'descending'),
       ),
     )
     .orderBy(desc(payments.createdAt), desc(payments.id))

@@ -7,7 +7,7 @@ type Booking = Pick<BookingRow, 'id' | 'reference' | 'status' | 'startsAt'>;
 
 const THAI_PART_NAMES = { deposit: 'เงินมัดจำ', balance: 'ยอดคงเหลือ' };
 
-function createPaymentMessage(
+function buildPaymentMessage(
   type: string,
   booking: Booking,
   text: NotificationMessage['text'],
@@ -15,12 +15,12 @@ function createPaymentMessage(
   return { type, category: 'payments', text, target: { screen: 'payment', bookingId: booking.id } };
 }
 
-export function createSlipSentMessage(
+export function buildSlipSentMessage(
   booking: Booking,
   { part }: PaymentRow,
   uploaderName: string,
 ): NotificationMessage {
-  return createPaymentMessage('slip_sent', booking, {
+  return buildPaymentMessage('slip_sent', booking, {
     en: {
       title: `${uploaderName} sent a slip`,
       body: `We are checking the ${part} for booking ${booking.reference}. No need to pay again.`,
@@ -32,12 +32,12 @@ export function createSlipSentMessage(
   });
 }
 
-export function createSlipApprovedMessage(
+export function buildSlipApprovedMessage(
   booking: Booking,
   { part, amount }: PaymentRow,
 ): NotificationMessage {
   const isConfirmed = booking.status === 'confirmed';
-  return createPaymentMessage('slip_approved', booking, {
+  return buildPaymentMessage('slip_approved', booking, {
     en: {
       title: isConfirmed ? 'Your booking is confirmed' : 'Payment received',
       body: `We received the ${formatBaht(amount)} ${part} for booking ${booking.reference}. Thank you.`,
@@ -49,7 +49,7 @@ export function createSlipApprovedMessage(
   });
 }
 
-export function createJobConfirmedMessage(booking: Booking): NotificationMessage {
+export function buildJobConfirmedMessage(booking: Booking): NotificationMessage {
   return {
     type: 'job_confirmed',
     category: 'bookings',
@@ -67,13 +67,13 @@ export function createJobConfirmedMessage(booking: Booking): NotificationMessage
   };
 }
 
-export function createSlipRejectedMessage(
+export function buildSlipRejectedMessage(
   booking: Booking,
   deadline: Date | null,
 ): NotificationMessage {
   const englishDeadline = deadline ? ` by ${formatDateTime(deadline, 'en')}` : '';
   const thaiDeadline = deadline ? `ภายใน ${formatDateTime(deadline, 'th')}` : '';
-  return createPaymentMessage('slip_rejected', booking, {
+  return buildPaymentMessage('slip_rejected', booking, {
     en: {
       title: 'We could not accept your slip',
       body: `See why, and send a new slip for booking ${booking.reference}${englishDeadline}.`,
@@ -85,13 +85,13 @@ export function createSlipRejectedMessage(
   });
 }
 
-export function createReminderMessage(
+export function buildPaymentReminderMessage(
   booking: Booking,
   { part, amount, dueAt }: PaymentRow,
 ): NotificationMessage {
   const baht = formatBaht(amount);
   if (part === 'balance') {
-    return createPaymentMessage('balance_overdue', booking, {
+    return buildPaymentMessage('balance_overdue', booking, {
       en: {
         title: 'Your balance is overdue',
         body: `Please pay ${baht} for booking ${booking.reference}.`,
@@ -102,7 +102,7 @@ export function createReminderMessage(
       },
     });
   }
-  return createPaymentMessage('deposit_reminder', booking, {
+  return buildPaymentMessage('deposit_reminder', booking, {
     en: {
       title: 'Your deposit is due soon',
       body: `Pay ${baht} by ${formatDateTime(dueAt, 'en')} to keep booking ${booking.reference}.`,
@@ -114,9 +114,9 @@ export function createReminderMessage(
   });
 }
 
-export function createRefundSettledMessage(booking: Booking, amount: number): NotificationMessage {
+export function buildRefundSettledMessage(booking: Booking, amount: number): NotificationMessage {
   if (amount === 0) {
-    return createPaymentMessage('refund_declined', booking, {
+    return buildPaymentMessage('refund_declined', booking, {
       en: {
         title: 'We reviewed your refund',
         body: `No refund is due for booking ${booking.reference}. Open the app to see why.`,
@@ -127,7 +127,7 @@ export function createRefundSettledMessage(booking: Booking, amount: number): No
       },
     });
   }
-  return createPaymentMessage('refund_sent', booking, {
+  return buildPaymentMessage('refund_sent', booking, {
     en: {
       title: 'Your refund is sent',
       body: `We transferred ${formatBaht(amount)} back for booking ${booking.reference}.`,

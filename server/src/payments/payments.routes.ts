@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { bookingParamsSchema } from '../bookings/booking-input.schemas.js';
 import { IMAGE_UPLOAD } from '../files/image.js';
 import { createPageSchema, pageQuerySchema } from '../http/pagination.js';
 import { defineRoute, FAMILY_ROLES } from '../http/route.js';
@@ -17,7 +18,7 @@ export const paymentRoutes = [
     path: '/bookings/{bookingId}/payments',
     tags: ['Payments'],
     access: FAMILY_ROLES,
-    params: z.strictObject({ bookingId: idSchema }),
+    params: bookingParamsSchema,
     response: bookingPaymentsSchema,
     handle: ({ context, user, params }) => getBookingPayments(context, user, params.bookingId),
   }),

@@ -15,7 +15,7 @@ import { notifyFamily } from '../notifications/notify.service.js';
 import { dequeuePendingSlip, insertPayment, updatePayment } from './payment-lifecycle.service.js';
 import { getBookingPayments } from './payment-reads.service.js';
 import { canCancelPayment, isUnpaid } from './payment-rules.js';
-import { createSlipSentMessage } from './payments.notifications.js';
+import { buildSlipSentMessage } from './payments.notifications.js';
 import type { BookingPayments } from './payments.schemas.js';
 import { payments, slips, type PaymentRow } from './payments.tables.js';
 import { readSlipReference, type SlipReference } from './slip-qr.js';
@@ -98,7 +98,7 @@ export async function uploadSlip(
       { id, uploadedBy: user.id, image, reference },
     );
     if (isUnpaid(payment)) {
-      const message = createSlipSentMessage(booking, payment, user.displayName);
+      const message = buildSlipSentMessage(booking, payment, user.displayName);
       await notifyFamily(transaction, booking.elderId, message, user.id);
     }
     await publishBookingChange(transaction, booking);

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 import { recordAuditEntry } from '../audit/audit.service.js';
 import type { CurrentUser } from '../auth/sessions.service.js';
@@ -8,14 +8,14 @@ import type { Context } from '../context.js';
 import { runTransaction } from '../database/transaction.js';
 import { elders } from '../elders/elders.tables.js';
 import { ApiError } from '../http/api-error.js';
-import { buildPage, decodeCursor, instantCursorSchema, type Page } from '../http/pagination.js';
+import { buildCursorCondition, buildPage, type Page } from '../http/pagination.js';
 import { notifyFamily } from '../notifications/notify.service.js';
 import { publishStaffChange } from '../realtime/realtime.service.js';
 import { users } from '../users/users.tables.js';
 import { decryptSlip, PAYMENT_BOOKING_COLUMNS, SLIP_COLUMNS } from './payment-columns.js';
 import { calculateMaxRefund } from './payment-rules.js';
 import { summarizeRefund } from './payment-summary.service.js';
-import { createRefundSettledMessage } from './payments.notifications.js';
+import { buildRefundSettledMessage } from './payments.notifications.js';
 import { payments, refunds, slips } from './payments.tables.js';
 import type { RefundCase, RefundQuery, RefundSettlement } from './staff-payments.schemas.js';
 
@@ -67,16 +67,21 @@ export async function listRefundCases(
   context: Context,
   { state, cursor, limit }: RefundQuery,
 ): Promise<Page<RefundCase>> {
-  const sortKey = decodeCursor(cursor, instantCursorSchema);
   const { createdAt, settledAt, id } = refunds;
   const { condition, order } =
     state === 'open'
       ? {
-          condition: and(isNull(settledAt), sortKey && sql`(${createdAt}, ${id}) > ${sortKey}`),
+          condition: and(
+            isNull(settledAt),
+            buildCursorCondition(cursor, [createdAt, id], 'ascending'),
+          ),
           order: [createdAt, id],
         }
       : {
-          condition: and(isNotNull(settledAt), sortKey && sql`(${settledAt}, ${id}) < ${sortKey}`),
+          condition: and(
+            isNotNull(settledAt),
+            buildCursorCondition(cursor, [settledAt, id], 'descending'),
+          ),
           order: [desc(settledAt), desc(id)],
         };
 
@@ -134,7 +139,7 @@ export function settleRefund(
       elderId: booking.elderId,
       details: { status: settlement.status, amount },
     });
-    await notifyFamily(transaction, booking.elderId, createRefundSettledMessage(booking, amount));
+    await notifyFamily(transaction, booking.elderId, buildRefundSettledMessage(booking, amount));
     await publishBookingChange(transaction, booking);
     await publishStaffChange(transaction, ['Refunds']);
   });

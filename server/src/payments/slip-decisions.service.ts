@@ -16,9 +16,9 @@ import {
   getRunningDeadline,
 } from './payment-rules.js';
 import {
-  createJobConfirmedMessage,
-  createSlipApprovedMessage,
-  createSlipRejectedMessage,
+  buildJobConfirmedMessage,
+  buildSlipApprovedMessage,
+  buildSlipRejectedMessage,
 } from './payments.notifications.js';
 import { runWithLockedPayment, type LockedPayment } from './payments.service.js';
 import { payments, slips, type SlipRow } from './payments.tables.js';
@@ -93,9 +93,9 @@ async function approvePayment(
   await updatePayment(transaction, payment, { status: 'approved', approvedAt });
 
   const paidBooking = await advancePaidBooking(transaction, booking, staffId);
-  await notifyFamily(transaction, booking.elderId, createSlipApprovedMessage(paidBooking, payment));
+  await notifyFamily(transaction, booking.elderId, buildSlipApprovedMessage(paidBooking, payment));
   if (paidBooking.status === 'confirmed' && paidBooking.carerId) {
-    await notifyUsers(transaction, [paidBooking.carerId], createJobConfirmedMessage(paidBooking));
+    await notifyUsers(transaction, [paidBooking.carerId], buildJobConfirmedMessage(paidBooking));
   }
 }
 
@@ -134,5 +134,5 @@ async function rejectPayment(
   }
 
   const deadline = isDeposit ? getRunningDeadline(rejectedPayment, booking) : null;
-  await notifyFamily(transaction, booking.elderId, createSlipRejectedMessage(booking, deadline));
+  await notifyFamily(transaction, booking.elderId, buildSlipRejectedMessage(booking, deadline));
 }

@@ -11,7 +11,7 @@ import { ApiError } from '../http/api-error.js';
 import { processEach } from '../jobs/process-each.js';
 import { notifyFamily } from '../notifications/notify.service.js';
 import { getInstant, getThaiDate, shiftDate } from '../time/thai-time.js';
-import { describeBookingReminder } from './reports.notifications.js';
+import { buildBookingReminderMessage } from './reports.notifications.js';
 import { findReport, type ReportRecord } from './reports.queries.js';
 import type { FollowUp } from './reports.schemas.js';
 import { visitReports } from './reports.tables.js';
@@ -118,7 +118,7 @@ async function sendBookingReminder(transaction: Transaction, bookingId: string):
   const { nextAppointment } = report.content;
   const followUp = await getFollowUp(transaction, booking.elderId, report);
   if (nextAppointment && followUp?.status === 'bookable') {
-    const message = describeBookingReminder(booking, nextAppointment.date);
+    const message = buildBookingReminderMessage(booking, nextAppointment.date);
     await notifyFamily(transaction, booking.elderId, message);
   }
 }

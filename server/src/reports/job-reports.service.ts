@@ -9,14 +9,12 @@ import {
 import { publishBookingChange, updateBooking } from '../bookings/booking-status.service.js';
 import type { BookingRow } from '../bookings/bookings.tables.js';
 import type { Context } from '../context.js';
-import { getOnlyRow } from '../database/rows.js';
-import { publishElderChange } from '../elders/elders.service.js';
-import { elders } from '../elders/elders.tables.js';
+import { getElderRow, publishElderChange } from '../elders/elders.service.js';
 import { deleteFile, storeFile } from '../files/files.service.js';
 import { ApiError } from '../http/api-error.js';
 import { notifyFamily } from '../notifications/notify.service.js';
 import { findReadingIssues } from './reading-rules.js';
-import { describeReport } from './reports.notifications.js';
+import { buildReportMessage } from './reports.notifications.js';
 import { findReport, selectReports } from './reports.queries.js';
 import type { JobReports, Readings, ReportContent, ReportInput } from './reports.schemas.js';
 import { appointmentCards, visitReports } from './reports.tables.js';
@@ -28,12 +26,8 @@ export function assertReportSubmitted(booking: BookingRow): void {
   }
 }
 
-async function hasHealthConsent({ database }: Context, elderId: string): Promise<boolean> {
-  const rows = await database
-    .select({ health: elders.health })
-    .from(elders)
-    .where(eq(elders.id, elderId));
-  return getOnlyRow(rows).health !== null;
+async function hasHealthConsent(context: Context, elderId: string): Promise<boolean> {
+  return (await getElderRow(context, elderId)).health !== null;
 }
 
 async function assertHealthConsent(context: Context, elderId: string): Promise<void> {
@@ -163,7 +157,7 @@ export function submitReport(
 
     await updateBooking(transaction, booking, { reportedAt: clock.now() });
     await publishBookingChange(transaction, booking);
-    await notifyFamily(transaction, booking.elderId, describeReport(booking));
+    await notifyFamily(transaction, booking.elderId, buildReportMessage(booking));
   });
 }
 

@@ -3,7 +3,7 @@ import type { NotificationMessage } from '../notifications/notify.service.js';
 import { formatDate } from '../time/format.js';
 import { getInstant } from '../time/thai-time.js';
 
-export function describeReport(booking: NotifiedBooking): NotificationMessage {
+export function buildReportMessage(booking: NotifiedBooking): NotificationMessage {
   return buildBookingMessage(booking, {
     type: 'report_submitted',
     category: 'job_status',
@@ -13,7 +13,7 @@ export function describeReport(booking: NotifiedBooking): NotificationMessage {
   });
 }
 
-export function describeBookingReminder(
+export function buildBookingReminderMessage(
   booking: NotifiedBooking,
   appointmentDate: string,
 ): NotificationMessage {

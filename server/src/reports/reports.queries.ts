@@ -1,13 +1,7 @@
-import { desc, eq, sql, and, type SQL } from 'drizzle-orm';
+import { desc, eq, and, type SQL } from 'drizzle-orm';
 import { bookings } from '../bookings/bookings.tables.js';
 import type { Context } from '../context.js';
-import {
-  buildPage,
-  decodeCursor,
-  instantCursorSchema,
-  type Page,
-  type PageQuery,
-} from '../http/pagination.js';
+import { buildCursorCondition, buildPage, type Page, type PageQuery } from '../http/pagination.js';
 import { formatShortName } from '../matching/short-name.js';
 import { users } from '../users/users.tables.js';
 import type { ReportSummary } from './reports.schemas.js';
@@ -58,10 +52,11 @@ export async function listReports(
   elderId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ReportSummary>> {
-  const sortKey = decodeCursor(cursor, instantCursorSchema);
-  const isAfterCursor =
-    sortKey &&
-    sql`(${visitReports.submittedAt}, ${visitReports.bookingId}) < (${sortKey[0]}, ${sortKey[1]})`;
+  const isAfterCursor = buildCursorCondition(
+    cursor,
+    [visitReports.submittedAt, visitReports.bookingId],
+    'descending',
+  );
   const condition = and(eq(visitReports.elderId, elderId), isAfterCursor);
   const reports = await selectReports(context, condition, limit + 1);
   return buildPage(reports, limit, report => [report.submittedAt, report.bookingId]);

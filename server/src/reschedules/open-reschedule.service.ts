@@ -2,7 +2,7 @@ import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { NotifiedBooking } from '../bookings/bookings.notifications.js';
 import type { Transaction } from '../database/transaction.js';
 import { notifyUsers } from '../notifications/notify.service.js';
-import { describeRescheduleRequest } from './reschedules.notifications.js';
+import { buildRescheduleRequestMessage } from './reschedules.notifications.js';
 import { reschedules } from './reschedules.tables.js';
 
 // Each export expects the caller to hold `lockBooking`, and does nothing without an open request.
@@ -48,6 +48,6 @@ export async function forwardOpenReschedule(
   await notifyUsers(
     transaction,
     [carerId],
-    describeRescheduleRequest(booking, reschedule.startsAt),
+    buildRescheduleRequestMessage(booking, reschedule.startsAt),
   );
 }

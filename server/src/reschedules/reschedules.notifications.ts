@@ -2,7 +2,7 @@ import { buildBookingMessage, type NotifiedBooking } from '../bookings/bookings.
 import type { NotificationMessage } from '../notifications/notify.service.js';
 import { formatDateTime } from '../time/format.js';
 
-export function describeRescheduleRequest(
+export function buildRescheduleRequestMessage(
   booking: NotifiedBooking,
   startsAt: Date,
 ): NotificationMessage {
@@ -17,7 +17,10 @@ export function describeRescheduleRequest(
   });
 }
 
-export function describeMove(booking: NotifiedBooking, startsAt: Date): NotificationMessage {
+export function buildRescheduledMessage(
+  booking: NotifiedBooking,
+  startsAt: Date,
+): NotificationMessage {
   return buildBookingMessage(booking, {
     type: 'booking_rescheduled',
     th: visit => ['เลื่อนนัดแล้ว', `${visit} เลื่อนเป็น ${formatDateTime(startsAt, 'th')}`],
@@ -25,7 +28,7 @@ export function describeMove(booking: NotifiedBooking, startsAt: Date): Notifica
   });
 }
 
-export function describeRescheduleRefusal(booking: NotifiedBooking): NotificationMessage {
+export function buildRescheduleRefusalMessage(booking: NotifiedBooking): NotificationMessage {
   return buildBookingMessage(booking, {
     type: 'reschedule_declined',
     th: visit => ['ผู้ดูแลไม่สะดวกเวลาใหม่', `${visit} ยังเป็นเวลาเดิม คุณใช้เวลาเดิมหรือหาผู้ดูแลคนใหม่ก็ได้`],
@@ -36,7 +39,7 @@ export function describeRescheduleRefusal(booking: NotifiedBooking): Notificatio
   });
 }
 
-export function describeRescheduleExpiry(booking: NotifiedBooking): NotificationMessage {
+export function buildRescheduleExpiryMessage(booking: NotifiedBooking): NotificationMessage {
   return buildBookingMessage(booking, {
     type: 'reschedule_expired',
     th: visit => ['เลื่อนนัดไม่ทัน', `${visit} ยังเป็นเวลาเดิม เพราะใกล้ถึงเวลาใหม่ที่ขอไว้แล้ว`],

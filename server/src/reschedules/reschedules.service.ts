@@ -8,7 +8,7 @@ import {
   updateBooking,
 } from '../bookings/booking-status.service.js';
 import { UNSTARTED_STATUSES } from '../bookings/bookings.codes.js';
-import { describeJobCancellation } from '../bookings/bookings.notifications.js';
+import { buildJobCancellationMessage } from '../bookings/bookings.notifications.js';
 import type { BookingRow } from '../bookings/bookings.tables.js';
 import { getBlockCount } from '../bookings/pricing.js';
 import { calculateSchedule, type Schedule } from '../bookings/schedule.js';
@@ -30,10 +30,10 @@ import { moveDepositDeadline } from '../payments/payment-lifecycle.service.js';
 import { addHours } from '../time/thai-time.js';
 import { closeOpenReschedule, declineOpenReschedule } from './open-reschedule.service.js';
 import {
-  describeMove,
-  describeRescheduleExpiry,
-  describeRescheduleRefusal,
-  describeRescheduleRequest,
+  buildRescheduledMessage,
+  buildRescheduleExpiryMessage,
+  buildRescheduleRefusalMessage,
+  buildRescheduleRequestMessage,
 } from './reschedules.notifications.js';
 import type { NewReschedule, RescheduleParams } from './reschedules.schemas.js';
 import { reschedules, type RescheduleRow } from './reschedules.tables.js';
@@ -118,7 +118,12 @@ async function moveBooking(
   await closeOpenReschedule(transaction, booking.id, 'applied');
   await moveDepositDeadline(transaction, movedBooking);
   await publishBookingChange(transaction, movedBooking);
-  await notifyFamily(transaction, booking.elderId, describeMove(booking, startsAt), byUserId);
+  await notifyFamily(
+    transaction,
+    booking.elderId,
+    buildRescheduledMessage(booking, startsAt),
+    byUserId,
+  );
   return movedBooking;
 }
 
@@ -149,7 +154,7 @@ export function requestReschedule(
       await notifyUsers(
         transaction,
         [booking.carerId],
-        describeRescheduleRequest(booking, schedule.startsAt),
+        buildRescheduleRequestMessage(booking, schedule.startsAt),
       );
     } else {
       await restartOffers(transaction, await moveBooking(transaction, booking, schedule, user.id));
@@ -186,7 +191,7 @@ export function declineReschedule(
     assertRescheduleStatus(transaction, reschedule, 'pending');
     await declineOpenReschedule(transaction, booking.id);
     await publishBookingChange(transaction, booking);
-    await notifyFamily(transaction, booking.elderId, describeRescheduleRefusal(booking));
+    await notifyFamily(transaction, booking.elderId, buildRescheduleRefusalMessage(booking));
   });
 }
 
@@ -233,7 +238,7 @@ export function rematchReschedule(
         .update(offers)
         .set({ startsAt: reschedule.startsAt })
         .where(and(eq(offers.bookingId, booking.id), eq(offers.carerId, carerId)));
-      await notifyUsers(transaction, [carerId], describeJobCancellation(booking));
+      await notifyUsers(transaction, [carerId], buildJobCancellationMessage(booking));
     }
     await restartOffers(transaction, movedBooking);
   });
@@ -253,7 +258,7 @@ export async function expireReschedules(context: Context): Promise<void> {
       if ((await findReschedule(transaction, params))?.closedAt) return;
       await closeOpenReschedule(transaction, booking.id, 'dismissed');
       await publishBookingChange(transaction, booking);
-      await notifyFamily(transaction, booking.elderId, describeRescheduleExpiry(booking));
+      await notifyFamily(transaction, booking.elderId, buildRescheduleExpiryMessage(booking));
     }),
   );
 }

@@ -1,7 +1,7 @@
 import { buildBookingMessage, type NotifiedBooking } from '../bookings/bookings.notifications.js';
 import type { NotificationMessage } from '../notifications/notify.service.js';
 
-export function describeReview(booking: NotifiedBooking, stars: number): NotificationMessage {
+export function buildReviewMessage(booking: NotifiedBooking, stars: number): NotificationMessage {
   return buildBookingMessage(booking, {
     type: 'review_received',
     screen: 'job',

@@ -9,19 +9,13 @@ import type { Context } from '../context.js';
 import type { Transaction } from '../database/transaction.js';
 import { ApiError } from '../http/api-error.js';
 import { parseInput } from '../http/input.js';
-import {
-  buildPage,
-  decodeCursor,
-  instantCursorSchema,
-  type Page,
-  type PageQuery,
-} from '../http/pagination.js';
+import { buildCursorCondition, buildPage, type Page, type PageQuery } from '../http/pagination.js';
 import { createTextSchema } from '../http/schemas.js';
 import { formatShortName } from '../matching/short-name.js';
 import { notifyUsers } from '../notifications/notify.service.js';
 import { publishChange } from '../realtime/realtime.service.js';
 import { users } from '../users/users.tables.js';
-import { describeReview } from './reviews.notifications.js';
+import { buildReviewMessage } from './reviews.notifications.js';
 import type { NewReview, Review } from './reviews.schemas.js';
 import { reviews } from './reviews.tables.js';
 
@@ -71,7 +65,7 @@ export async function createReview(
     await addRating(transaction, carerId, input.stars);
     await publishBookingChange(transaction, booking);
     await publishChange(transaction, [carerId], ['Carers']);
-    await notifyUsers(transaction, [carerId], describeReview(booking, input.stars));
+    await notifyUsers(transaction, [carerId], buildReviewMessage(booking, input.stars));
   });
 }
 
@@ -81,7 +75,6 @@ export async function listCarerReviews(
   carerId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Review>> {
-  const sortKey = decodeCursor(cursor, instantCursorSchema);
   const rows = await context.database
     .select({ review: reviews, authorName: users.displayName })
     .from(reviews)
@@ -89,7 +82,7 @@ export async function listCarerReviews(
     .where(
       and(
         eq(reviews.carerId, carerId),
-        sortKey && sql`(${reviews.createdAt}, ${reviews.id}) < (${sortKey[0]}, ${sortKey[1]})`,
+        buildCursorCondition(cursor, [reviews.createdAt, reviews.id], 'descending'),
       ),
     )
     .orderBy(desc(reviews.createdAt), desc(reviews.id))

@@ -29,7 +29,7 @@ function getStepPrompt({ step, outcome, note }: NewStep): Record<Language, strin
   return { th: '', en: '' };
 }
 
-export function describeStep(booking: NotifiedBooking, input: NewStep): NotificationMessage {
+export function buildStepMessage(booking: NotifiedBooking, input: NewStep): NotificationMessage {
   const title = input.outcome === 'done' ? STEP_TITLES[input.step] : NOT_NEEDED_TITLE;
   const prompt = getStepPrompt(input);
   return buildBookingMessage(booking, {
@@ -40,7 +40,7 @@ export function describeStep(booking: NotifiedBooking, input: NewStep): Notifica
   });
 }
 
-export function describeLateArrival(
+export function buildLateArrivalMessage(
   booking: NotifiedBooking,
   screen: 'booking' | 'attention',
 ): NotificationMessage {
@@ -56,7 +56,7 @@ export function describeLateArrival(
   });
 }
 
-export function describeOverrun(booking: NotifiedBooking): NotificationMessage {
+export function buildOverrunMessage(booking: NotifiedBooking): NotificationMessage {
   return buildBookingMessage(booking, {
     type: 'job_overrun',
     screen: 'attention',
@@ -65,7 +65,7 @@ export function describeOverrun(booking: NotifiedBooking): NotificationMessage {
   });
 }
 
-export function describeStaffEnd(
+export function buildStaffEndMessage(
   booking: NotifiedBooking,
   screen: 'booking' | 'jobs',
 ): NotificationMessage {

@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { listCarerAccessJobs } from '../access/access.service.js';
+import { assertJobAccess } from '../access/access.service.js';
 import type { CurrentUser } from '../auth/sessions.service.js';
 import { runCarerAction } from '../bookings/booking-actions.service.js';
 import {
@@ -22,7 +22,7 @@ import { assertReportSubmitted } from '../reports/job-reports.service.js';
 import { closeOpenReschedule } from '../reschedules/open-reschedule.service.js';
 import type { NewStep } from './carer-jobs.schemas.js';
 import { getDepartureOpensAt, getNextStep, getStepBlocker, isSkippable } from './step-rules.js';
-import { describeStep } from './steps.notifications.js';
+import { buildStepMessage } from './steps.notifications.js';
 
 async function assertStepAllowed(
   transaction: Transaction,
@@ -31,9 +31,7 @@ async function assertStepAllowed(
   { step, outcome }: NewStep,
 ): Promise<void> {
   assertBookingStatus(booking, [...ACCEPTED_STATUSES, 'in_progress']);
-  if ((await listCarerAccessJobs(transaction, user.id, booking.elderId)).length === 0) {
-    throw new ApiError('forbidden', `Carer ${user.id} is no longer verified`);
-  }
+  await assertJobAccess(transaction, user, booking);
   const expectedStep = getNextStep(booking);
   if (step !== expectedStep) {
     throw new ApiError('step_out_of_order', `The next step is ${expectedStep}, not ${step}`);
@@ -107,6 +105,6 @@ export function recordStep(
     } else {
       await publishBookingChange(transaction, advancedBooking);
     }
-    await notifyFamily(transaction, booking.elderId, describeStep(booking, input));
+    await notifyFamily(transaction, booking.elderId, buildStepMessage(booking, input));
   });
 }

@@ -1,10 +1,7 @@
 import { and, ilike, like, type SQL } from 'drizzle-orm';
 import { convertThaiDigits } from '../auth/phone.js';
+import { buildSubstringPattern } from '../database/text-search.js';
 import { users } from './users.tables.js';
-
-function buildSubstringPattern(text: string): string {
-  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-}
 
 /** Matches users by part of a phone number, however it is typed, or by every word of a name. */
 export function buildUserSearchCondition(search = ''): SQL | undefined {

@@ -1,17 +1,14 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context.js';
-import { getOnlyRow } from '../database/rows.js';
 import { listWeeklyAdherence } from '../doses/adherence.service.js';
-import { elders } from '../elders/elders.tables.js';
+import { getElderRow } from '../elders/elders.service.js';
 import { selectReports } from '../reports/reports.queries.js';
 import { visitReports } from '../reports/reports.tables.js';
 import type { Wellbeing } from './wellbeing.schemas.js';
 
 export async function getWellbeing(context: Context, elderId: string): Promise<Wellbeing> {
   const { wellbeingReportCount, wellbeingWeekCount } = context.config.rules;
-  const elder = getOnlyRow(
-    await context.database.select({ name: elders.name }).from(elders).where(eq(elders.id, elderId)),
-  );
+  const elder = await getElderRow(context, elderId);
   const isElderReport = eq(visitReports.elderId, elderId);
   const reports = await selectReports(context, isElderReport, wellbeingReportCount);
   return {
