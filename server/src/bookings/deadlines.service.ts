@@ -103,10 +103,11 @@ export function sendNoMatchNotices(context: Context): Promise<void> {
   );
 }
 
+/** It includes `awaiting_deposit`, in which an unreviewed slip prevents the departure. */
 export function alertLateArrivals(context: Context): Promise<void> {
   const now = context.clock.now();
   const isDue = and(
-    inArray(bookings.status, ['confirmed', 'in_progress']),
+    inArray(bookings.status, ['awaiting_deposit', 'confirmed', 'in_progress']),
     lte(bookings.startsAt, addMinutes(now, -context.config.rules.lateArrivalMinutes)),
     or(isNull(bookings.currentStep), eq(bookings.currentStep, 'departed')),
     isNull(bookings.lateAlertedAt),

@@ -70,13 +70,15 @@ async function processAlertBatch(transaction: Transaction): Promise<number> {
   if (cursors.length === 0) return 0;
 
   const elderIds = cursors.map(cursor => cursor.elderId);
+  // A dose confirmed early can refer to a version that an edit closed before `from`.
+  const versionsFrom = addHours(from, -config.rules.doseEarlyHours);
   const versions = await database
     .select()
     .from(medicationVersions)
     .where(
       and(
         inArray(medicationVersions.elderId, elderIds),
-        buildUnfinishedCondition(from, getThaiDate(from)),
+        buildUnfinishedCondition(versionsFrom, getThaiDate(from)),
       ),
     );
   const logs = await database

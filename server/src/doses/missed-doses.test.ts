@@ -104,6 +104,14 @@ it('alerts only about the latest dose after five days of downtime', async () => 
   expect(await countAlertsAt('2027-11-14', '11:00')).toBe(1);
 });
 
+it('does not alert, after downtime, about a dose confirmed early and then edited', async () => {
+  setThaiTime(server, TUESDAY, '06:10');
+  await confirmDose(server, family.relative, family.elder, doseKey).expect(200);
+  await editMedication(server, family, medication, { name: 'Glucophage' }).expect(200);
+
+  expect(await countAlertsAt(TUESDAY, '13:00')).toBe(0);
+});
+
 it('stops checking an elder who has no further dose', async () => {
   await deleteMedication(server, family, medication).expect(204);
 

@@ -12,8 +12,15 @@ import { publishAccessEnded } from '../realtime/realtime.service.js';
 import { declineOpenReschedule } from '../reschedules/open-reschedule.service.js';
 import { addHours } from '../time/thai-time.js';
 import { buildReturnMessage } from './matching.notifications.js';
+import type { OfferStatus } from './offers.codes.js';
 import { offerToNextCandidate } from './offers.service.js';
 import { offers } from './offers.tables.js';
+
+const OFFER_STATUS_BY_REASON: Record<ReturnReason, OfferStatus> = {
+  carer_withdrew: 'carer_withdrew',
+  carer_unavailable: 'unavailable',
+  rescheduled: 'declined',
+};
 
 interface Return {
   reason: ReturnReason;
@@ -45,7 +52,7 @@ export async function unassignCarer(
   });
   await database
     .update(offers)
-    .set({ status: reason === 'carer_unavailable' ? 'unavailable' : 'carer_withdrew' })
+    .set({ status: OFFER_STATUS_BY_REASON[reason] })
     .where(and(eq(offers.bookingId, booking.id), eq(offers.status, 'accepted')));
   await endCarerAccess(transaction, booking);
   return returnedBooking;

@@ -168,6 +168,17 @@ describe('a deposit slip under review', () => {
     expect(await listNotificationTypes(server, deposit.relative)).toEqual(['booking_cancelled']);
   });
 
+  it('alerts the family and staff 30 minutes after the start, since the carer cannot depart', async () => {
+    const deposit = await createTuesdayDeposit();
+    await createPendingSlip(server, deposit);
+    const staff = await createStaff(server);
+
+    await runJobsAt('09T08:30');
+
+    expect(await listNotificationTypes(server, deposit.relative)).toContain('carer_late');
+    expect(await listNotificationTypes(server, staff)).toContain('carer_late');
+  });
+
   it('cancels the booking with a refund case 2 hours after the start', async () => {
     const deposit = await createTuesdayDeposit();
     await createPendingSlip(server, deposit);

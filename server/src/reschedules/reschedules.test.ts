@@ -14,7 +14,11 @@ import {
   setThaiTime,
   withdrawFromJob,
 } from '../../testing/booking-factories.js';
-import { createVerifiedCarer, listNotificationTypes } from '../../testing/factories.js';
+import {
+  createStaff,
+  createVerifiedCarer,
+  listNotificationTypes,
+} from '../../testing/factories.js';
 import { useTestServer } from '../../testing/test-server.js';
 
 const server = useTestServer();
@@ -174,6 +178,17 @@ describe("after the carer's refusal", () => {
       carer: { id: job.carer.id },
       reschedule: null,
     });
+  });
+
+  it('staff see the released carer as having declined, not withdrawn', async () => {
+    const job = await createRequest();
+    await answerAsCarer(job, 'decline');
+
+    await answerAsFamily(job, 'rematch');
+
+    const staff = await createStaff(server);
+    const { body } = await server.request(staff).get(`/staff-api/bookings/${job.booking.id}`);
+    expect(body.offers).toMatchObject([{ status: 'declined' }]);
   });
 
   it('the family can take the new time and the deposit to another carer', async () => {
