@@ -18,7 +18,7 @@ import type {
 } from './medications.schemas.js';
 import { medications, medicationVersions } from './medications.tables.js';
 
-export interface MedicationKey {
+interface MedicationKey {
   elderId: string;
   medicationId: string;
 }
