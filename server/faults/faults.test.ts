@@ -148,14 +148,14 @@ it('applies each deadline once', async () => {
 
 it('stores one notification for each step and recipient', async () => {
   const counts = await selectValues(`SELECT DISTINCT count(*) FROM notifications
-    WHERE category = 'job_status' GROUP BY user_id, target->>'bookingId'`);
+    WHERE starts_with(type, 'step_') GROUP BY user_id, target->>'bookingId'`);
 
   expect(counts).toEqual([String(stepSchema.options.length)]);
 });
 
-it('stores no other notification twice', async () => {
+it('stores no notification twice', async () => {
   const duplicates = await selectValues(`SELECT type FROM notifications
-    WHERE category <> 'job_status' AND target ? 'bookingId' GROUP BY user_id, type, target HAVING count(*) > 1`);
+    WHERE target ? 'bookingId' GROUP BY user_id, type, target HAVING count(*) > 1`);
 
   expect(duplicates).toEqual([]);
 });
