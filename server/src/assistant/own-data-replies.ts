@@ -34,14 +34,14 @@ const SERVICE_LABELS = {
 };
 
 const PART_LABELS = {
-  deposit: { en: 'Deposit', th: 'ค่ามัดจำ' },
+  deposit: { en: 'Deposit', th: 'เงินมัดจำ' },
   balance: { en: 'Balance', th: 'ยอดคงเหลือ' },
 };
 
 const DOSE_LABELS = {
   pending: { en: 'not taken yet', th: 'ยังไม่ได้กิน' },
   taken: { en: 'taken', th: 'กินแล้ว' },
-  taken_late: { en: 'taken late', th: 'กินช้ากว่าเวลา' },
+  taken_late: { en: 'taken late', th: 'กินช้า' },
   missed: { en: 'missed', th: 'ไม่ได้กิน' },
 };
 
@@ -51,8 +51,11 @@ const KIND_LABELS: Record<CarerKind, LocalizedText> = {
   nurse: { en: 'Registered nurse', th: 'พยาบาลวิชาชีพ' },
 };
 
-function joinLines(lines: LocalizedText[]): LocalizedText {
-  return { en: lines.map(line => line.en).join('\n'), th: lines.map(line => line.th).join('\n') };
+function joinLines(lines: LocalizedText[], separator = '\n'): LocalizedText {
+  return {
+    en: lines.map(line => line.en).join(separator),
+    th: lines.map(line => line.th).join(separator),
+  };
 }
 
 function describeProgress({
@@ -73,7 +76,7 @@ function describeProgress({
   if (status === 'awaiting_deposit') {
     return {
       en: `${carer.name} has accepted. The booking is confirmed once the deposit is approved.`,
-      th: `คุณ${carer.name} รับงานแล้ว การจองจะยืนยันเมื่อค่ามัดจำผ่านการตรวจสอบค่ะ`,
+      th: `คุณ${carer.name} รับงานแล้ว การจองจะยืนยันเมื่อเงินมัดจำผ่านการตรวจสอบค่ะ`,
     };
   }
   return {
@@ -198,7 +201,7 @@ export function describeElderData(
 }
 
 export function describePrices(rules: Rules): OwnDataReply {
-  const lines = carerKindSchema.options.map(carerKind => {
+  const priceLists = carerKindSchema.options.map(carerKind => {
     const [slot, fullDay, escort] = (
       [
         { service: 'home_care', slot: 'morning' },
@@ -206,16 +209,17 @@ export function describePrices(rules: Rules): OwnDataReply {
         { service: 'escort' },
       ] as const
     ).map(job => formatBaht(calculatePrice(rules, { ...job, carerKind }).price));
-    const kind = KIND_LABELS[carerKind];
-    return {
-      en: `• ${kind.en}: ${slot} a morning, afternoon or evening; ${fullDay} a full day; ${escort} a hospital escort`,
-      th: `• ${kind.th}: ช่วงเช้า บ่าย หรือเย็น ช่วงละ ${slot} เต็มวัน ${fullDay} พาไปโรงพยาบาล ${escort}`,
-    };
+    return joinLines([
+      KIND_LABELS[carerKind],
+      { en: `• Morning, afternoon or evening ${slot}`, th: `• ช่วงเช้า บ่าย หรือเย็น ${slot}` },
+      { en: `• Full day ${fullDay}`, th: `• เต็มวัน ${fullDay}` },
+      { en: `• Hospital escort ${escort}`, th: `• พาไปโรงพยาบาล ${escort}` },
+    ]);
   });
   const travelFee = formatBaht(rules.escortTravelFeeBaht);
   const terms = {
     en: `An escort includes a ${travelFee} travel fee. You pay ${rules.depositPercent}% as a deposit, and the rest after the visit.`,
     th: `ราคาพาไปโรงพยาบาลรวมค่าเดินทาง ${travelFee} แล้ว ชำระมัดจำ ${rules.depositPercent}% และชำระส่วนที่เหลือหลังจบงานค่ะ`,
   };
-  return { text: joinLines([...lines, terms]), target: { screen: 'newBooking' } };
+  return { text: joinLines([...priceLists, terms], '\n\n'), target: { screen: 'newBooking' } };
 }

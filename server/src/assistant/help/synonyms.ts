@@ -19,7 +19,7 @@ export const CORE_SYNONYMS: Record<string, PhraseList> = {
   slip: `slip(s|), proof, screenshot, สลิ(ป|บ|ฟ|พ), สะลิป, หลักฐาน`,
   refund: `refund(s|ed|able|), reimburse(d|ment|), money back, คืน(เงิน|ตัง), (เงิน|ตัง|ตังค์|ได้)คืน, รีฟันด์, money to come back, money returned, (return|give back) (my|the) money, โอนคืน`,
   'refund deposit': `deposit back, คืน(ค่า|เงิน|)มัดจำ, (ค่า|เงิน|)มัดจำคืน`,
-  receipt: `receipt(s|), reciept, invoice(s|), ใบเสร็จ, ใบกำกับภาษี, บิล, proof of (what|purchase)`,
+  receipt: `receipt(s|), reciept, invoice(s|), ใบรับเงิน, ใบเสร็จ, ใบกำกับภาษี, บิล, proof of (what|purchase)`,
   promptpay: `promptpay, prompt pay, พร้อมเพ(ย์|), พ้อมเพ(ย์|)`,
   otp: `otp, sms, (verification|login|sign in|one time|digit) code, text message, โอทีพี, รหัสยืนยัน`,
   signin: `(sign|signing|log|logging) (in|into|on), login, signin, เข้าสู่ระบบ, เข้าระบบ, ล็อ(ก|ค)อิน, เข้าแอ(ป|พ)ไม่ได้`,

@@ -27,8 +27,8 @@ export const ACCOUNT_TOPICS = {
       | use the app on two phones | update my mobile number | I changed my SIM | เปลี่ยนเครื่องข้อมูลหายไหม
       | แก้ชื่อตัวเอง | ย้ายบัญชีไปเบอร์ใหม่ | I have a new number`,
     formatAnswer: ({ supportPhone }) => ({
-      en: `On a new phone, sign in with the same number and everything is there. You can change your name in Settings, but not your number: sign up with the new one and link to the elder again before you delete the old account. If your phone is lost, call ${supportPhone}.`,
-      th: `หากเปลี่ยนเครื่อง เข้าสู่ระบบด้วยเบอร์เดิม ข้อมูลจะอยู่ครบค่ะ ชื่อแก้ได้ในการตั้งค่า ส่วนเบอร์เปลี่ยนไม่ได้ ให้สมัครด้วยเบอร์ใหม่และเชื่อมกับผู้สูงอายุอีกครั้งก่อนลบบัญชีเดิม หากโทรศัพท์หาย โทร ${supportPhone}`,
+      en: `On a new phone, sign in with the same number and everything is there. You can change your name in Settings, but not your number. A relative can sign up with the new number and link to the elder again before deleting the old account. If your phone is lost, call ${supportPhone}.`,
+      th: `หากเปลี่ยนเครื่อง เข้าสู่ระบบด้วยเบอร์เดิม ข้อมูลจะอยู่ครบค่ะ ชื่อแก้ได้ในหน้าตั้งค่า ส่วนเบอร์เปลี่ยนไม่ได้ ญาติสมัครด้วยเบอร์ใหม่และเชื่อมกับผู้สูงอายุอีกครั้งได้ก่อนลบบัญชีเดิม หากโทรศัพท์หาย โทร ${supportPhone}`,
     }),
     screen: 'settings',
     relatedTopicIds: ['sign_in', 'invite_relative'],
@@ -38,8 +38,8 @@ export const ACCOUNT_TOPICS = {
     examples: `log out of the app | switch to another account | where is log out | what happens when I sign out
       | สลับบัญชี`,
     formatAnswer: () => ({
-      en: 'Open Settings and tap Sign out. This removes your data and medicine reminders from this phone. Your account stays as it is.',
-      th: 'ไปที่การตั้งค่าแล้วแตะ “ออกจากระบบ” ค่ะ ข้อมูลและการเตือนกินยาจะถูกลบออกจากเครื่องนี้ ส่วนบัญชียังอยู่เหมือนเดิม',
+      en: 'Open Settings and tap “Sign out”. This removes your data and medicine reminders from this phone. Your account stays as it is.',
+      th: 'ไปที่ “ตั้งค่า” แล้วแตะ “ออกจากระบบ” ค่ะ ข้อมูลและการเตือนกินยาจะถูกลบออกจากเครื่องนี้ ส่วนบัญชียังอยู่เหมือนเดิม',
     }),
     screen: 'settings',
     relatedTopicIds: ['sign_in', 'delete_account'],
@@ -51,7 +51,7 @@ export const ACCOUNT_TOPICS = {
       | มีภาษาอังกฤษไหม`,
     formatAnswer: () => ({
       en: 'Open Settings and choose Thai or English. Screens and notifications change with it. I always reply in the language of your question.',
-      th: 'ไปที่การตั้งค่าแล้วเลือกภาษาไทยหรืออังกฤษค่ะ หน้าจอและการแจ้งเตือนจะเปลี่ยนตาม ส่วนผู้ช่วยจะตอบเป็นภาษาเดียวกับที่ถาม',
+      th: 'ไปที่ “ตั้งค่า” แล้วเลือกภาษาไทยหรืออังกฤษค่ะ หน้าจอและการแจ้งเตือนจะเปลี่ยนตาม ส่วนผู้ช่วยจะตอบเป็นภาษาเดียวกับที่ถาม',
     }),
     screen: 'settings',
     relatedTopicIds: ['text_size', 'notifications'],
@@ -63,7 +63,7 @@ export const ACCOUNT_TOPICS = {
       | increase the font | easier to read for old eyes | เพิ่มขนาดตัวอักษร | สายตาไม่ดี อ่านยาก`,
     formatAnswer: () => ({
       en: "Open Settings and choose a larger text size. The app also follows the text size in your phone's own settings.",
-      th: 'ไปที่การตั้งค่าแล้วเลือกขนาดตัวอักษรที่ใหญ่ขึ้นค่ะ แอปปรับตามขนาดตัวอักษรที่ตั้งไว้ในเครื่องด้วย',
+      th: 'ไปที่ “ตั้งค่า” แล้วเลือกขนาดตัวอักษรที่ใหญ่ขึ้นค่ะ แอปปรับตามขนาดตัวอักษรที่ตั้งไว้ในเครื่องด้วย',
     }),
     screen: 'settings',
     relatedTopicIds: ['language', 'notifications'],
@@ -74,8 +74,8 @@ export const ACCOUNT_TOPICS = {
       | where are my old notifications | แอปไม่แจ้งเตือน | ปิดเสียงแจ้งเตือน | mute notifications | enable alerts
       | I denied notification permission | choose which alerts I get | ตั้งค่าแจ้งเตือน | ไม่ได้รับแจ้งเตือน`,
     formatAnswer: () => ({
-      en: "Choose which notifications you get in Settings. If none arrive, allow notifications for Klaijai in your phone's settings. The bell on the home screen keeps the list.",
-      th: 'เลือกประเภทการแจ้งเตือนได้ในการตั้งค่าค่ะ หากไม่ได้รับเลย ให้อนุญาตการแจ้งเตือนของใกล้ใจในการตั้งค่าเครื่อง และดูย้อนหลังได้ที่รูปกระดิ่งในหน้าหลัก',
+      en: "In Settings, tap “Notifications” to choose what alerts you. Urgent alerts, such as a late carer, can't be turned off. If none arrive, allow notifications for Klaijai in your phone's settings. The bell on the home screen keeps the list.",
+      th: 'ไปที่ “ตั้งค่า” แล้วแตะ “การแจ้งเตือน” เพื่อเลือกเรื่องที่ต้องการให้เตือนค่ะ เรื่องเร่งด่วน เช่น ผู้ดูแลมาสาย จะปิดไม่ได้ หากไม่ได้รับเลย ให้อนุญาตการแจ้งเตือนของใกล้ใจในการตั้งค่าเครื่อง และดูย้อนหลังได้ที่รูปกระดิ่งในหน้าหลัก',
     }),
     screen: 'settings',
     relatedTopicIds: ['dose_reminders', 'track_job'],
@@ -99,8 +99,8 @@ export const ACCOUNT_TOPICS = {
       | how is my data stored and used | can staff see our information | is the app secure | access log | PDPA
       | ใครเปิดดูข้อมูลแม่บ้าง | เก็บข้อมูลอะไรบ้าง | ถอนความยินยอม`,
     formatAnswer: () => ({
-      en: 'The elder and linked relatives can, and a carer only while assigned to a job. Health data is encrypted and used only for the service. Each view by a carer or our staff is recorded, and Privacy shows who looked. You can withdraw consent there, which erases the health profile.',
-      th: 'ผู้สูงอายุและญาติที่เชื่อมบัญชีเห็นได้ ส่วนผู้ดูแลเห็นเฉพาะช่วงที่รับงานค่ะ ข้อมูลสุขภาพถูกเข้ารหัสและใช้เพื่อให้บริการเท่านั้น ดูได้ในหน้าความเป็นส่วนตัวว่าผู้ดูแลหรือเจ้าหน้าที่คนใดเปิดดูบ้าง และถอนความยินยอมได้ที่หน้าเดียวกัน ซึ่งจะลบข้อมูลสุขภาพออก',
+      en: 'The elder and linked relatives can. So can a carer, from accepting a job until it is done, and our staff, to solve problems. Health data is encrypted and used only for the service. Each view by a carer or our staff is recorded: see “Privacy and your data” in Settings. You can withdraw consent there, which erases the health profile.',
+      th: 'ผู้สูงอายุและญาติที่เชื่อมบัญชีเห็นได้ ผู้ดูแลเห็นตั้งแต่รับงานจนจบงาน และเจ้าหน้าที่เปิดดูได้เพื่อแก้ปัญหาค่ะ ข้อมูลสุขภาพถูกเข้ารหัสและใช้เพื่อให้บริการเท่านั้น ดูได้ที่ “ข้อมูลส่วนบุคคล” ในหน้าตั้งค่าว่าผู้ดูแลหรือเจ้าหน้าที่คนใดเปิดดูบ้าง และถอนความยินยอมได้ที่หน้าเดียวกัน ซึ่งจะลบข้อมูลสุขภาพออก',
     }),
     screen: 'privacy',
     relatedTopicIds: ['export_data', 'delete_account'],
@@ -110,8 +110,8 @@ export const ACCOUNT_TOPICS = {
     examples: `export my data | download all my information as a file | back up my records | สำรองข้อมูล
       | download everything you have about me | request my personal data | get all mum's records in a file | ส่งออกข้อมูล`,
     formatAnswer: () => ({
-      en: 'Open Privacy in Settings and export your data. You get a file that you can save or share.',
-      th: 'ไปที่การตั้งค่า เปิดหน้าความเป็นส่วนตัว แล้วเลือกส่งออกข้อมูลค่ะ จะได้ไฟล์ที่บันทึกหรือแชร์ต่อได้',
+      en: 'In Settings, open “Privacy and your data” and tap “Export my data”. You get one file to save or share, without photos or slips. It is not encrypted, so keep it somewhere safe.',
+      th: 'ไปที่ “ตั้งค่า” เปิด “ข้อมูลส่วนบุคคล” แล้วแตะ “ส่งออกข้อมูลของฉัน” ค่ะ จะได้ไฟล์เดียวที่เก็บไว้หรือส่งต่อได้ โดยไม่รวมรูปและสลิป ไฟล์ไม่ได้เข้ารหัส จึงควรเก็บไว้ในที่ปลอดภัย',
     }),
     screen: 'privacy',
     relatedTopicIds: ['privacy', 'delete_account'],
@@ -122,8 +122,8 @@ export const ACCOUNT_TOPICS = {
       | I want to stop using the app | ปิดบัญชี | เลิกใช้แอปถาวร | what happens to my data if I delete my account
       | why can't I delete my account | unsubscribe | ลบข้อมูลของฉันทั้งหมด | ไม่ใช้แอปแล้ว ลบบัญชี`,
     formatAnswer: () => ({
-      en: 'Open Settings and tap Delete account. This erases your personal data for good. Profiles that others share are kept, and payment records are kept without your name. If you alone look after an elder with an active job, finish or cancel it first.',
-      th: 'ไปที่การตั้งค่าแล้วแตะ “ลบบัญชี” ค่ะ ข้อมูลส่วนตัวจะถูกลบถาวร โปรไฟล์ที่ใช้ร่วมกับคนอื่นยังอยู่ และรายการชำระเงินจะเก็บไว้โดยไม่ระบุตัวตน หากคุณดูแลผู้สูงอายุเพียงคนเดียวและยังมีงานค้างอยู่ ต้องจบหรือยกเลิกงานก่อน',
+      en: 'Open Settings and tap “Delete account”. This erases your personal data for good, and any profile that only you have. Profiles that others share are kept, and payment records are kept without your name. If you alone look after an elder with an open booking, finish and pay for it, or cancel it, first.',
+      th: 'ไปที่ “ตั้งค่า” แล้วแตะ “ลบบัญชี” ค่ะ ข้อมูลส่วนตัวและโปรไฟล์ที่มีคุณคนเดียวจะถูกลบถาวร โปรไฟล์ที่ใช้ร่วมกับคนอื่นยังอยู่ และรายการชำระเงินจะเก็บไว้โดยไม่ระบุตัวตน หากคุณดูแลผู้สูงอายุเพียงคนเดียวและยังมีงานค้างอยู่ ต้องจบงานและชำระให้ครบ หรือยกเลิกก่อน',
     }),
     screen: 'settings',
     relatedTopicIds: ['export_data', 'unlink'],

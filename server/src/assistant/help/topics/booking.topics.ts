@@ -9,8 +9,8 @@ export const BOOKING_TOPICS = {
       | get a caregiver for dad | where do I book | book a visit | can I book for my mother | จองคนดูแลตรงไหน
       | ต้องการจ้างผู้ดูแล | หาพยาบาลมาดูแลที่บ้าน | ผู้สูงอายุจองเองได้ไหม | จองให้พ่อ`,
     formatAnswer: () => ({
-      en: 'Tap Book and choose home care or a hospital escort. Pick the date and time, the kind of carer and any filters, then choose a carer or Best match. Check the price and submit. You pay nothing until a carer accepts.',
-      th: 'แตะ “จอง” แล้วเลือกดูแลที่บ้านหรือพาไปโรงพยาบาล เลือกวันเวลา ประเภทผู้ดูแลและตัวกรอง จากนั้นเลือกผู้ดูแลเองหรือให้ระบบเลือกคนที่เหมาะที่สุด ตรวจราคาแล้วส่งคำขอได้เลยค่ะ ยังไม่ต้องชำระเงินจนกว่าผู้ดูแลจะรับงาน',
+      en: 'On the home screen, tap “Book care” (“Book” in an elder’s account) and choose home care or a hospital escort. Pick the date and time, the kind of carer and any requirements, then choose a carer or best match. Check the price and tap “Send booking request”. You pay nothing until a carer accepts.',
+      th: 'ที่หน้าหลัก แตะ “จองผู้ดูแล” แล้วเลือกดูแลที่บ้านหรือพาไปโรงพยาบาล เลือกวันเวลา ประเภทผู้ดูแลและเงื่อนไข จากนั้นเลือกผู้ดูแลเองหรือให้เราเลือกคนที่เหมาะที่สุด ตรวจราคาแล้วแตะ “ส่งคำขอจอง” ค่ะ ยังไม่ต้องชำระเงินจนกว่าผู้ดูแลจะรับงาน',
     }),
     screen: 'newBooking',
     relatedTopicIds: ['lead_time', 'deposit'],
@@ -41,8 +41,8 @@ export const BOOKING_TOPICS = {
       | จับคู่อัตโนมัติคืออะไร | จองเสร็จแล้วยังไงต่อ | how does the system decide which carer we get
       | กว่าจะได้ผู้ดูแลใช้เวลานานไหม`,
     formatAnswer: ({ offerIntervalMinutes }) => ({
-      en: `We look for verified carers who are free, nearby and fit your filters, ranked by rating and then distance. Best match offers the job to the top carer, and adds the next after a decline or every ${offerIntervalMinutes} minutes. We notify you as soon as one accepts.`,
-      th: `เราหาผู้ดูแลที่ผ่านการตรวจสอบ ว่าง อยู่ใกล้ และตรงกับตัวกรอง โดยเรียงตามคะแนนและระยะทางค่ะ หากให้ระบบเลือก งานจะถูกเสนอให้คนแรกก่อน แล้วเพิ่มคนถัดไปเมื่อมีการปฏิเสธหรือทุก ${offerIntervalMinutes} นาที เราจะแจ้งทันทีที่มีคนรับงาน`,
+      en: `We look for verified carers who are free, nearby and meet your requirements, ranked by rating and then distance. Best match offers the job to the top carer, and adds the next after a decline or every ${offerIntervalMinutes} minutes. We notify you as soon as one accepts.`,
+      th: `เราหาผู้ดูแลที่ผ่านการตรวจสอบ ว่าง อยู่ใกล้ และตรงกับเงื่อนไข โดยเรียงตามคะแนนและระยะทางค่ะ หากให้เราเลือก งานจะถูกเสนอให้คนแรกก่อน แล้วเพิ่มคนถัดไปเมื่อมีการปฏิเสธหรือทุก ${offerIntervalMinutes} นาที เราจะแจ้งทันทีที่มีคนรับงาน`,
     }),
     screen: 'bookings',
     relatedTopicIds: ['no_match', 'choose_carer'],
@@ -56,8 +56,8 @@ export const BOOKING_TOPICS = {
       | my booking is still waiting for a carer | ไม่มีผู้ดูแลให้เลือก | ค้นหาแล้วไม่เจอผู้ดูแล | ผู้ดูแลปฏิเสธงาน
       | จับคู่ไม่ได้สักที | I booked but still have no carer | ไม่มีคนว่างเลย`,
     formatAnswer: ({ noMatchNoticeHours, unmatchedCutoffHours }) => ({
-      en: `Open the booking to widen its filters or switch to Best match; the app shows which change would find more carers. We keep looking, and tell you if there is no match after ${noMatchNoticeHours} hours. A booking still unmatched ${unmatchedCutoffHours} hours before its start is cancelled.`,
-      th: `เปิดการจองเพื่อลดตัวกรองหรือให้ระบบเลือกผู้ดูแลแทนได้ค่ะ แอปจะบอกว่าปรับข้อไหนแล้วจะพบผู้ดูแลเพิ่ม เราจะหาต่อและแจ้งหากครบ ${noMatchNoticeHours} ชั่วโมงแล้วยังไม่ได้ หากยังไม่มีผู้ดูแลก่อนเริ่มงาน ${unmatchedCutoffHours} ชั่วโมง การจองจะถูกยกเลิก`,
+      en: `Open the booking to change the carer or requirements, or to use best match; the app shows which change would find more carers. We keep looking, and tell you if there is no match after ${noMatchNoticeHours} hours. A booking still unmatched ${unmatchedCutoffHours} hours before its start is cancelled.`,
+      th: `เปิดการจองเพื่อเปลี่ยนผู้ดูแลหรือเงื่อนไข หรือให้เราเลือกให้ค่ะ แอปจะบอกว่าปรับข้อไหนแล้วจะพบผู้ดูแลเพิ่ม เราจะหาต่อและแจ้งหากครบ ${noMatchNoticeHours} ชั่วโมงแล้วยังไม่ได้ หากยังไม่มีผู้ดูแลก่อนเริ่มงาน ${unmatchedCutoffHours} ชั่วโมง การจองจะถูกยกเลิก`,
     }),
     screen: 'bookings',
     relatedTopicIds: ['matching', 'choose_carer'],
@@ -72,7 +72,7 @@ export const BOOKING_TOPICS = {
       | cancel once the carer has set off | delete a booking | will I be charged for cancelling | ขอยกเลิกงาน
       | ยกเลิกได้ถึงเมื่อไหร่ | ยกเลิกผู้ดูแลวันพรุ่งนี้ | ยกเลิกหลังจ่ายมัดจำได้ไหม | I don't need it any more, cancel`,
     formatAnswer: () => ({
-      en: 'Open the booking and tap Cancel booking. You can cancel until the carer sets off, and the app shows what will happen before you confirm. If you have sent a deposit, our staff will review a refund.',
+      en: 'Open the booking and tap “Cancel booking”. You can cancel until the carer sets off, and the app shows what will happen before you confirm. If you have sent a deposit, our staff will review a refund.',
       th: 'เปิดการจองแล้วแตะ “ยกเลิกการจอง” ค่ะ ยกเลิกได้จนกว่าผู้ดูแลจะออกเดินทาง และแอปจะแจ้งผลที่ตามมาก่อนให้ยืนยัน หากส่งมัดจำแล้ว เจ้าหน้าที่จะพิจารณาเรื่องคืนเงินให้',
     }),
     screen: 'bookings',
@@ -101,8 +101,8 @@ export const BOOKING_TOPICS = {
       | the doctor moved the appointment | does rescheduling cost anything | เลื่อนคิว | ขอเปลี่ยนวันได้ไหม | แก้ไขการจอง
       | เลื่อนแล้วต้องจ่ายมัดจำใหม่ไหม`,
     formatAnswer: ({ minLeadHours }) => ({
-      en: `Yes, until the carer sets off. Open the booking, tap Reschedule and pick a time at least ${minLeadHours} hours ahead. The price and deposit stay the same. The old time stands until the carer accepts; if they decline, you can keep it or look for a new match.`,
-      th: `เลื่อนได้จนกว่าผู้ดูแลจะออกเดินทางค่ะ เปิดการจอง แตะเลื่อนนัด แล้วเลือกเวลาใหม่ล่วงหน้าอย่างน้อย ${minLeadHours} ชั่วโมง ราคาและมัดจำคงเดิม เวลาเดิมยังมีผลจนกว่าผู้ดูแลจะตอบรับ หากผู้ดูแลไม่สะดวก เลือกใช้เวลาเดิมหรือหาผู้ดูแลใหม่ได้`,
+      en: `Yes, until the carer sets off. Open the booking, tap “Change the time” and pick a time at least ${minLeadHours} hours ahead. The price and deposit stay the same, so a full day stays a full day. The old time stands until the carer accepts; if they decline, you can keep it or look for a new match.`,
+      th: `เลื่อนได้จนกว่าผู้ดูแลจะออกเดินทางค่ะ เปิดการจอง แตะ “เลื่อนวันเวลา” แล้วเลือกเวลาใหม่ล่วงหน้าอย่างน้อย ${minLeadHours} ชั่วโมง ราคาและมัดจำคงเดิม งานเต็มวันจึงเลื่อนได้เป็นเต็มวันเท่านั้น เวลาเดิมยังมีผลจนกว่าผู้ดูแลจะตอบรับ หากผู้ดูแลไม่สะดวก เลือกใช้เวลาเดิมหรือหาผู้ดูแลใหม่ได้`,
     }),
     screen: 'bookings',
     relatedTopicIds: ['cancel_booking', 'lead_time'],
@@ -115,7 +115,7 @@ export const BOOKING_TOPICS = {
       | set up a regular carer | keep our favourite carer | book several days in a row | จองประจำทุกอาทิตย์
       | ชอบผู้ดูแลคนนี้ อยากให้มาอีก | can the same lady come every Monday | อยากจองพยาบาลคนที่เคยมา`,
     formatAnswer: () => ({
-      en: 'Yes. Open a past booking and tap Book again. The details are filled in, and that carer comes first if they are free. Each day is its own booking, so repeat this for regular visits.',
+      en: 'Yes. Open a past booking and tap “Book again”. The details are filled in, and that carer comes first if they are free. Each day is its own booking, so repeat this for regular visits.',
       th: 'ได้ค่ะ เปิดการจองที่ผ่านมาแล้วแตะ “จองอีกครั้ง” แอปจะกรอกรายละเอียดให้ และแสดงผู้ดูแลคนเดิมเป็นคนแรกหากว่าง การจองแยกเป็นรายวัน หากต้องการให้มาประจำ ให้จองซ้ำทีละวัน',
     }),
     screen: 'bookings',

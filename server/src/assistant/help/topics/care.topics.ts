@@ -26,8 +26,8 @@ export const CARE_TOPICS = {
       | results from the hospital visit | ผู้ดูแลเขียนรายงานไหม | ดูผลตรวจจากหมอ | จะรู้ได้ไงว่าผู้ดูแลทำอะไรไปบ้าง
       | ดูใบนัดที่ผู้ดูแลถ่าย`,
     formatAnswer: () => ({
-      en: "The carer writes a report before finishing: help given, meals, mood, any readings and the doses. An escort adds the doctor's instructions and the next appointment. You get it at once, and can find it on the booking or under Wellbeing.",
-      th: 'ผู้ดูแลจะเขียนรายงานก่อนจบงาน ทั้งสิ่งที่ช่วย มื้ออาหาร อารมณ์ ค่าที่วัด และการกินยาค่ะ งานพาไปโรงพยาบาลจะมีคำสั่งแพทย์และนัดครั้งถัดไปด้วย คุณจะได้รับทันที และดูย้อนหลังได้ในการจองหรือหน้าสุขภาพ',
+      en: "The carer writes a report before finishing: help given, meals, mood, any readings and the doses. An escort adds the doctor's instructions and the next appointment. You get it at once, and can find it on the booking or under “Wellbeing”.",
+      th: 'ผู้ดูแลจะเขียนรายงานก่อนจบงาน ทั้งสิ่งที่ช่วย มื้ออาหาร อารมณ์ ค่าที่วัด และการกินยาค่ะ งานพาไปโรงพยาบาลจะมีคำแนะนำของแพทย์และนัดครั้งถัดไปด้วย คุณจะได้รับทันที และดูย้อนหลังได้ในการจองหรือหน้า “สุขภาพโดยรวม”',
     }),
     screen: 'wellbeing',
     relatedTopicIds: ['wellbeing', 'book_again'],
@@ -38,8 +38,8 @@ export const CARE_TOPICS = {
       | weekly adherence chart | ดูค่าความดันย้อนหลัง | what is wellbeing | track mum's health over time
       | where are her vital signs | temperature and pulse records | ดูแนวโน้มสุขภาพ`,
     formatAnswer: () => ({
-      en: "Wellbeing shows each elder's past reports, with charts of the readings that carers recorded and of doses taken each week. The charts are a record, not a diagnosis.",
-      th: 'หน้าสุขภาพแสดงรายงานที่ผ่านมาของผู้สูงอายุแต่ละคน พร้อมกราฟค่าที่ผู้ดูแลวัดและการกินยารายสัปดาห์ค่ะ กราฟเป็นเพียงบันทึก ไม่ใช่การวินิจฉัย',
+      en: "“Wellbeing”, on the home screen, shows each elder's past reports, with charts of the readings that carers recorded and of doses taken each week. The charts are a record, not a diagnosis.",
+      th: '“สุขภาพโดยรวม” ในหน้าหลักแสดงรายงานที่ผ่านมาของผู้สูงอายุแต่ละคน พร้อมกราฟค่าที่ผู้ดูแลวัดและการกินยารายสัปดาห์ค่ะ กราฟเป็นเพียงบันทึก ไม่ใช่การวินิจฉัย',
     }),
     screen: 'wellbeing',
     relatedTopicIds: ['visit_report', 'doctor_summary'],
@@ -64,8 +64,8 @@ export const CARE_TOPICS = {
       | add a bedtime or after meals medicine | why does it warn about an allergy when I add a medicine | ใส่ยาในแอป
       | ตั้งตารางยา | ได้ยาใหม่มา ใส่ตรงไหน | ลงยาของพ่อในแอป | put mum's pills in the app | เพิ่มยาก่อนนอนยังไง`,
     formatAnswer: () => ({
-      en: 'Open the medicine schedule and add a medicine. Copy the name, dose and times from its label, then choose the days and dates. You can add a photo of the pack. The app warns you if the name matches a recorded allergy, but it compares names only.',
-      th: 'เปิดตารางยาแล้วแตะเพิ่มยา กรอกชื่อ ขนาด และเวลาตามฉลาก แล้วเลือกวันที่ต้องกิน แนบรูปซองยาได้ด้วยค่ะ แอปจะเตือนหากชื่อตรงกับยาที่แพ้ แต่เป็นการเทียบชื่อเท่านั้น',
+      en: 'Open “Medicines” and tap “Add a medicine”. This needs consent in the health profile. Copy the name, dose and times from its label, then choose the days and dates. You can add a photo of the pack. The app warns you if the name matches a recorded allergy, but it compares names only.',
+      th: 'เปิดหน้า “ยา” แล้วแตะ “เพิ่มยา” (ต้องให้ความยินยอมในข้อมูลสุขภาพก่อน) กรอกชื่อ ขนาด และเวลาตามฉลาก แล้วเลือกวันที่ต้องกิน แนบรูปซองยาได้ด้วยค่ะ แอปจะเตือนหากชื่อตรงกับยาที่แพ้ แต่เป็นการเทียบชื่อเท่านั้น',
     }),
     screen: 'medication',
     relatedTopicIds: ['dose_reminders', 'edit_medicine'],
@@ -78,8 +78,8 @@ export const CARE_TOPICS = {
       | change the dose in the app | mum no longer takes a medicine, remove it | edit the medicine schedule
       | set an end date for a medicine | duplicate medicine | ลบยาที่ไม่ได้กินแล้ว | ใส่ยาผิด แก้ยังไง | แก้ตารางยา`,
     formatAnswer: () => ({
-      en: 'Open the medicine schedule and tap the medicine to edit or delete it. Changes apply to future doses only, and the past record is kept.',
-      th: 'เปิดตารางยาแล้วแตะยาที่ต้องการแก้ไขหรือลบค่ะ การเปลี่ยนแปลงมีผลกับมื้อถัดไปเท่านั้น ประวัติเดิมยังอยู่ครบ',
+      en: 'Open “Medicines”, tap “All medicines”, then tap the one to edit or delete it. Changes apply to future doses only, and the past record is kept.',
+      th: 'เปิดหน้า “ยา” แตะ “ยาทั้งหมด” แล้วแตะยาที่ต้องการแก้ไขหรือลบค่ะ การเปลี่ยนแปลงมีผลตั้งแต่รอบถัดไป ประวัติเดิมยังอยู่ครบ',
     }),
     screen: 'medication',
     relatedTopicIds: ['add_medicine', 'dose_reminders'],
@@ -92,8 +92,8 @@ export const CARE_TOPICS = {
       | reminders come at the wrong time | can I get the reminders on my phone too | reminders when the app is closed
       | reminders stopped | มีเตือนกินยาไหม | เตือนยาไม่ดัง | อยู่ต่างประเทศ เตือนยาตามเวลาไหน`,
     formatAnswer: () => ({
-      en: "The phone reminds you at each time in the medicine schedule. Relatives can turn reminders on or off for each elder. If none arrive, allow notifications in the phone's settings and open the app now and then. For privacy, a reminder doesn't name the medicine.",
-      th: 'โทรศัพท์จะเตือนตามเวลาในตารางยาค่ะ ญาติเลือกเปิดหรือปิดการเตือนของผู้สูงอายุแต่ละคนได้ หากไม่เตือน ให้อนุญาตการแจ้งเตือนในการตั้งค่าเครื่องและเปิดแอปเป็นระยะ ข้อความเตือนจะไม่แสดงชื่อยาเพื่อความเป็นส่วนตัว',
+      en: "An elder's own phone reminds them at each dose time. A relative's reminders start off: in “Medicines”, tap “Dose reminders” and turn them on for each elder. If none arrive, allow notifications in the phone's settings and open the app now and then. For privacy, a reminder doesn't name the medicine.",
+      th: 'โทรศัพท์ของผู้สูงอายุจะเตือนตามเวลาในตารางยาค่ะ ส่วนญาติต้องเปิดเองสำหรับผู้สูงอายุแต่ละคน ที่ “การเตือนกินยา” ในหน้า “ยา” หากไม่เตือน ให้อนุญาตการแจ้งเตือนในการตั้งค่าเครื่องและเปิดแอปเป็นระยะ ข้อความเตือนจะไม่แสดงชื่อยาเพื่อความเป็นส่วนตัว',
     }),
     screen: 'medication',
     relatedTopicIds: ['notifications', 'missed_dose'],
@@ -106,14 +106,14 @@ export const CARE_TOPICS = {
       | I confirmed the wrong dose | can I confirm a dose for dad | confirm a dose early | บันทึกว่ากินยา
       | ยืนยันยาแทนแม่ได้ไหม | กดยืนยันยาไม่ได้`,
     formatAnswer: ({ doseEarlyHours, doseUndoMinutes }) => ({
-      en: `Confirm it in today's doses, from ${doseEarlyHours} hours before its time. You can undo your own confirmation for ${doseUndoMinutes} minutes. While a carer is with the elder, only the carer confirms doses.`,
-      th: `แตะยืนยันในรายการยาวันนี้ได้ตั้งแต่ ${doseEarlyHours} ชั่วโมงก่อนเวลาค่ะ หากกดผิด ผู้ที่กดยกเลิกได้ภายใน ${doseUndoMinutes} นาที ระหว่างที่ผู้ดูแลอยู่ด้วย ผู้ดูแลจะเป็นผู้ยืนยัน`,
+      en: `In today's doses, tap “Confirm taken” (“I’ve taken it” in an elder's account), from ${doseEarlyHours} hours before its time. You can undo your own confirmation for ${doseUndoMinutes} minutes. While a carer is with the elder, only the carer confirms doses.`,
+      th: `แตะ “กินแล้ว” ในรายการยาวันนี้ได้ตั้งแต่ ${doseEarlyHours} ชั่วโมงก่อนเวลาค่ะ หากกดผิด ผู้ที่กดยกเลิกได้ภายใน ${doseUndoMinutes} นาที ระหว่างที่ผู้ดูแลอยู่ด้วย ผู้ดูแลจะเป็นผู้ยืนยัน`,
     }),
     screen: 'medication',
     relatedTopicIds: ['missed_dose', 'dose_reminders'],
   },
   missed_dose: {
-    title: { en: 'Why does a dose show as missed?', th: 'ทำไมยาขึ้นว่าขาดกิน' },
+    title: { en: 'Why does a dose show as missed?', th: 'ทำไมยาขึ้นว่าไม่ได้กิน' },
     examples: `will I be alerted if mum misses a dose | she took it but forgot to confirm
       | what does taken late mean | see missed doses on the calendar | medicine history | dad forgot his pills
       | ลืมกดยืนยันยา | ถ้าแม่ลืมกินยาจะแจ้งเตือนไหม | it shows missed but he took it | record a dose late
@@ -121,8 +121,8 @@ export const CARE_TOPICS = {
       | change missed to taken | what do the calendar colours mean | which days did she miss her pills
       | check last week's doses | ดูประวัติการกินยา | ปฏิทินยา | กินยาแล้วแต่ลืมกด | am I told if dad skips his medicine`,
     formatAnswer: ({ doseMissedHours }) => ({
-      en: `A dose shows as missed if nobody confirms it within ${doseMissedHours} hours, and linked relatives are alerted. If it was taken, record it from the calendar and it shows as taken late. If it wasn't, ask a pharmacist or doctor what to do.`,
-      th: `หากไม่มีใครยืนยันภายใน ${doseMissedHours} ชั่วโมง ยามื้อนั้นจะขึ้นว่าไม่ได้กิน และญาติจะได้รับแจ้งค่ะ หากกินแล้ว บันทึกย้อนหลังจากปฏิทินได้ โดยจะแสดงว่ากินช้า หากลืมกินจริง กรุณาปรึกษาเภสัชกรหรือแพทย์`,
+      en: `A dose shows as missed if nobody confirms it within ${doseMissedHours} hours, and linked relatives are alerted. If it was taken, open it in “Medicines” and tap “Record as taken late”. If it wasn't, ask a pharmacist or doctor what to do.`,
+      th: `หากไม่มีใครยืนยันภายใน ${doseMissedHours} ชั่วโมง ยารอบนั้นจะขึ้นว่าไม่ได้กิน และญาติจะได้รับแจ้งค่ะ หากกินแล้ว เปิดยารอบนั้นในหน้า “ยา” แล้วแตะ “บันทึกว่ากินช้า” หากลืมกินจริง กรุณาปรึกษาเภสัชกรหรือแพทย์`,
     }),
     screen: 'medication',
     relatedTopicIds: ['confirm_dose', 'dose_reminders'],
@@ -133,8 +133,8 @@ export const CARE_TOPICS = {
       | export the medicine list | bring a list of medicines to the hospital
       | send the medicines and allergies to the pharmacist | สรุปยาสำหรับหมอ | แชร์รายการยา`,
     formatAnswer: () => ({
-      en: 'The summary for the doctor lists current medicines, allergies and how many recent doses were taken. Open it from the medicine schedule to show or share it. An escorting carer can show it too.',
-      th: 'สรุปสำหรับแพทย์มีรายการยาปัจจุบัน ประวัติแพ้ยา และการกินยาช่วงล่าสุดค่ะ เปิดจากตารางยาเพื่อแสดงหรือแชร์ได้ ผู้ดูแลที่พาไปโรงพยาบาลก็เปิดให้แพทย์ดูได้เช่นกัน',
+      en: 'The summary for the doctor lists current medicines, allergies and how many recent doses were taken. In “Medicines”, tap “For the doctor” to show or share it. An escorting carer can show it too.',
+      th: 'สรุปสำหรับแพทย์มีรายการยาปัจจุบัน ประวัติแพ้ยา และการกินยาช่วงล่าสุดค่ะ แตะ “สรุปสำหรับแพทย์” ในหน้า “ยา” เพื่อแสดงหรือแชร์ได้ ผู้ดูแลที่พาไปโรงพยาบาลก็เปิดให้แพทย์ดูได้เช่นกัน',
     }),
     screen: 'doctorSummary',
     relatedTopicIds: ['add_medicine', 'wellbeing'],

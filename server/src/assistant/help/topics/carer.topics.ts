@@ -11,8 +11,8 @@ export const CARER_TOPICS = {
       | which type of carer suits mum | what can a nurse do that a carer can't | carer vs nursing assistant
       | ผู้ดูแลมีกี่ประเภท | ควรจ้างพยาบาลหรือผู้ดูแล | ผู้ช่วยพยาบาลคืออะไร | เลือกผู้ดูแลแบบไหนดี`,
     formatAnswer: () => ({
-      en: 'A carer helps with daily life and keeps the elder company. A nursing assistant is trained in basic nursing care and suits someone who needs more help. A registered nurse is licensed and suits complex needs. Each profile lists experience and specialties.',
-      th: 'ผู้ดูแลช่วยกิจวัตรประจำวันและอยู่เป็นเพื่อน ผู้ช่วยพยาบาลผ่านการอบรมการพยาบาลพื้นฐาน เหมาะกับผู้ที่ต้องการความช่วยเหลือมากขึ้น ส่วนพยาบาลวิชาชีพมีใบอนุญาต เหมาะกับการดูแลที่ซับซ้อนค่ะ ดูประสบการณ์และความเชี่ยวชาญได้ในโปรไฟล์',
+      en: 'A carer helps with daily life and keeps the elder company. A nursing assistant adds vital signs and bedridden care. A registered nurse is licensed, and handles wounds, tubes and complex conditions. Each profile lists experience and specialties.',
+      th: 'ผู้ดูแลช่วยกิจวัตรประจำวันและอยู่เป็นเพื่อน ผู้ช่วยพยาบาลวัดสัญญาณชีพและดูแลผู้ป่วยติดเตียงได้ด้วย ส่วนพยาบาลวิชาชีพมีใบอนุญาต ทำแผล ดูแลสายต่าง ๆ และอาการที่ซับซ้อนได้ค่ะ ดูประสบการณ์และความชำนาญได้ในประวัติผู้ดูแล',
     }),
     screen: 'newBooking',
     relatedTopicIds: ['choose_carer', 'carer_screening'],
@@ -25,7 +25,7 @@ export const CARER_TOPICS = {
       | how do I know the carer is genuine | are your staff qualified | ผู้ดูแลมีประสบการณ์ไหม | พยาบาลจริงหรือเปล่า`,
     formatAnswer: () => ({
       en: "Yes. Our staff check every carer's identity and background before they can take a job, and record each nurse's licence. A nurse whose licence expires is no longer matched. You can also read other families' reviews on each profile.",
-      th: 'เจ้าหน้าที่ตรวจสอบตัวตนและประวัติของผู้ดูแลทุกคนก่อนรับงาน และบันทึกใบอนุญาตของพยาบาลค่ะ หากใบอนุญาตหมดอายุจะไม่ได้รับการจับคู่ และอ่านรีวิวจากครอบครัวอื่นได้ในโปรไฟล์',
+      th: 'เจ้าหน้าที่ตรวจสอบตัวตนและประวัติของผู้ดูแลทุกคนก่อนรับงาน และบันทึกใบอนุญาตของพยาบาลค่ะ หากใบอนุญาตหมดอายุจะไม่ได้รับการจับคู่ และอ่านรีวิวจากครอบครัวอื่นได้ในประวัติผู้ดูแล',
     }),
     relatedTopicIds: ['carer_kinds', 'review_carer'],
   },
@@ -40,8 +40,8 @@ export const CARER_TOPICS = {
       | see the carer's experience and photo | are carers vaccinated | ดูโปรไฟล์ผู้ดูแลก่อนได้ไหม | ขอเปลี่ยนผู้ดูแล
       | บ้านเลี้ยงหมา ผู้ดูแลโอเคไหม`,
     formatAnswer: () => ({
-      en: 'Yes. When you book, filter by language, overnight stays, own vehicle, pet-friendly or vaccinated, then tap a carer to see their photo, experience and reviews. The carer you choose gets the only offer. If they decline, you can choose again.',
-      th: 'ได้ค่ะ ตอนจองกรองได้ตามภาษา การค้างคืน มีรถส่วนตัว เป็นมิตรกับสัตว์เลี้ยง หรือฉีดวัคซีนแล้ว จากนั้นแตะชื่อเพื่อดูรูป ประสบการณ์ และรีวิว งานจะเสนอให้คนที่เลือกเท่านั้น หากผู้ดูแลปฏิเสธก็เลือกใหม่ได้',
+      en: 'Yes. When you book, you can require a language, overnight stays, a vehicle, or a pet-friendly or vaccinated carer. There is no filter by sex. Tap a carer to see their photo, experience and reviews. The carer you choose gets the only offer. If they decline, you can choose again.',
+      th: 'ได้ค่ะ ตอนจองกำหนดเงื่อนไขได้ เช่น ภาษา ค้างคืนได้ มีรถส่วนตัว อยู่กับสัตว์เลี้ยงได้ หรือฉีดวัคซีนแล้ว แต่กำหนดเพศไม่ได้ แตะชื่อเพื่อดูรูป ประสบการณ์ และรีวิว งานจะเสนอให้คนที่เลือกเท่านั้น หากผู้ดูแลปฏิเสธก็เลือกใหม่ได้',
     }),
     screen: 'newBooking',
     relatedTopicIds: ['matching', 'book_again'],
@@ -95,7 +95,7 @@ export const CARER_TOPICS = {
       | บริการแย่ | I'm disappointed with the carer | ผู้ดูแลพูดไม่เพราะ อยากแจ้งบริษัท`,
     formatAnswer: ({ supportPhone }) => ({
       en: `We're sorry that this happened. Please call us on ${supportPhone} with the booking's reference, so that our staff can look into it. You can also describe it in your review after the job.`,
-      th: `ต้องขออภัยกับเรื่องที่เกิดขึ้นค่ะ กรุณาโทร ${supportPhone} พร้อมแจ้งหมายเลขการจอง เพื่อให้เจ้าหน้าที่ตรวจสอบ และเขียนเล่าในรีวิวหลังจบงานได้เช่นกัน`,
+      th: `ต้องขออภัยกับเรื่องที่เกิดขึ้นค่ะ กรุณาโทร ${supportPhone} พร้อมแจ้งเลขที่การจอง เพื่อให้เจ้าหน้าที่ตรวจสอบ และเขียนเล่าในรีวิวหลังจบงานได้เช่นกัน`,
     }),
     relatedTopicIds: ['review_carer', 'contact_support'],
   },
@@ -106,8 +106,8 @@ export const CARER_TOPICS = {
       | ให้คะแนนคนที่มาดูแล | how do I rate the visit | when can I review | who can leave a review | review twice
       | change my rating | แก้รีวิวได้ไหม | ให้คะแนนหลังจบงาน`,
     formatAnswer: ({ reviewMaxCharacters }) => ({
-      en: `When the job is done, open the booking and rate the carer with stars, tags and up to ${reviewMaxCharacters} characters of text. Each booking gets one review, from whoever booked it or a linked family member.`,
-      th: `เมื่อจบงานแล้ว เปิดการจองเพื่อให้ดาว เลือกแท็ก และเขียนรีวิวได้ไม่เกิน ${reviewMaxCharacters} ตัวอักษรค่ะ รีวิวได้ครั้งเดียวต่อการจอง โดยผู้จองหรือคนในครอบครัวที่เชื่อมบัญชีไว้`,
+      en: `When the job is done, open the booking and tap “Review your carer”. Give stars, pick what stood out and write up to ${reviewMaxCharacters} characters. Each booking gets one review, from anyone in the family, and it can't be edited.`,
+      th: `เมื่อจบงานแล้ว เปิดการจองแล้วแตะ “รีวิวผู้ดูแล” ให้ดาว เลือกเรื่องที่ประทับใจ และเขียนรีวิวได้ไม่เกิน ${reviewMaxCharacters} ตัวอักษรค่ะ รีวิวได้ครั้งเดียวต่อการจอง โดยใครก็ได้ในครอบครัวที่เชื่อมบัญชีไว้ และแก้ไขภายหลังไม่ได้`,
     }),
     screen: 'bookings',
     relatedTopicIds: ['book_again', 'complaint'],
@@ -128,8 +128,8 @@ export const CARER_TOPICS = {
     examples: `change my working days | set my availability | I need a day off | ลาหยุดยังไง
       | I'm a carer and can't work next week | block out my holiday | ตั้งวันว่างรับงาน | ไม่อยากรับงานวันอาทิตย์`,
     formatAnswer: () => ({
-      en: 'In a carer account, open your week and set your working weekdays and time off. You get no offers for those days off. To leave a job that you have accepted, open it and withdraw before you set off.',
-      th: 'ในบัญชีผู้ดูแล เปิดตารางสัปดาห์เพื่อตั้งวันทำงานและวันหยุดได้ค่ะ ระบบจะไม่เสนองานในวันหยุด หากไปงานที่รับไว้ไม่ได้ ให้เปิดงานนั้นแล้วถอนตัวก่อนออกเดินทาง',
+      en: 'In a carer account, open “Week” and set your working days and time off. You get no offers for those days off. To leave a job that you have accepted, open it and tap “Withdraw from this job” before you set off.',
+      th: 'ในบัญชีผู้ดูแล เปิด “ตาราง” เพื่อตั้งวันที่รับงานและเพิ่มวันลาได้ค่ะ ระบบจะไม่เสนองานในวันลา หากไปงานที่รับไว้ไม่ได้ ให้เปิดงานนั้นแล้วแตะ “ถอนตัวจากงานนี้” ก่อนออกเดินทาง',
     }),
     relatedTopicIds: ['become_carer', 'contact_support'],
   },

@@ -10,8 +10,8 @@ export const FAMILY_TOPICS = {
       | พ่อใช้สมาร์ทโฟนไม่เป็น | put my grandfather on the app | เพิ่มผู้สูงอายุ
       | I want to add my mum`,
     formatAnswer: () => ({
-      en: "On the home screen, tap Add an elder. Fill in their name, birth date, address and health profile, and confirm their consent. They don't need a phone. If they already use Klaijai, scan their QR instead.",
-      th: 'ที่หน้าหลัก แตะ “เพิ่มผู้สูงอายุ” กรอกชื่อ วันเกิด ที่อยู่ ข้อมูลสุขภาพ และยืนยันความยินยอมค่ะ ผู้สูงอายุไม่จำเป็นต้องมีโทรศัพท์ หากท่านใช้ใกล้ใจอยู่แล้ว ให้สแกน QR ของท่านแทน',
+      en: "On the home screen, tap “Add an elder”, or the + beside the names. Fill in their details and address. The health profile needs their consent, and you can add it later. They don't need a phone. If they already use Klaijai, scan their QR instead.",
+      th: 'ที่หน้าหลัก แตะ “เพิ่มผู้สูงอายุ” หรือปุ่ม + ข้างรายชื่อ แล้วกรอกข้อมูลส่วนตัวและที่อยู่ค่ะ ข้อมูลสุขภาพต้องได้รับความยินยอม และเพิ่มภายหลังได้ ผู้สูงอายุไม่จำเป็นต้องมีโทรศัพท์ หากท่านใช้ใกล้ใจอยู่แล้ว ให้สแกน QR ของท่านแทน',
     }),
     screen: 'addElder',
     relatedTopicIds: ['link_accounts', 'several_elders'],
@@ -23,8 +23,8 @@ export const FAMILY_TOPICS = {
       | how do I switch to dad's profile | สลับไปดูของพ่อ | add another person | manage two elders
       | change which elder I'm viewing | can I add my dad as a second person | สลับผู้สูงอายุ | ดูแลสองคนในบัญชีเดียว`,
     formatAnswer: () => ({
-      en: 'Yes. Add each person, then switch between them at the top of the home screen. Each has their own bookings, medicines and health profile.',
-      th: 'ได้ค่ะ เพิ่มทีละคน แล้วสลับได้ที่ด้านบนของหน้าหลัก แต่ละคนมีการจอง ตารางยา และข้อมูลสุขภาพแยกกัน',
+      en: 'Yes. At the top of the home screen, tap + to add an elder, and tap a name to switch. Each has their own bookings, medicines and health profile.',
+      th: 'ได้ค่ะ ที่ด้านบนของหน้าหลัก แตะ + เพื่อเพิ่มผู้สูงอายุ และแตะชื่อเพื่อสลับ แต่ละคนมีการจอง ตารางยา และข้อมูลสุขภาพแยกกัน',
     }),
     screen: 'home',
     relatedTopicIds: ['add_elder', 'invite_relative'],
@@ -41,8 +41,8 @@ export const FAMILY_TOPICS = {
       | แก้ข้อมูลแม่ | อัปเดตประวัติแพ้ยา | แก้ชื่อผู้สูงอายุ | กรอกข้อมูลสุขภาพตรงไหน
       | mum has a new allergy, where do I note it`,
     formatAnswer: () => ({
-      en: "Open the elder's profile and edit it. You can change their details, address and pin, conditions, drug allergies, blood group, self-care level and devices. If you aren't at their home, paste the coordinates for the pin.",
-      th: 'เปิดโปรไฟล์ผู้สูงอายุแล้วแตะแก้ไขค่ะ เปลี่ยนได้ทั้งข้อมูลส่วนตัว ที่อยู่และหมุด โรคประจำตัว ยาที่แพ้ หมู่เลือด การช่วยเหลือตัวเอง และอุปกรณ์ที่ใช้ หากไม่ได้อยู่ที่บ้านท่าน วางพิกัดเพื่อปักหมุดได้',
+      en: "Open “Profile” from the home screen and tap the pencil beside a section. You can change their details, address and pin, conditions, drug allergies, blood group, self-care level and devices. If you aren't at their home, paste coordinates or a map link for the pin.",
+      th: 'เปิด “โปรไฟล์” จากหน้าหลัก แล้วแตะรูปดินสอข้างส่วนที่ต้องการค่ะ เปลี่ยนได้ทั้งข้อมูลส่วนตัว ที่อยู่และหมุด โรคประจำตัว ยาที่แพ้ หมู่เลือด การช่วยเหลือตัวเอง และอุปกรณ์ที่ใช้ หากไม่ได้อยู่ที่บ้านท่าน วางพิกัดหรือลิงก์แผนที่เพื่อปักหมุดได้',
     }),
     screen: 'elderProfile',
     relatedTopicIds: ['privacy', 'emergency_card'],
@@ -53,8 +53,8 @@ export const FAMILY_TOPICS = {
       | ลบชื่อแม่ | dad passed away, remove his profile | ลบยายออกจากแอป | แม่เสียแล้ว ต้องการลบข้อมูล
       | I added the same elder twice, remove one | why can't I remove an elder | ลบผู้สูงอายุไม่ได้`,
     formatAnswer: () => ({
-      en: "Open the profile and choose to delete it. Only the elder can do this, or the profile's owner if the elder has no account. It is blocked until every booking is closed or cancelled.",
-      th: 'เปิดโปรไฟล์แล้วเลือกลบค่ะ ผู้ที่ลบได้คือผู้สูงอายุเอง หรือเจ้าของโปรไฟล์หากท่านยังไม่มีบัญชี และจะลบได้เมื่อการจองทุกรายการปิดหรือยกเลิกแล้ว',
+      en: "Open the profile and tap “Delete profile”. Only the elder can do this, or the relative who manages the profile if the elder has no account. Every booking must first be finished and paid, or cancelled. Deleting can't be undone.",
+      th: 'เปิดโปรไฟล์แล้วแตะ “ลบโปรไฟล์” ค่ะ ผู้ที่ลบได้คือผู้สูงอายุเอง หรือผู้จัดการโปรไฟล์หากท่านยังไม่มีบัญชี การจองทุกรายการต้องจบงานและชำระครบ หรือยกเลิกก่อน เมื่อลบแล้วจะกู้คืนไม่ได้',
     }),
     screen: 'elderProfile',
     relatedTopicIds: ['unlink', 'delete_account'],
@@ -68,8 +68,8 @@ export const FAMILY_TOPICS = {
       | ลูกสร้างโปรไฟล์ให้แล้ว เข้ายังไง
       | how do I scan mum's code`,
     formatAnswer: ({ linkCodeLifetimeMinutes }) => ({
-      en: `The elder opens My QR, and the relative scans it within ${linkCodeLifetimeMinutes} minutes and confirms, or types the code below it. If the family created the profile first, its owner shows a claim code, which the elder enters after choosing “My family already added me”.`,
-      th: `ให้ผู้สูงอายุเปิด “QR ของฉัน” แล้วญาติสแกนภายใน ${linkCodeLifetimeMinutes} นาทีและกดยืนยัน หรือพิมพ์รหัสใต้ QR ก็ได้ค่ะ หากครอบครัวสร้างโปรไฟล์ไว้ก่อน ให้เจ้าของโปรไฟล์เปิดรหัสรับโปรไฟล์ แล้วผู้สูงอายุกรอกรหัสนั้นตอนเริ่มใช้แอป`,
+      en: `The elder taps “My QR”. Within ${linkCodeLifetimeMinutes} minutes, the relative taps the scan button on their home screen and scans it, or types the code below it. If a relative created the profile, they open it and tap “Family”, then “Connect the elder’s own phone”. The elder signs up, taps “My family already added me” and scans that QR.`,
+      th: `ให้ผู้สูงอายุเปิด “QR ของฉัน” แล้วญาติแตะปุ่มสแกนที่หน้าหลักและสแกนภายใน ${linkCodeLifetimeMinutes} นาที หรือพิมพ์รหัสใต้ QR ก็ได้ค่ะ หากญาติสร้างโปรไฟล์ไว้ก่อน ให้เปิดโปรไฟล์ แตะ “ครอบครัว” และ “เชื่อมมือถือของผู้สูงอายุ” จากนั้นผู้สูงอายุสมัครใช้งาน แตะ “ครอบครัวเพิ่มฉันไว้แล้ว” และสแกน QR นั้น`,
     }),
     screen: 'family',
     relatedTopicIds: ['link_problem', 'invite_relative'],
@@ -82,8 +82,8 @@ export const FAMILY_TOPICS = {
       | camera permission denied | can I type the code instead of scanning | we live far apart and can't scan
       | กล้องเปิดไม่ได้ | พิมพ์รหัสแทนสแกนได้ไหม`,
     formatAnswer: ({ linkCodeLifetimeMinutes, linkMaxAttempts, linkLockMinutes }) => ({
-      en: `A link code works once and lasts ${linkCodeLifetimeMinutes} minutes, so ask for a new one. If the camera won't scan, type the code shown below the QR. After ${linkMaxAttempts} wrong codes, wait ${linkLockMinutes} minutes.`,
-      th: `รหัสเชื่อมบัญชีใช้ได้ครั้งเดียวและมีอายุ ${linkCodeLifetimeMinutes} นาที ลองขอรหัสใหม่ค่ะ หากกล้องสแกนไม่ได้ ให้พิมพ์รหัสใต้ QR แทน หากกรอกผิด ${linkMaxAttempts} ครั้ง ต้องรอ ${linkLockMinutes} นาที`,
+      en: `A link code works once and lasts ${linkCodeLifetimeMinutes} minutes, so ask for a new one. If the camera won't scan, tap “Type code” and enter the code below the QR. After ${linkMaxAttempts} wrong codes, wait ${linkLockMinutes} minutes.`,
+      th: `รหัสเชื่อมบัญชีใช้ได้ครั้งเดียวและมีอายุ ${linkCodeLifetimeMinutes} นาที ลองขอรหัสใหม่ค่ะ หากกล้องสแกนไม่ได้ ให้แตะ “พิมพ์รหัส” แล้วกรอกรหัสใต้ QR แทน หากกรอกผิด ${linkMaxAttempts} ครั้ง ต้องรอ ${linkLockMinutes} นาที`,
     }),
     screen: 'scanLink',
     relatedTopicIds: ['link_accounts', 'contact_support'],
@@ -96,8 +96,8 @@ export const FAMILY_TOPICS = {
       | can my sister book for mum | เพิ่มคนในครอบครัว | แชร์ให้พี่สาวดูด้วย | ลูกหลายคนเชื่อมได้ไหม
       | my brother wants to follow dad's care too | can my wife get the updates too`,
     formatAnswer: () => ({
-      en: "They sign up as a relative with their own number, then scan the elder's QR. If the elder has no account, the profile's owner shows a link code instead. Every linked relative can book, pay and follow the elder's care.",
-      th: 'ให้ญาติสมัครด้วยเบอร์ของตัวเอง แล้วสแกน QR ของผู้สูงอายุค่ะ หากท่านไม่มีบัญชี เจ้าของโปรไฟล์เปิดรหัสเชื่อมบัญชีให้แทนได้ ญาติทุกคนที่เชื่อมแล้วจอง ชำระเงิน และติดตามการดูแลได้',
+      en: "They sign up as a relative with their own number, then scan the elder's QR. If the elder has no account, the relative who manages the profile opens “Family” and taps “Invite a relative” to show one. Every linked relative can book, pay and follow the elder's care.",
+      th: 'ให้ญาติสมัครด้วยเบอร์ของตัวเอง แล้วสแกน QR ของผู้สูงอายุค่ะ หากท่านไม่มีบัญชี ให้ผู้จัดการโปรไฟล์เปิด “ครอบครัว” แล้วแตะ “เชิญญาติ” เพื่อแสดง QR แทน ญาติทุกคนที่เชื่อมแล้วจอง ชำระเงิน และติดตามการดูแลได้',
     }),
     screen: 'family',
     relatedTopicIds: ['unlink', 'link_accounts'],
@@ -109,8 +109,8 @@ export const FAMILY_TOPICS = {
       | remove a linked account | stop following an elder | revoke my son's access | I linked the wrong person
       | see who is linked | เอาญาติออกจากการเชื่อมต่อ | ลบคนที่เชื่อม | เชื่อมผิดคน`,
     formatAnswer: () => ({
-      en: 'In Settings, open linked accounts and choose whom to unlink. A relative can always leave. Only the elder, or the owner of a profile with no elder account, can remove someone else.',
-      th: 'ไปที่การตั้งค่า เปิดบัญชีที่เชื่อมไว้ แล้วเลือกคนที่ต้องการยกเลิกการเชื่อมค่ะ ญาติออกเองได้เสมอ ส่วนการนำคนอื่นออกทำได้เฉพาะผู้สูงอายุ หรือเจ้าของโปรไฟล์ที่ท่านยังไม่มีบัญชี',
+      en: 'In Settings, open “Linked accounts”. A relative can tap “Unlink” to leave, unless they are the only one linked. Only whoever manages the profile can tap “Remove” for someone else: that is the elder, once they have an account.',
+      th: 'ไปที่ “ตั้งค่า” แล้วเปิด “บัญชีที่เชื่อมไว้” ค่ะ ญาติแตะ “ยกเลิกการเชื่อม” เพื่อออกเองได้ เว้นแต่เป็นคนเดียวที่เชื่อมอยู่ ส่วน “นำออก” ใช้ได้เฉพาะผู้จัดการโปรไฟล์ ซึ่งคือผู้สูงอายุเองเมื่อท่านมีบัญชีแล้ว',
     }),
     screen: 'family',
     relatedTopicIds: ['delete_elder', 'privacy'],

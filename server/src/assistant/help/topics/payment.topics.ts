@@ -11,7 +11,7 @@ export const PAYMENT_TOPICS = {
       | ให้พี่สาวจ่ายแทนได้ไหม | what is the payment process`,
     formatAnswer: ({ depositPercent }) => ({
       en: `You pay by PromptPay transfer only. Open the booking's payment, scan the QR with your bank app, then upload the slip. You pay a ${depositPercent}% deposit once a carer accepts, and the balance after the job. Any linked relative can pay.`,
-      th: `ชำระได้ด้วยการโอนพร้อมเพย์เท่านั้นค่ะ เปิดหน้าชำระเงินของการจอง สแกน QR ด้วยแอปธนาคาร แล้วอัปโหลดสลิป โดยจ่ายมัดจำ ${depositPercent}% เมื่อผู้ดูแลรับงาน และจ่ายส่วนที่เหลือหลังจบงาน ญาติที่เชื่อมบัญชีจ่ายแทนได้`,
+      th: `ชำระได้ด้วยการโอนพร้อมเพย์เท่านั้นค่ะ เปิดหน้าชำระเงินของการจอง สแกน QR ด้วยแอปธนาคาร แล้วแนบสลิป โดยจ่ายมัดจำ ${depositPercent}% เมื่อผู้ดูแลรับงาน และจ่ายส่วนที่เหลือหลังจบงาน ญาติที่เชื่อมบัญชีจ่ายแทนได้`,
     }),
     screen: 'bookings',
     relatedTopicIds: ['upload_slip', 'pay_on_same_phone'],
@@ -26,8 +26,8 @@ export const PAYMENT_TOPICS = {
       | download the payment QR | screenshot the QR to pay | share the QR | copy the amount | บันทึกรูป QR
       | คิวอาร์อยู่ในเครื่องเดียวกับแอปธนาคาร`,
     formatAnswer: () => ({
-      en: 'On the payment screen, save or share the QR image. In your bank app, choose Scan and pick that image from your gallery. Then come back and upload the slip.',
-      th: 'ในหน้าชำระเงิน ให้บันทึกหรือแชร์รูป QR แล้วเปิดแอปธนาคาร เลือกสแกนและเลือกรูปนั้นจากคลังภาพค่ะ โอนเสร็จแล้วกลับมาอัปโหลดสลิปได้เลย',
+      en: 'On the payment screen, tap “Save QR” or take a screenshot. In your bank app, choose Scan and pick that image from your gallery. Then come back and upload the slip.',
+      th: 'ในหน้าชำระเงิน แตะ “บันทึก QR” หรือจับภาพหน้าจอ แล้วเปิดแอปธนาคาร เลือกสแกนและเลือกรูปนั้นจากคลังรูปค่ะ โอนเสร็จแล้วกลับมาแนบสลิปได้เลย',
     }),
     screen: 'bookings',
     relatedTopicIds: ['upload_slip', 'how_to_pay'],
@@ -68,8 +68,8 @@ export const PAYMENT_TOPICS = {
       | do I need to send a slip | the slip file is too big | change the slip | upload a slip again | I lost the slip
       | แจ้งโอนเงิน | จ่ายแล้วต้องทำอะไรต่อ | อัปโหลดสลิปไม่ได้ | เปลี่ยนสลิป`,
     formatAnswer: () => ({
-      en: "Open the booking's payment, tap Upload slip, and take a photo or pick one from your gallery. Until staff approve it, you can replace the slip with a new one, or cancel the payment and start again. Cancelling a payment doesn't cancel the booking.",
-      th: 'เปิดหน้าชำระเงินของการจอง แตะ “อัปโหลดสลิป” แล้วถ่ายรูปหรือเลือกจากคลังภาพค่ะ ก่อนเจ้าหน้าที่อนุมัติ ส่งสลิปใหม่แทนหรือยกเลิกการชำระเงินเพื่อเริ่มใหม่ได้ โดยการจองจะไม่ถูกยกเลิก',
+      en: "Open the booking's payment, tap “Upload slip”, choose or take a photo, then tap “Send slip”. Until staff approve it, you can tap “Replace slip”. Before the deadline you can also cancel the payment and start again. Cancelling a payment doesn't cancel the booking.",
+      th: 'เปิดหน้าชำระเงินของการจอง แตะ “แนบสลิป” เลือกจากคลังรูปหรือถ่ายรูป แล้วแตะ “ส่งสลิป” ค่ะ ก่อนเจ้าหน้าที่อนุมัติ แตะ “เปลี่ยนสลิป” ได้ และหากยังไม่เลยกำหนด ก็ยกเลิกการชำระเงินเพื่อเริ่มใหม่ได้ โดยการจองจะไม่ถูกยกเลิก',
     }),
     screen: 'bookings',
     relatedTopicIds: ['slip_review', 'slip_rejected'],
@@ -96,7 +96,7 @@ export const PAYMENT_TOPICS = {
       | it says the slip is unreadable or already used | ชำระเงินไม่ผ่าน | สลิปไม่ถูกต้อง | สลิปไม่ผ่านส่งใหม่ได้ไหม`,
     formatAnswer: ({ slipRejectionGraceHours, supportPhone }) => ({
       en: `The payment screen shows the reason, and you can upload a new slip straight away. For a deposit you get at least ${slipRejectionGraceHours} more hours, but not past the start of the job. If you sent the wrong amount, call ${supportPhone}.`,
-      th: `ดูเหตุผลได้ในหน้าชำระเงิน และอัปโหลดสลิปใหม่ได้ทันทีค่ะ สำหรับมัดจำจะมีเวลาอีกอย่างน้อย ${slipRejectionGraceHours} ชั่วโมง แต่ไม่เกินเวลาเริ่มงาน หากโอนผิดยอด กรุณาโทร ${supportPhone}`,
+      th: `ดูเหตุผลได้ในหน้าชำระเงิน และแนบสลิปใหม่ได้ทันทีค่ะ สำหรับมัดจำจะมีเวลาอีกอย่างน้อย ${slipRejectionGraceHours} ชั่วโมง แต่ไม่เกินเวลาเริ่มงาน หากโอนผิดยอด กรุณาโทร ${supportPhone}`,
     }),
     screen: 'bookings',
     relatedTopicIds: ['upload_slip', 'contact_support'],
@@ -109,8 +109,8 @@ export const PAYMENT_TOPICS = {
       | what happens to my deposit if I cancel | refund status | I overpaid | full refund
       | refund if the carer doesn't come | ขอมัดจำคืน | คืนเงินกี่วัน | ยกเลิกแล้วเสียมัดจำไหม`,
     formatAnswer: ({ supportPhone }) => ({
-      en: `If a booking is cancelled after you sent a slip, a refund case opens automatically. Our staff decide the amount and transfer it, and you can follow it on the booking. For anything else, such as paying twice, call ${supportPhone}.`,
-      th: `หากการจองถูกยกเลิกหลังส่งสลิปแล้ว ระบบจะเปิดเรื่องคืนเงินให้อัตโนมัติค่ะ เจ้าหน้าที่จะพิจารณายอดและโอนคืน ติดตามสถานะได้ในหน้าการจอง กรณีอื่น เช่น โอนซ้ำ กรุณาโทร ${supportPhone}`,
+      en: `If a booking is cancelled after you sent a slip, a refund case opens automatically. Our staff decide whether a refund is due and how much, and may call to ask where to send it. You can follow it from the booking. For anything else, such as paying twice, call ${supportPhone}.`,
+      th: `หากการจองถูกยกเลิกหลังส่งสลิปแล้ว ระบบจะเปิดเรื่องคืนเงินให้อัตโนมัติค่ะ เจ้าหน้าที่จะพิจารณาว่าคืนได้หรือไม่และเท่าไร และอาจโทรสอบถามบัญชีรับเงิน ติดตามสถานะได้ในหน้าการจอง กรณีอื่น เช่น โอนซ้ำ กรุณาโทร ${supportPhone}`,
     }),
     screen: 'bookings',
     relatedTopicIds: ['cancel_booking', 'contact_support'],
@@ -121,8 +121,8 @@ export const PAYMENT_TOPICS = {
       | ขอใบเสร็จไปเบิก | receipt | what have I paid so far | list of my payments | tax invoice | payment statement
       | ดูรายการที่เคยจ่าย | ออกใบเสร็จได้ไหม`,
     formatAnswer: ({ supportPhone }) => ({
-      en: `Payment history lists all your payments. Open an approved one to see its receipt. If you need another kind of document, call ${supportPhone}.`,
-      th: `ดูรายการทั้งหมดได้ในประวัติการชำระเงิน แล้วเปิดรายการที่อนุมัติแล้วเพื่อดูใบเสร็จค่ะ หากต้องการเอกสารแบบอื่น โทร ${supportPhone}`,
+      en: `In “Bookings”, open “Payment history” and tap an approved payment to see or share its receipt. It is not a tax invoice. If you need another kind of document, call ${supportPhone}.`,
+      th: `ที่หน้า “การจอง” เปิด “ประวัติการชำระเงิน” แล้วแตะรายการที่อนุมัติแล้วเพื่อดูหรือแชร์ใบรับเงินค่ะ เอกสารนี้ไม่ใช่ใบกำกับภาษี หากต้องการเอกสารแบบอื่น โทร ${supportPhone}`,
     }),
     screen: 'paymentHistory',
     relatedTopicIds: ['balance', 'slip_review'],

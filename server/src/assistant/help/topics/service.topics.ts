@@ -34,8 +34,8 @@ export const SERVICE_TOPICS = {
       | can the carer prepare meals for mum
       | what jobs will the carer do at home`,
     formatAnswer: () => ({
-      en: 'A carer comes to the home to help with daily life, such as washing, dressing, meals, moving about and company, and confirms the doses that fall due. They read the health profile first. For nursing needs, choose a nurse and check their specialties.',
-      th: 'ผู้ดูแลจะมาช่วยกิจวัตรประจำวันที่บ้าน เช่น อาบน้ำ แต่งตัว มื้ออาหาร พยุงเดิน อยู่เป็นเพื่อน และยืนยันการกินยาตามเวลา โดยอ่านข้อมูลสุขภาพก่อนเริ่มงานค่ะ หากต้องการการพยาบาล แนะนำให้เลือกพยาบาลและดูความเชี่ยวชาญในโปรไฟล์',
+      en: 'A carer comes to the home to help with daily life, such as washing, dressing, meals, moving about and company, and confirms the doses that fall due. They read the health profile first. For nursing needs, choose a registered nurse and check their specialties.',
+      th: 'ผู้ดูแลจะมาช่วยกิจวัตรประจำวันที่บ้าน เช่น อาบน้ำ แต่งตัว มื้ออาหาร พยุงเดิน อยู่เป็นเพื่อน และยืนยันการกินยาตามเวลา โดยอ่านข้อมูลสุขภาพก่อนเริ่มงานค่ะ หากต้องการการพยาบาล แนะนำให้เลือกพยาบาลวิชาชีพและดูความชำนาญในประวัติผู้ดูแล',
     }),
     screen: 'newBooking',
     relatedTopicIds: ['time_slots', 'carer_kinds'],
@@ -65,8 +65,8 @@ export const SERVICE_TOPICS = {
       | รพ ศิริราชไปได้ไหม | list of hospitals | search for a hospital | is our local hospital included
       | hospital missing | can I use any hospital | มีโรงพยาบาลอะไรบ้าง | โรงพยาบาลที่เข้าร่วม`,
     formatAnswer: ({ supportPhone }) => ({
-      en: `When you book an escort, search our nationwide partner list by the hospital's Thai or English name. If yours is missing, call us on ${supportPhone}.`,
-      th: `ตอนจองบริการพาไปโรงพยาบาล ค้นหาโรงพยาบาลในเครือข่ายทั่วประเทศได้ด้วยชื่อภาษาไทยหรืออังกฤษค่ะ หากไม่พบ โทรแจ้งเราได้ที่ ${supportPhone}`,
+      en: `When you book an escort, search our partner list by the hospital's Thai or English name. If yours is missing, call us on ${supportPhone}.`,
+      th: `ตอนจองบริการพาไปโรงพยาบาล ค้นหาโรงพยาบาลในเครือข่ายได้ด้วยชื่อภาษาไทยหรืออังกฤษค่ะ หากไม่พบ โทรแจ้งเราได้ที่ ${supportPhone}`,
     }),
     screen: 'newBooking',
     relatedTopicIds: ['hospital_escort', 'contact_support'],
@@ -107,8 +107,8 @@ export const SERVICE_TOPICS = {
       | มีบริการเฝ้ากลางคืนไหม | can someone sleep at the house | care through the night | overnight
       | นอนเฝ้าที่โรงพยาบาลกลางคืนได้ไหม | ดูแล 24 ชั่วโมง`,
     formatAnswer: ({ supportPhone }) => ({
-      en: `Bookings in the app cover the daytime and evening. The overnight filter shows carers who are willing to stay the night. To ask about night care, call us on ${supportPhone}.`,
-      th: `การจองในแอปครอบคลุมช่วงเช้าถึงช่วงเย็นค่ะ ใช้ตัวกรองค้างคืนเพื่อดูผู้ดูแลที่ยินดีค้างคืนได้ หากต้องการสอบถามเรื่องดูแลกลางคืน โทร ${supportPhone}`,
+      en: `You can't book a night in the app: home care ends by ${SLOT_TIMES.evening.endTime}. The “Overnight stays” requirement only shows carers who are willing to stay the night. To ask about night care, call us on ${supportPhone}.`,
+      th: `ในแอปจองช่วงกลางคืนไม่ได้ค่ะ ดูแลที่บ้านได้ถึง ${SLOT_TIMES.evening.endTime} น. เงื่อนไข “ค้างคืนได้” ใช้เพื่อดูผู้ดูแลที่ยินดีค้างคืนเท่านั้น หากต้องการสอบถามเรื่องดูแลกลางคืน โทร ${supportPhone}`,
     }),
     screen: 'newBooking',
     relatedTopicIds: ['time_slots', 'contact_support'],
@@ -123,7 +123,7 @@ export const SERVICE_TOPICS = {
       | the app is down | แอปล่ม`,
     formatAnswer: ({ supportPhone }) => ({
       en: `Call our team on ${supportPhone}. If it is about a booking, have its reference ready.`,
-      th: `โทรหาเจ้าหน้าที่ได้ที่ ${supportPhone} ค่ะ หากเป็นเรื่องการจอง กรุณาเตรียมหมายเลขการจองไว้ด้วย`,
+      th: `โทรหาเจ้าหน้าที่ได้ที่ ${supportPhone} ค่ะ หากเป็นเรื่องการจอง กรุณาเตรียมเลขที่การจองไว้ด้วย`,
     }),
     relatedTopicIds: ['complaint', 'about_service'],
   },
@@ -134,7 +134,7 @@ export const SERVICE_TOPICS = {
       | what questions can you answer | คุณเป็นบอทหรือคน | ลบแชท | ช่วยตอบคำถามอะไรได้`,
     formatAnswer: () => ({
       en: "I'm Klaijai's automatic assistant, and happy to help. Ask me about your next job, where the carer is, what you owe, today's doses, prices or how to use the app. I can't give medical advice. You can clear our chat from this screen at any time.",
-      th: 'ผู้ช่วยอัตโนมัติของใกล้ใจยินดีให้บริการค่ะ ถามเรื่องงานครั้งถัดไป ผู้ดูแลถึงไหนแล้ว ยอดค้างชำระ ยาวันนี้ ราคา หรือวิธีใช้แอปได้เลย แต่ไม่สามารถให้คำแนะนำทางการแพทย์ได้ และล้างประวัติแชทได้ทุกเมื่อจากหน้านี้ค่ะ',
+      th: 'ผู้ช่วยอัตโนมัติของใกล้ใจยินดีให้บริการค่ะ ถามเรื่องงานครั้งถัดไป ผู้ดูแลถึงไหนแล้ว ยอดค้างชำระ ยาวันนี้ ราคา หรือวิธีใช้แอปได้เลย แต่ไม่สามารถให้คำแนะนำทางการแพทย์ได้ และล้างประวัติได้ทุกเมื่อจากหน้านี้ค่ะ',
     }),
     relatedTopicIds: ['about_service', 'contact_support'],
   },
