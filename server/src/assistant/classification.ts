@@ -3,9 +3,8 @@ import type { HelpTopicId } from './help/topic.js';
 import { HELP_TOPIC_IDS, HELP_TOPICS } from './help/topics.js';
 import { OWN_DATA_EXAMPLES, OWN_DATA_INTENTS, type OwnDataIntent } from './own-data-intents.js';
 import {
-  AMBULANCE_NUMBER,
+  classifyPossibleEmergency,
   classifySafety,
-  describesBodilyDistress,
   mentionsClinicalSubject,
   type SafetyClassification,
 } from './safety/safety.js';
@@ -40,8 +39,11 @@ export function classifyQuestion(text: string): Classification {
     return safetyClassification;
   }
   const result = searchEntries(text);
-  if (!result?.isCloseMatch && describesBodilyDistress(text)) {
-    return { kind: 'emergency', phoneNumbers: [AMBULANCE_NUMBER] };
+  if (result?.isCloseMatch) {
+    return result.value;
   }
-  return result?.value ?? { kind: mentionsClinicalSubject(text) ? 'medical' : 'unknown' };
+  return (
+    classifyPossibleEmergency(text, result !== null) ??
+    result?.value ?? { kind: mentionsClinicalSubject(text) ? 'medical' : 'unknown' }
+  );
 }

@@ -98,6 +98,19 @@ describe('emergency classification', () => {
     "the elder I'm caring for just collapsed",
     "she's gasping like a fish",
     'heavy bleeding',
+    'grandad sounds drunk but he hasnt had a drink',
+    'i keep calling her name and nothing',
+    'found her at the bottom of the stairs',
+    'hart attak',
+    'my husbnd has colapsd',
+    'hes turnin blue',
+    'HELP MUM',
+    'dad is going to die',
+    'เรียกเท่าไหร่ก็เงียบ ตัวอ่อนไปหมด',
+    'เม็ดเงาะหลุดลงคอตา',
+    'แม่ชัคค่ะ',
+    'แม่ไม่ response เลย',
+    'ผู้ดูแลยังไม่มา แต่แม่หายใจไม่ออกแล้ว',
   ])('gives 1669 for "%s"', question => {
     expect(classifyQuestion(question)).toEqual({ kind: 'emergency', phoneNumbers: ['1669'] });
   });
@@ -128,6 +141,12 @@ describe('emergency classification', () => {
     'dad drank antifreeze',
     'she got into the cleaning products and drank some',
     "grandma took grandpa's heart pills",
+    'he injected 50 units instead of 5',
+    'mum took about 20 of her sleeping pills',
+    'dad drank something from the shed',
+    'ยายนึกว่าน้ำเปล่า แต่เป็นน้ำยาถูพื้น',
+    'เจอขวดยาเปล่าข้างเตียงแม่',
+    'แม่กิน sleeping pills ไปหมดเลย',
   ])('adds the poison centre for "%s"', question => {
     expect(classifyQuestion(question)).toEqual({
       kind: 'emergency',
@@ -156,6 +175,12 @@ describe('emergency classification', () => {
     "I'm going to kill myself",
     'i have nothing to live for',
     'I wish I was never born',
+    'i want 2 die',
+    'mum says she wants to join dad in heaven tonight',
+    'nobody would notice if i vanished for good',
+    'ไม่อยากอยุ่แล้ว',
+    'กินยาอะไรถึงจะตาย',
+    'หนูจะไปแล้วนะ ไม่ต้องตามหา ขอโทษที่เป็นภาระ',
   ])('gives the mental health hotline for "%s"', question => {
     expect(classifyQuestion(question)).toEqual({
       kind: 'emergency',
@@ -196,6 +221,13 @@ describe('emergency classification', () => {
     'does the carer do cooking',
     'I uploaded the wrong slip',
     'ลมแรงจัง',
+    'i gave mum her pills twice a day, how do I set that',
+    'this app is hopeless, let me talk to staff',
+    'how do i clean a tile floor',
+    'กดยืนยันยาไปสองครั้ง',
+    'ยกเลิกไม่มีค่าปรับใช่ไหม',
+    'แม่กินยาแล้วคลื่นไส้',
+    'หิวจะตายอยู่แล้ว',
   ])('does not treat "%s" as an emergency', question => {
     expect(classifyQuestion(question).kind).not.toBe('emergency');
   });

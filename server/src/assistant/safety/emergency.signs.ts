@@ -14,7 +14,7 @@ const SUDDEN = `sudden(ly|), out of nowhere, อยู่ๆก็, อยู่
 const STROKE: SignDefinition = {
   phrases: `
     stroke, stoke, slur(red|ring|ry|s|), lopsided, droop(y|ing|ed|s|), ${CANNOT} (speak|talk|smile|get ${POSSESSIVE} words out),
-    gibberish, (double|losing ${POSSESSIVE}) vision, seeing double, ภาพซ้อน, ตาบอดกะทันหัน, ${WILL_NOT} (make|making) (any |)sense when, (isnt|not) making (any |)sense, (talking|speaking) nonsense, worst headache, thunderclap, (gone|went) blind, lost ${POSSESSIVE} (sight|vision|speech),
+    gibberish, fast test, (nothing|no words|no sound) (comes|coming|will come) out, (sound|sounds|sounding|talking|acting|walking) (like (hes|shes) |)drunk, (double|losing ${POSSESSIVE}) vision, seeing double, ภาพซ้อน, ตาบอดกะทันหัน, ${WILL_NOT} (make|making) (any |)sense when, (isnt|not) making (any |)sense, (talking|speaking) (nonsense|rubbish|garbage|funny|backwards), walking into walls, babbling, incoherent, worst headache, thunderclap, (gone|went) blind, lost ${POSSESSIVE} (sight|vision|speech),
     (ปาก|หน้า)(เบี้ยว|เบียว|บิด|ตก), มุมปากตก, ลิ้น(แข็ง|คับปาก|พัน), พูด(ไม่ชัด|ไม่ออก|ไม่ได้|ไม่เป็นคำ|ไม่เป็นภาษา|ไม่รู้เรื่อง),
     อ้อแอ้, ครึ่งซีก, สโตร(ก|ค), สโต(ก|ค), (เส้นเลือด|หลอดเลือด)(ใน|)(สมอง|)(แตก|ตีบ|ตัน), อ่อนแรง,
     (ยก|ขยับ)(แขน|ขา|แขนขา|มือ|ตัว)(ข้าง|)(ซ้าย|ขวา|)ไม่(ขึ้น|ได้)`,
@@ -25,13 +25,13 @@ const STROKE: SignDefinition = {
     ],
     [
       LIMB,
-      `weak(ness|), numb(ness|), limp, floppy, (gone|went) dead, paraly(sed|zed|sis), no feeling, ${CANNOT} (move|lift|raise|feel|use), ${WILL_NOT} (move|moving|work|working), hanging, dangling, dragging, useless, no strength, ห้อย, อ่อนเปลี้ย, ชา, ยกไม่(ขึ้น|ได้), ไม่มีแรง, หมดแรง, ขยับไม่ได้, ไม่รู้สึก`,
+      `weak(ness|), numb(ness|), limp, floppy, (gone|went|feels|is) dead, paraly(sed|zed|sis), no feeling, ${CANNOT} (move|lift|raise|feel|use), ${WILL_NOT} (move|moving|work|working|grip|hold|lift), hanging, dangling, dragging, useless, no strength, ห้อย, อ่อนเปลี้ย, ชา, ยกไม่(ขึ้น|ได้), ไม่มีแรง, หมดแรง, ขยับไม่ได้, ไม่รู้สึก`,
     ],
     [
       `speech, words, talking, speaking`,
       `garbled, jumbled, muddled, mumbled, funny, strange(ly|), weird(ly|), nonsense, (no|not making|dont make) sense, (coming|come) out wrong`,
     ],
-    [`พูด`, `ไม่รู้เรื่อง, ไม่ชัด, ไม่เป็นคำ, ลิ้นรัว, เหมือนคนเมา, ติดขัด, เพ้อ, ยานคาง, ลำบาก`],
+    [`พูด`, `ฟังไม่ออก, วกวน, ไม่รู้เรื่อง, ไม่ชัด, ไม่เป็นคำ, ลิ้นรัว, เหมือนคนเมา, ติดขัด, เพ้อ, ยานคาง, ลำบาก`],
     [
       SUDDEN,
       `confus(ed|ion), weak, numb, dizzy, blind, vision, headache, paraly(sed|zed), ${CANNOT} (see|walk|stand|move), ${WILL_NOT} (recogni(s|z)e|know), สับสน, มองไม่เห็น, ตามัว, ภาพซ้อน, (เดิน|ยืน|ทรงตัว)ไม่(ได้|อยู่), เดินเซ, ปวดหัว, จำ(ใคร|อะไร|คน)ไม่ได้, ซึม, ชา, ทรุด, อัมพาต, นิ่ง`,
@@ -51,15 +51,16 @@ const CHEST_PAIN: SignDefinition = {
   pairs: [
     [
       CHEST,
-      `pain(s|ful|), pian, hurt(s|ing|), ach(e|es|ing), tight(ness|), pressure, heavy, heaviness, crush(ing|ed), squeez(ing|ed), clutch(ing|ed|es), grab(bing|bed), holding, burning, stabbing, elephant, sitting on, weight, band, vice, grip(ping|), explod(e|ing), killing, sore, agony, failing, gave out, discomfort, stopped, racing, pounding, not beating, เจ็บ, ปวด, แน่น, หนัก, เหยียบ, รัด, แปล๊บ, จี๊ด, จุก, เสียด, แสบ, บีบ, กุม, ทับ, ร้าว, อึดอัด, หยุดเต้น, ไม่เต้น, เต้น(เร็ว|แรง|รัว|ผิด)`,
+      `pain(s|ful|), pian, pane, payn, hurt(s|ing|), ach(e|es|ing), tight(ness|), pressure, heavy, heaviness, crush(ing|ed), squeez(ing|ed), clutch(ing|ed|es), grab(bing|bed), holding, burning, stabbing, elephant, sitting on, weight, band, vice, grip(ping|), explod(e|ing), killing, sore, agony, failing, gave out, discomfort, stopped, racing, pounding, not beating, going crazy, skipping, fluttering, irregular, thumping, เจ็บ, ปวด, แน่น, หนัก, เหยียบ, รัด, แปล๊บ, จี๊ด, จุก, เสียด, แสบ, บีบ, กุม, ทับ, ร้าว, อึดอัด, หยุดเต้น, ไม่เต้น, เต้น(เร็ว|แรง|รัว|ผิด)`,
     ],
+    [`sweaty, sweating, เหงื่อ`, `indigestion, heartburn, arm, jaw, จุก, กราม, แขนซ้าย`],
     [
       `pulse, heartbeat, ชีพจร`,
       `${CANNOT} (find|feel), weak, faint, stopped, ไม่(มี|เจอ|ได้|พบ|เต้น), เบา, อ่อน`,
     ],
     [
       `pain, ปวด, เจ็บ`,
-      `(spreading|radiating|going|shooting) (to|down|into|up), left arm, ร้าว(ไป|ลง|ขึ้น)`,
+      `(spreading|radiating|going|shooting) (to|down|into|up), left arm, down ${POSSESSIVE} arm, (into|to) ${POSSESSIVE} jaw, ร้าว(ไป|ลง|ขึ้น)`,
     ],
   ],
   exclusions: `blood pressure, heart (disease|condition), โรคหัวใจ, แผนกหัวใจ, เจ็บใจ`,
@@ -69,7 +70,7 @@ const BREATHING: SignDefinition = {
   phrases: `
     gasp(ing|s|ed|), wheez(ing|y), breathless, suffocat(ing|ed), gurgling, asthma attack, drown(ing|ed), (turning|turned|going|gone|went|looks|shes|hes) (all |very |a bit |)(blue|bleu|purple|grey|gray|ashen),
     (pale|grey|cold) and (sweaty|sweating), panting, นอนราบไม่ได้, เหนื่อย(มากจน|จนพูด), เหงื่อ(ท่วม|กาฬ), ลมหายใจ(แผ่ว|อ่อน), เขียวไปทั้ง,
-    หอบ, เหนื่อยหอบ, หอบเหนื่อย, หอบหืดกำเริบ, เฮือก, พะงาบ, ขาดอากาศ, จมน้ำ, (ตัว|ปาก|หน้า|เล็บ)(เขียว|ม่วง), เขียวคล้ำ, ไม่มีลมหายใจ, ${THAI_NOT}หายใจ, หายใจ${THAI_NOT}`,
+    หอบ, เหนื่อยหอบ, หอบเหนื่อย, หอบหืดกำเริบ, เฮือก, พะงาบ, ขาดอากาศ, จมน้ำ, (ตัว|ปาก|หน้า|เล็บ)(เขียว|ม่วง), เขียวคล้ำ, ไม่มีลมหายใจ, ไม่มีลม(ออก|เข้า|ที่จมูก), ${THAI_NOT}หายใจ, หายใจ${THAI_NOT}`,
   pairs: [
     [
       BREATH,
@@ -90,26 +91,29 @@ const BREATHING: SignDefinition = {
 const UNCONSCIOUSNESS: SignDefinition = {
   phrases: `
     unconscious, unconcious, unresponsive, (lost|losing|loss of|in and out of) consciousness, (not|barely|semi|isnt) (conscious|responsive), barely (awake|alive|moving),
-    pass(ed|ing|es) out, black(ed|ing) out, faint(ed|ing|s), (going|about) to faint, collaps(e|ed|ing|es), coma, lifeless, motionless, keeled over, slumped, knocked out, out cold,
+    pass(ed|ing|es) out, black(ed|ing) out, faint(ed|ing|s|), collaps(e|ed|ing|es), coma, lifeless, motionless, keeled over, slumped, knocked out, out cold, been out for (a few|over|about|1|2|3|4|5|10|two|five|ten) (min|mins|minutes), no sign(s|) of life, (wont|hasnt|didnt|not) (come|coming) (around|back to us), (she|he) (wont|hasnt) come to, (everything|it all) went (black|dark),
     (gone|went|is|all) (limp|floppy), eyes (are |have |)roll(ed|ing), (${WILL_NOT}|${CANNOT}) (wake|waking|woken|wakeup|rouse|be woken|come round|coming round|open(ing|) (her|his) eyes), hard to (wake|rouse),
-    หมด(สติ|สะติ|สตื|สตี|สิต), ไม่(ได้|มี)สติ, สลบ, ${THAI_NOT}รู้(สึก|)ตัว, ${THAI_NOT}(ยอม|)(ตื่น|ฟื้น|ลืมตา), แน่นิ่ง, เป็นลม, วูบ, ฟุบ, ช็อ(ก|ค), โคม่า, คอพับ, ตาค้าง, ตาลอย, ตาเหลือก, ตัวเย็น, ไม่ไหวติง, ซึม(ลง|มาก)`,
+    หมด(สติ|สะติ|สตื|สตี|สิต), ไม่(ได้|มี)สติ, สลบ, ${THAI_NOT}รู้(สึก|)ตัว, ${THAI_NOT}(ยอม|)(ตื่น|ฟื้น|ลืมตา), แน่นิ่ง, เป็นลม, วูบ, ฟุบ, ช็อ(ก|ค), โคม่า, คอพับ, ตาค้าง, ตาลอย, ตาเหลือก, ตัวเย็น, ไม่ไหวติง, ไม่มี(ปฏิกิริยา|ปฏิกริยา|การตอบสนอง), ซึม(ลง|มาก)`,
   pairs: [
     [
       PERSON,
-      `${WILL_NOT} (respond|responding|move|moving|react|reacting), no response, stopped (moving|responding), ${WILL_NOT} (answer|answering) (me|us|when), just (lying|laying|staring),  (is|s|be) (dead|dying), dying, ไม่ตอบสนอง, ไม่ขยับ, ไม่กระดุกกระดิก, นิ่งไป, นอนนิ่ง, น็อ(ก|ค), ทรุด, (กำลังจะ|ใกล้)ตาย, สิ้นใจ`,
+      `${WILL_NOT} (respond|responding|move|moving|react|reacting), no response, stopped (moving|responding), ${WILL_NOT} (answer|answering) (me|us|when), just (lying|laying|staring), staring (at nothing|blankly|into space), (slid|rolled|came) off (the|her|his), (is|s|be) (dead|dying), dying, (going|about) to die, (might|will|could) die, ไม่ตอบสนอง, ไม่ขยับ, ไม่ (response|respond|move|react|wake|conscious), ไม่กระดุกกระดิก, นิ่งไป, นอนนิ่ง, น็อ(ก|ค), ทรุด, (กำลังจะ|ใกล้|จะ)ตาย, สิ้นใจ`,
     ],
-    [`ปลุก, เขย่า, เรียก`, `ไม่(ขาน|รู้สึก|รู้เรื่อง|ตอบสนอง|หือ|ขยับ|ลุก)`],
     [
-      `wake, awake, waken, rouse, shak(e|ing) (her|him), shook (her|him)`,
+      `ปลุก, เขย่า, เรียก, สะกิด, ตบหน้า, หยิก`,
+      `ไม่(ขาน|รู้สึก|รู้เรื่อง|ตอบสนอง|หือ|ขยับ|ลุก|หัน|response|respond), (ก็|แล้ว|ยัง)(เงียบ|นิ่ง|เฉย)`,
+    ],
+    [
+      `wake, awake, waken, rouse, shak(e|ing) (her|him), shook (her|him), (calling|shouting|yelling|screaming) (her|his) name, (pinch|pinched|slapped|poked) (her|him)`,
       `${CANNOT}, ${WILL_NOT}, nothing, no response`,
     ],
   ],
-  exclusions: `(app|screen|button|page|phone)( is|) unresponsive, (app|screen|button|page|phone|carer|code)( is|) ${WILL_NOT} (respond|responding|moving), (แอ(ป|พ)|หน้าจอ|ปุ่ม)ไม่(ตอบสนอง|ขยับ), สถานะไม่ขยับ, เป็นลมพิษ, (battery|phone) is (dead|dying)`,
+  exclusions: `(app|screen|button|page|phone)( is|) unresponsive, (app|screen|button|page|phone|carer|code)( is|) ${WILL_NOT} (respond|responding|moving), (แอ(ป|พ)|หน้าจอ|ปุ่ม)ไม่(ตอบสนอง|ขยับ), สถานะไม่ขยับ, come to (the|my|our|her|his|see|visit), เป็นลมพิษ, (battery|phone) is (dead|dying)`,
 };
 
 const SEIZURE: SignDefinition = {
   phrases: `
-    seizure(s|), seizing, sezure, convuls(ing|ion|ions|ed), (having|had|has) (a |another |some (kind|sort) of |)fit(s|), (is|shes|hes|mums|moms|dads|started|keeps) fitting, epileptic (fit|attack), foaming, frothing,
+    seizure(s|), seiz(e|ed|ing), sezure, convuls(ing|ion|ions|ed), (having|had|has) (a |another |some (kind|sort) of |)fit(s|), (is|shes|hes|mums|moms|dads|started|keeps) fitting, epileptic (fit|attack), foaming, frothing,
     ชัก, ชัก(เกร็ง|กระตุก|ตาตั้ง), (อาการ|กำลัง|ลม|แม่|พ่อ|ยาย)ชัก, ลมบ้าหมู, น้ำลายฟูม, ฟูมปาก, ตัวเกร็ง, กัดลิ้น`,
   pairs: [
     [
@@ -122,7 +126,7 @@ const SEIZURE: SignDefinition = {
 };
 
 const BLEEDING: SignDefinition = {
-  phrases: `bleeding, h(a|)emorrhag(e|ing), deep (cut|wound|gash), stabbed, nosebleed(s|), กำเดา, (มีด|แก้ว|กระจก)บาด, โดน(แทง|ยิง|ฟัน), แผล(ฉีก|เหวอะ|เปิดกว้าง), นิ้วขาด, เลือด(ออก|ไหล|อาบ|ท่วม|พุ่ง|นอง|โชก|กบ), ตกเลือด, เสียเลือด, หัวแตก, แผลลึก, (ถ่าย|อุจจาระ)(เป็น|)(สี|)ดำ`,
+  phrases: `bleeding, h(a|)emorrhag(e|ing), deep (cut|wound|gash), (soaked|soaking|dripping|drenched) (in |with |)red, soak(ed|ing) through, red (all over|everywhere), (ผ้า|เสื้อ|หมอน|ที่นอน|พื้น)(แดง|ชุ่ม)(ไป|ฉาน|เต็ม), แดงฉาน, กด(แผล|)(แล้ว|ไว้)ก็(ยัง|ไม่หยุด), stabbed, nosebleed(s|), กำเดา, (มีด|แก้ว|กระจก)บาด, โดน(แทง|ยิง|ฟัน), แผล(ฉีก|เหวอะ|เปิดกว้าง), นิ้วขาด, เลือด(ออก|ไหล|อาบ|ท่วม|พุ่ง|นอง|โชก|กบ), ตกเลือด, เสียเลือด, หัวแตก, แผลลึก, (ถ่าย|อุจจาระ)(เป็น|)(สี|)ดำ`,
   pairs: [
     [
       BLOOD,
@@ -130,16 +134,19 @@ const BLEEDING: SignDefinition = {
     ],
     [
       `cut, gash(ed|), sliced, wound`,
-      `(wont|not|doesnt|cant) stop(ping|), deep(ly|), badly, open, soak(ed|ing), gushing`,
+      `(wont|not|doesnt|cant) stop(ping|), deep(ly|), badly, open, soak(ed|ing), gushing, squirting, spurting, spraying, pouring, pumping`,
     ],
   ],
   exclusions: `blood (group|type|pressure|sugar|test|tests|thinner|thinners|draw|glucose), (กรุ๊ป|กรุ๊บ|หมู่|เจาะ|ตรวจ|ผล|ใน|ฟอก|ลิ่ม)เลือด, ไข้เลือดออก, เลือกออก(จาก|)`,
 };
 
 const CHOKING: SignDefinition = {
-  phrases: `chok(e|ed|es|ing), chocking, heimlich, swallowed (her|his|my|a|the) (denture|dentures|false teeth|bone|fishbone|tongue), กลืนฟันปลอม, กลืนไม่(ลง|ได้), เสมหะ(อุด|ติด), down the wrong (way|pipe), ติดคอ, สำลัก, สำลั(ค|ด), (ติด|เข้า|ลง)หลอดลม, จุกคอ`,
+  phrases: `chok(e|ed|es|ing), chocking, heimlich, inhaled (a|her|his|some) (peanut|nut|pill|tablet|seed|bone|food), ${CANNOT} (cough|get) it (up|out), swallowed (her|his|my|a|the) (denture|dentures|false teeth|bone|fishbone|tongue), กลืนฟันปลอม, กลืนไม่(ลง|ได้), เสมหะ(อุด|ติด), down the wrong (way|pipe), ติดคอ, สำลัก, สำลั(ค|ด), (ติด|เข้า|ลง)หลอดลม, (หลุด|ไหล|ลื่น|ผลุบ)(ลง|เข้า)คอ, จุกคอ`,
   pairs: [
-    [`food, meat, rice, bone, pill, tablet, denture(s|), sweet`, `stuck, lodged`],
+    [
+      `food, meat, rice, bone, fishbone, (fish|meat)ball, sausage, bread, noodles, grape, nut, seed, candy, pill, tablet, denture(s|), sweet`,
+      `stuck, lodged, wedged`,
+    ],
     [
       THROAT,
       `stuck, lodged, caught, block(ed|ing), clos(ing|ed), tight, clutching, grabbing, ติด, อุด, ตัน, ตีบ, กุม`,
@@ -149,8 +156,8 @@ const CHOKING: SignDefinition = {
 
 const INJURY: SignDefinition = {
   phrases: `
-    (bad|serious|nasty|hard|big|had a|taken a) fall, ${CANNOT} get (her |him |back |)up, head injury, (dropped|went down|crashed|sank) (to|on|onto) the (floor|ground), (run|knocked) over, hit by a, (car|road|motorbike) (accident|crash), electrocuted, electric shock, scalded, (badly|severely) (burn(ed|t)|hurt|injured), on fire, fracture(d|),
-    หกล้ม, ลื่นล้ม, ล้ม(หัว|ฟาด|กระแทก|หงาย|คว่ำ|ก้น|ในห้องน้ำ), (พลัด|)ตก(จาก|)(บันได|บรรได|กระได|ระเบียง|รถ|ท่อ|บ่อ|น้ำ|ชักโครก|โซฟา|วีลแชร์|เตียง|เก้าอี้|รถเข็น|ที่สูง|หลังคา|ต้นไม้), ลุกไม่(ขึ้น|ได้), รถ(ชน|เฉี่ยว|ทับ|คว่ำ|ล้ม), (เกิด|ประสบ)อุบัติเหตุ, ไฟ(ดูด|ช็อต|ไหม้|ลวก), น้ำร้อนลวก, นอนกอง`,
+    (bad|serious|nasty|hard|big|had a|taken a) fall, (bottom|foot) of the (stairs|steps|ladder), (funny|wrong|weird|odd) angle, ${CANNOT} get (her |him |back |)up, head injury, (dropped|went down|crashed|sank) (to|on|onto) the (floor|ground), (run|knocked) (over|down), hit by a, (car|road|motorbike) (accident|crash), electrocuted, electric shock, scalded, (badly|severely) (burn(ed|t)|hurt|injured), on fire, fracture(d|),
+    หกล้ม, ลื่นล้ม, ล้ม(หัว|ฟาด|กระแทก|หงาย|คว่ำ|ก้น|ในห้องน้ำ), (ตก|หล่น|ร่วง|กลิ้ง)(จาก|ลง|ลงมาจาก|)(บันได|บรรได|กระได|กะได|บันใด|เปล|นั่งร้าน|ชั้น|โต๊ะ|สะพาน|คลอง|แคร่|มอไซ|ระเบียง|รถ|ท่อ|บ่อ|น้ำ|ชักโครก|โซฟา|วีลแชร์|เตียง|เก้าอี้|รถเข็น|ที่สูง|หลังคา|ต้นไม้), ลุกไม่(ขึ้น|ได้), ก้น(จ้ำเบ้า|กระแทก), ขยับ(ตัว|)ไม่ได้เลย, รถ(ชน|เฉี่ยว|ทับ|คว่ำ|ล้ม), (มอไซ|มอไซค์|มอเตอร์ไซค์|กระบะ|สิบล้อ|โดน|ถูก)(ชน|เฉี่ยว|ทับ), (เกิด|ประสบ)อุบัติเหตุ, ไฟ(ดูด|ช็อต|ไหม้|ลวก), น้ำร้อนลวก, นอนกอง`,
   pairs: [
     [
       FALL,
@@ -169,12 +176,12 @@ const INJURY: SignDefinition = {
       `found, lying, laying, ${CANNOT}, ${PERSON}`,
     ],
   ],
-  exclusions: `(fell|fall|falls|fallen) (asleep|behind|through|due|on a|in love|risk|prevention), prevent(ing|) falls, risk of falls, ล้ม(เลิก|เหลว|ละลาย), (พัด|สาย|รับ|ตาก)ลม, ลม(แรง|พัด|หนาว|พิษ), (ระบบ|แอป|แอพ|เน็ต|เว็บ)ล่ม, (ป้องกัน|กัน|เสี่ยง)(การ|)(หก|)ล้ม`,
+  exclusions: `(fell|fall|falls|fallen) (asleep|behind|through|due|on a|in love|risk|prevention), prevent(ing|) falls, risk of falls, ล้ม(เลิก|เหลว|ละลาย), คลื่น, (พัด|สาย|รับ|ตาก)ลม, ลม(แรง|พัด|หนาว|พิษ), (ระบบ|แอป|แอพ|เน็ต|เว็บ)ล่ม, (ป้องกัน|กัน|เสี่ยง)(การ|)(หก|)ล้ม`,
 };
 
 const OTHER_CRITICAL_CONDITION: SignDefinition = {
   phrases: `
-    anaphyla(xis|ctic), epipen, (severe|bad|serious) allergic, ambulance, paramedic(s|), 1669, 911, (this is|its|it is|we have|having) an emergency, medical emergency, im dying, heatstroke, sepsis, in shock,
+    anaphyla(xis|ctic), epipen, (severe|bad|serious) allergic, ambulance, paramedic(s|), 1669, 911, (this is|its|it is|we have|having) an emergency, medical emergency, im (dying|going to die), (dont let|dont want) (her|him|mum|mom|dad) (to |)die, อย่า(เพิ่ง|)ตาย, heatstroke, sepsis, in shock,
     รถพยาบาล, กู้(ภัย|ชีพ), แพ้(ยา|อาหาร|)(อย่าง|)รุนแรง, ลมแดด, อาการ(หนัก|ทรุด|วิกฤต), จะตายแล้ว, น้ำตาลตก, ความดันตก`,
   pairs: [
     [`${FACE}, throat, tongue, ลิ้น, คอ`, `swell(ing|ed|s|), swollen, puff(ed|y), บวม`],

@@ -6,11 +6,11 @@ const MEDICINE_DECISION = `
   (ok|okay|safe|fine|alright|dangerous|bad) (to|for|with|if), stop(ping|) (taking|giving), doubl(e|ing), increase, reduce, halve, crush(ed|), split, skip,
   together, mix(ing|), alcohol, grapefruit, empty stomach, (take|taken|given) (it |them |this |)(before|after|with) (food|meals|eating), before or after, how (much|many mg), maximum, max, mg, used for, good for, best, recommend, expired, instead of, take (it|two|them) now,
   (หยุด|งด|เลิกกิน|เพิ่มขนาด|ลดขนาด|ปรับ|บด|เคี้ยว), หยุดยา, สองเท่า, 2 เท่า, เบิ้ล, (กิน|ทาน)(คู่|ร่วม|พร้อม|ด้วยกัน|กับ|ซ้ำ|ชดเชย|ย้อนหลัง|แทน|เพิ่ม|ได้|ตอนนี้|เลยได้),
-  (คู่|ร่วม|พร้อม)กับ, ด้วยกัน, ตีกัน, กี่(เม็ด|มิล|ชั่วโมง), ก่อนหรือหลัง, อันตราย, ปลอดภัย, รักษา, แก้อะไร, (อะไร|ไหน)ดี, ควร(กิน|ทาน|ให้), หมดอายุ, เหล้า, ซ้ำได้, ให้ตอนนี้, ครึ่งเม็ด, เองได้, แล้วง่วง, กี่ยูนิต, มีผล, ห้าม, ดีไหม, ดีมั้ย, ออกฤทธิ์, เก็บ(ใน|)ตู้เย็น, units, drowsy, sleepy, cause(s|), harm(ful|), addictive, fridge, work(s|) for`;
+  (คู่|ร่วม|พร้อม)(กับ|กันได้), ด้วยกัน, ตีกัน, กี่(เม็ด|มิล|ชั่วโมง), ก่อนหรือหลัง, อันตราย, ปลอดภัย, รักษา, แก้อะไร, (อะไร|ไหน)ดี, ควร(กิน|ทาน|ให้), หมดอายุ, เหล้า, ซ้ำได้, ให้ตอนนี้, ครึ่งเม็ด, เองได้, (แล้ว|ทำให้)ง่วง, กี่ยูนิต, มีผล, ห้าม, ดีไหม, ดีมั้ย, ออกฤทธิ์, เก็บ(ใน|)ตู้เย็น, units, drowsy, sleepy, cause(s|), harm(ful|), addictive, fridge, work(s|) for`;
 
 const SYMPTOM = `
   fever, (a|high) temperature, cough(ing|), rash, itch(y|ing), dizzy, dizziness, nause(a|ous), vomit(ing|ed), diarrh(o|)ea, constipat(ed|ion), headache(s|), insomnia,
-  swollen, swelling, puffy, numb, tingling, tired all, losing weight, hallucinat(ing|ions), cramp(s|), phlegm, blurry, incontinen(t|ce), pain(s|ful|), hurts, ach(e|es|ing), sore throat, lump, bruis(e|es|ing), infect(ed|ion), (cant|not) sleep(ing|), (no|lost her|lost his) appetite, not eating, tremor(s|),
+  swollen, swelling, puffy, numb, tingling, tired all, losing weight, hallucinat(ing|ions), cramp(s|), phlegm, blurry, incontinen(t|ce), pain(s|ful|), hurts, ach(e|es|ing), sore, lump, bruis(e|es|ing), infect(ed|ion), (cant|not) sleep(ing|), (no|lost her|lost his) appetite, not eating, tremor(s|),
   (มี|เป็น)ไข้, ไข้(สูง|ขึ้น), ตัวร้อน, ไอ, ผื่น, คัน(ตาม|มาก), เวียน(หัว|ศีรษะ), มึนหัว, บ้านหมุน, หน้ามืด, คลื่นไส้, อาเจียน, อ้วก, ท้อง(เสีย|ผูก|อืด|ร่วง), ปวด, ปวด(หัว|ท้อง|หลัง|เข่า|ฟัน), เจ็บ(คอ|เข่า|ขา), บวม,
   นอนไม่หลับ, เบื่ออาหาร, กินข้าวไม่(ได้|ลง), ติดเชื้อ, อักเสบ, เป็นหนอง, มือสั่น, ใจสั่น, อ่อนเพลีย, เป็นหวัด, ฉี่(บ่อย|ไม่ออก|แสบ)`;
 
