@@ -1,4 +1,13 @@
 import { buildLinkQr } from '../src/screens/Family/linkQr';
+import { createHousehold } from './language/household';
+import {
+  visitBookingStatuses,
+  visitCarerScreens,
+  visitFamilyScreens,
+  visitPaymentStatuses,
+  visitSignInScreens,
+} from './language/screens';
+import { EnglishTour } from './language/tour';
 import {
   addElder,
   addElderThroughScreens,
@@ -31,6 +40,7 @@ import {
   test,
   TEST_PHONES,
   uploadSlipThroughScreens,
+  type Account,
 } from './support';
 import { addMedication } from './support/medication';
 
@@ -234,4 +244,34 @@ test('acceptance 11: a review adds one rating, and a second is refused', async (
     ratingCount: ratingCount + 1,
     ratingAverage: 5,
   });
+});
+
+test('acceptance 12: after a switch to English, every screen and status is in English', async ({
+  openApp,
+}) => {
+  test.slow();
+  const household = await createHousehold();
+  async function startTour(account: Account) {
+    const tour = new EnglishTour(await openApp(account, { path: '/settings', language: 'th' }));
+    await tour.switchToEnglish();
+    return tour;
+  }
+  const relativeTour = await startTour(household.relative);
+  const elderTour = await startTour(household.elder);
+  const carerTour = await startTour(household.carer);
+
+  await Promise.all([
+    visitFamilyScreens(relativeTour, household),
+    visitFamilyScreens(elderTour, household),
+    visitCarerScreens(carerTour, household),
+  ]);
+  await Promise.all([
+    visitBookingStatuses(relativeTour, household),
+    visitPaymentStatuses(elderTour, household),
+    visitSignInScreens(carerTour),
+  ]);
+
+  expect(await relativeTour.listUnvisitedRoutes('relative')).toEqual([]);
+  expect(await elderTour.listUnvisitedRoutes('elder')).toEqual([]);
+  expect(await carerTour.listUnvisitedRoutes('carer')).toEqual([]);
 });

@@ -149,7 +149,7 @@ export async function completeJob({ carer, booking }: Job): Promise<void> {
 
 /** Taps `date`, which is in this month or the next, in the open calendar. */
 export async function pickDate(page: Page, date: string, t = english): Promise<void> {
-  const language = await page.evaluate(() => navigator.language.slice(0, 2));
+  const language = t('common.appName') === english('common.appName') ? 'en' : 'th';
   const format = createDateFormatter({ t, language, today: date, isDeviceInThaiTime: true });
   const nextMonthButton = page.getByRole('button', { name: t('common.calendar.nextMonth') });
   await nextMonthButton.waitFor();

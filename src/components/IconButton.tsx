@@ -37,7 +37,7 @@ export function IconButton({
   isDisabled = false,
 }: IconButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { touchTarget } = useTheme();
+  const { touchTarget, isElder } = useTheme();
   const { foreground, background } = VARIANT_COLORS[variant];
 
   return (
@@ -54,7 +54,7 @@ export function IconButton({
     >
       <Icon name={icon} size={touchTarget / 2 - 2} color={foreground} />
       {badgeCount > 0 && (
-        <View style={styles.badge}>
+        <View style={[styles.badge, isElder && styles.elderBadge]}>
           <Text variant="micro" weight="bold" color="inverse" maxScale={1}>
             {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </Text>
@@ -77,4 +77,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.badge,
   },
+  elderBadge: { minWidth: 28 },
 });

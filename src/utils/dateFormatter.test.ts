@@ -38,7 +38,7 @@ describe('createDateFormatter', () => {
   });
 
   it('labels a time range once', () => {
-    expect(createFormatter('th').formatTimeRange('08:00', '12:00')).toBe('08:00–12:00 น.');
+    expect(createFormatter('th').formatTimeRange('08:00', '12:00')).toBe('08:00–12:00\u00a0น.');
   });
 
   it.each([

@@ -148,6 +148,7 @@ export const family = {
       claim:
         'On the elder’s phone, sign up as an elder, tap “My family already added me” and scan this.',
     },
+    managerOnly: '{{name}} manages this profile',
     qrLabel: 'QR code for linking',
     orType: 'Or they can type this code',
     copy: 'Copy code',

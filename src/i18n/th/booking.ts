@@ -189,7 +189,7 @@ export const booking: typeof en = {
     verified: 'ยืนยันตัวตนแล้ว',
     years_one: '{{count}} ปี',
     years_other: '{{count}} ปี',
-    distance: '{{distance}} กม.',
+    distance: '{{distance}}\u00a0กม.',
     experience: 'ประสบการณ์',
     rating: 'คะแนน',
     reviews: 'รีวิว',

@@ -59,7 +59,8 @@ export const common: typeof en = {
     today: 'วันนี้',
     tomorrow: 'พรุ่งนี้',
     yesterday: 'เมื่อวาน',
-    clock: '{{time}} น.',
+    // The no-break space keeps the unit on the same line as the time.
+    clock: '{{time}}\u00a0น.',
     thaiTime: '{{time}} เวลาไทย',
     justNow: 'เมื่อสักครู่',
     ago: '{{duration}}ที่แล้ว',

@@ -6,7 +6,7 @@ export const notifications: typeof en = {
   filterLabel: 'แสดง',
   all: 'ทั้งหมด',
   unread: 'ยังไม่อ่าน',
-  markAllRead: 'อ่านแล้วทั้งหมด',
+  markAllRead: 'ทำเครื่องหมายว่าอ่านแล้ว',
   empty: {
     allTitle: 'ยังไม่มีการแจ้งเตือน',
     allMessage: 'ความคืบหน้าของการจอง การดูแล และการชำระเงินจะแสดงที่นี่',

@@ -107,7 +107,7 @@ export function NextJobCard({ booking }: NextJobCardProps): ReactElement {
         <Summary booking={booking} title={title} />
       </Touchable>
       {carer && !isElder && (
-        <Row>
+        <Row style={styles.carerRow}>
           <Avatar name={carer.name} photoFileId={carer.photoFileId} size={44} tone="primary" />
           <View style={styles.carerText}>
             <Text weight="semibold" color="inverse">
@@ -127,5 +127,6 @@ export function NextJobCard({ booking }: NextJobCardProps): ReactElement {
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
   pillRow: { justifyContent: 'space-between' },
+  carerRow: { marginTop: spacing.xs },
   carerText: { flex: 1 },
 });

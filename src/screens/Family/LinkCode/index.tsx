@@ -7,6 +7,7 @@ import { useGetFamilyQuery, useIssueLinkCodeMutation } from '../../../api/genera
 import type { Family, LinkCodeKind } from '../../../api/generated';
 import {
   Button,
+  EmptyState,
   Notice,
   QueryError,
   QueryView,
@@ -19,7 +20,6 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import type { ScreenProps } from '../../../navigation/types';
 import { ElderGate } from '../ElderGate';
-import { AskManagerNotice } from '../Members/MemberList';
 import { CodeCard } from './CodeCard';
 
 interface InvitationProps {
@@ -85,7 +85,14 @@ function CurrentCode({
     );
   }
   if (!isManager) {
-    return <AskManagerNotice family={family} />;
+    const name = family.members.find(member => member.isManager)?.displayName;
+    return (
+      <EmptyState
+        illustration="chat"
+        title={t('family.code.managerOnly', { name })}
+        message={t('family.members.askManager', { name })}
+      />
+    );
   }
   if (error) {
     return <QueryError query={{ error, isFetching: isLoading, refetch: issueCode }} />;

@@ -13,7 +13,7 @@ interface MemberListProps {
   onLeave?: () => void;
 }
 
-export function AskManagerNotice({ family }: Pick<MemberListProps, 'family'>): ReactElement {
+function AskManagerNotice({ family }: Pick<MemberListProps, 'family'>): ReactElement {
   const { t } = useTranslation();
   const manager = family.members.find(member => member.isManager);
   return <Notice message={t('family.members.askManager', { name: manager?.displayName })} />;
