@@ -178,7 +178,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  rounded: { borderRadius: radii.round, paddingHorizontal: spacing.xl },
+  rounded: { borderRadius: radii.round, paddingHorizontal: spacing.lg },
   multiline: { paddingVertical: spacing.sm, textAlignVertical: 'top' },
   clearButton: { marginRight: -spacing.md },
 });

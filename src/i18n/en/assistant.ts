@@ -12,6 +12,7 @@ export const assistant = {
     cancel: 'How do I cancel a booking?',
   },
   inputLabel: 'Type a question',
+  placeholder: 'Ask here',
   send: 'Send',
   typing: 'The assistant is typing',
   disclaimer: 'This is not medical advice.',

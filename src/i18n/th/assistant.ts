@@ -12,6 +12,7 @@ export const assistant: typeof en = {
     cancel: 'ยกเลิกการจองอย่างไร',
   },
   inputLabel: 'พิมพ์คำถาม',
+  placeholder: 'พิมพ์คำถาม',
   send: 'ส่ง',
   typing: 'ผู้ช่วยกำลังพิมพ์',
   disclaimer: 'ข้อความนี้ไม่ใช่คำแนะนำทางการแพทย์',

@@ -35,7 +35,7 @@ export function InputBar({ draft, isSending, onChangeDraft, onSend }: InputBarPr
           label={t('assistant.inputLabel')}
           isLabelHidden
           isRounded
-          placeholder={t('assistant.inputLabel')}
+          placeholder={t('assistant.placeholder')}
           value={draft}
           returnKeyType="send"
           onChangeText={onChangeDraft}

@@ -41,7 +41,7 @@ export function ChatScreen(): ReactElement {
   return (
     <Screen
       title={t('assistant.title')}
-      subtitle={t('assistant.subtitle')}
+      subtitle={hasThread ? undefined : t('assistant.subtitle')}
       action={messages.length > 0 && <ClearHistoryButton onCleared={thread.forgetLastSend} />}
       query={query}
       isScrollable={!hasThread}
