@@ -4,7 +4,7 @@ export const emergency: typeof en = {
   title: 'บัตรฉุกเฉิน',
   description: 'โทร 1669 ดูยาที่แพ้ ยาที่ใช้ และเบอร์ญาติ',
   call: 'โทร 1669',
-  callHint: 'สายด่วนเจ็บป่วยฉุกเฉิน โทรฟรี 24 ชั่วโมง',
+  callHint: 'รถพยาบาล โทรฟรี 24 ชม.',
   address: 'บอกที่อยู่นี้กับเจ้าหน้าที่',
   coordinates: 'พิกัด {{latitude}}, {{longitude}}',
   medicines: 'ยาที่ใช้อยู่',

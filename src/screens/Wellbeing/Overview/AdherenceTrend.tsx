@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import type { WeeklyAdherence } from '../../../api/generated';
@@ -9,17 +9,20 @@ import { useFormat } from '../../../hooks/useFormat';
 import { colors } from '../../../theme';
 import { TrendCard } from './TrendCard';
 
+const MIN_WIDTH_FOR_UNIT = 360;
 const BAR = { width: 26, height: 84, rx: 8 };
 
 function WeekBar({ week: { weekStart, percent } }: { week: WeeklyAdherence }): ReactElement {
   const { formatDate } = useFormat();
   const [day, month] = formatDate(weekStart).split(' ');
   const filledHeight = (BAR.height * (percent ?? 0)) / 100;
+  // Adjacent labels would touch on a narrow screen. The card's heading shows the unit.
+  const unit = useWindowDimensions().width < MIN_WIDTH_FOR_UNIT ? '' : '%';
 
   return (
     <View style={styles.column}>
       <Text variant="micro" weight="semibold" maxScale={1}>
-        {percent === null ? '–' : `${percent}%`}
+        {percent === null ? '–' : `${percent}${unit}`}
       </Text>
       <Svg width={BAR.width} height={BAR.height}>
         <Rect {...BAR} fill={colors.muted} />
