@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { UNSTARTED_STATUSES } from '../bookings/bookings.codes.js';
+import { carerStatusSchema } from '../codes/carer.codes.js';
 import type { Context } from '../context.js';
 import { addHours, addMinutes, getThaiDate, shiftDate } from '../time/thai-time.js';
 
@@ -13,6 +14,8 @@ export const RANKS = {
   waiting: 5,
 } as const;
 
+const UNVERIFIED_STATUSES = carerStatusSchema.exclude(['verified']).options;
+
 // Each source selects: kind, id, rank, at, booking_id, carer_id, amount.
 
 function selectOpenIncidents(): SQL {
@@ -25,16 +28,18 @@ function selectRunningJobs({ config: { rules } }: Context, now: Date): SQL {
   const isLate = sql`(current_step IS NULL OR current_step = 'departed')
     AND starts_at <= ${addMinutes(now, -rules.lateArrivalMinutes)}`;
   const isOverrun = sql`ends_at < ${now}`;
+  // Listing the statuses lets the index find these few carers, where a join would read them all.
+  const isUnverified = sql`carer_id IN (SELECT user_id FROM carers WHERE carers.status IN ${UNVERIFIED_STATUSES})`;
   return sql`
     SELECT
-      CASE WHEN carers.status <> 'verified' THEN 'carer_unverified' WHEN ${isLate} THEN 'late_arrival' ELSE 'overrun' END,
+      CASE WHEN ${isUnverified} THEN 'carer_unverified' WHEN ${isLate} THEN 'late_arrival' ELSE 'overrun' END,
       bookings.id, ${RANKS.runningJob}::int,
-      CASE WHEN carers.status <> 'verified' OR ${isLate} THEN starts_at ELSE ends_at END,
+      CASE WHEN ${isUnverified} OR ${isLate} THEN starts_at ELSE ends_at END,
       bookings.id, carer_id, NULL::int
-    FROM bookings JOIN carers ON carers.user_id = carer_id
+    FROM bookings
     WHERE bookings.status IN ('confirmed', 'in_progress')
       AND starts_at <= ${addHours(now, rules.departureWindowHours)}
-      AND (carers.status <> 'verified' OR ${isLate} OR ${isOverrun})`;
+      AND (${isUnverified} OR ${isLate} OR ${isOverrun})`;
 }
 
 function selectUnmatchedBookings(soonLimit: Date): SQL {
@@ -50,14 +55,16 @@ function selectUnmatchedBookings(soonLimit: Date): SQL {
     FROM bookings WHERE status = 'pending_match'`;
 }
 
+// The lateral subquery starts the plan from the few bookings that start soon, not from every slip.
 function selectUrgentSlips(soonLimit: Date): SQL {
   return sql`
-    SELECT 'slip', slips.id, ${RANKS.startingSoon}::int, starts_at, bookings.id, NULL::uuid, amount
-    FROM slips
-    JOIN payments ON payments.id = payment_id
-    JOIN bookings ON bookings.id = booking_id
-    WHERE slips.status = 'pending' AND payments.status = 'slip_uploaded' AND part = 'deposit'
-      AND bookings.status IN ('pending_match', 'awaiting_deposit') AND starts_at <= ${soonLimit}`;
+    SELECT 'slip', slip.id, ${RANKS.startingSoon}::int, starts_at, bookings.id, NULL::uuid, amount
+    FROM bookings, LATERAL (
+      SELECT slips.id, amount FROM payments JOIN slips ON payments.id = payment_id
+      WHERE booking_id = bookings.id AND part = 'deposit' AND slips.status = 'pending'
+      LIMIT 1
+    ) AS slip
+    WHERE bookings.status IN ('pending_match', 'awaiting_deposit') AND starts_at <= ${soonLimit}`;
 }
 
 function selectInactiveHospitalBookings(): SQL {

@@ -52,16 +52,14 @@ async function createWaitingSlip(date) {
   const { booking } = await createJob({ date, status: 'awaiting_deposit' });
   const payment = await insertPayment(booking, { part: 'deposit', status: 'slip_uploaded' });
   const id = randomUUID();
-  await server.database
-    .insert(slips)
-    .values({
-      id,
-      paymentId: payment.id,
-      status: 'pending',
-      fileHash: id,
-      uploadedBy: booking.bookedBy,
-      uploadedAt: server.clock.now(),
-    });
+  await server.database.insert(slips).values({
+    id,
+    paymentId: payment.id,
+    status: 'pending',
+    fileHash: id,
+    uploadedBy: booking.bookedBy,
+    uploadedAt: server.clock.now(),
+  });
   return id;
 }
 

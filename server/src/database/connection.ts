@@ -22,6 +22,8 @@ export async function connectDatabase(settings: DatabaseSettings): Promise<Datab
     statement_timeout: timeoutMs,
     idle_in_transaction_session_timeout: timeoutMs * 2,
     keepAlive: true,
+    // JIT compilation takes longer than any of these queries.
+    options: '-c jit=off',
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', client => client.on('error', ignoreConnectionError));
