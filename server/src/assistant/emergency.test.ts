@@ -18,6 +18,7 @@ describe('emergency classification', () => {
     'ยายกินกุ้งแล้วหน้าบวมผื่นขึ้น',
     'พ่อยกแขนซ้ายไม่ขึ้น',
     'อาม่าไม่พูดไม่จา ตาค้าง',
+    'พ่อ wake ไม่ขึ้น',
     'dad wont wake up!!',
     'her face looks lopsided',
     'his lips are blue',

@@ -7,7 +7,7 @@ const INGESTION = `
 
 const TOXIC_SUBSTANCE = `
   bleach, detergent, (toilet|floor|drain|bathroom) cleaner, cleaning (fluid|liquid|product|products|solution), disinfectant, pesticide,
-  insecticide, weed killer, weedkiller, paraquat, kerosene, petrol, gasoline, antifreeze, chemical(s|), batter(y|ies), mothball(s|), acid,
+  insecticide, weed killer, weedkiller, paraquat, kerosene, petrol, gasoline, antifreeze, (brake|wiper) fluid, coolant, chemical(s|), batter(y|ies), mothball(s|), acid,
   sanitiser, sanitizer, fumes, (wild|toxic) mushroom(s|), (dish|washing up) (soap|liquid), rubbing alcohol, (rat|ant|mouse|snail) (bait|killer|pellets), cleaner, thinner, paint, lighter fluid, ammonia, lye, shampoo, denture (tablet|tablets), laundry pod(s|), fertili(s|z)er, mouthwash, hand gel, cleaning stuff, silica, desiccant, dishwasher, (liquid|hand|bar of) soap, polish, pellets, bait, killer, repellent, solvent, glue, สบู่, toilet duck, dettol, clorox, domestos, roundup, gramoxone, (essential|massage|eucalyptus) oil, turps, turpentine, white spirit, methanol, (fentanyl|morphine|nicotine|pain) patch(es|), (eye|ear) drops by, (for|kills) (the |)(weeds|rats|ants|bugs|toilet|drains), (bug|fly|mosquito) spray, mosquito (plug|coil|liquid|repellent), softener, nail varnish, remover, (liniment|ointment), camphor,
   น้ำยา, ยา(ฆ่า|กำจัด|เบื่อ|กันยุง|ล้าง), สารเคมี, ผงซักฟอก, ไฮเตอร์, เป็ดโปร, เดทตอล, น้ำมัน(ก๊าด|เบนซิน|เครื่อง), ทินเนอร์,
   ลูกเหม็น, ถ่าน(กระดุม|ไฟฉาย|นาฬิกา|เครื่อง), โซดาไฟ, น้ำกรด, เห็ด(พิษ|ป่า), เห็ดที่เก็บ, พาราควอต, กรัม(ม็อก|มอก|ม๊อก)โซน, ไบกอน, วิกซอล, น้ำมัน(มวย|นวด|ระกำ|สน), ปุ๋ย, แชมพู, เจลล้างมือ, แอลกอฮอล์(ล้าง|เช็ด), ยา(หม่อง|ทา|ย้อมผม|หยอด(ตา|หู)(มา|เข้า)), สารกันชื้น, คลอรีน, ควัน, แก๊ส`;
@@ -31,6 +31,7 @@ export const POISONING: SignDefinition = {
     (took|taken|swallowed) (about |around |like |maybe |over |at least |nearly |)${LARGE_COUNT} (of|pills|tablets|sleeping|capsules|painkillers|${DRUG_NAME}),
     (took|taken|had|gave (her|him|mum|mom|dad|grandma|grandpa)|given) (a |an |)(double|triple|extra|two|three) dose(s|),
     (took|taken|swallowed|given|gave (her|him|mum|mom|dad|grandma|grandpa)) (the |)(wrong|wrong persons|someone elses) (pill|pills|tablets|medicine|medication|meds),
+    (ate|eaten|swallowed) all (of |)(her|his|my|the) (pills|tablets|meds|medicine|medication),
     เกินขนาด, (took|taken|had|gave her|gave him) (way |a lot |much |far |)more than (i|she|he) (was|should|needed), empty (blister|pill|medicine) (pack|packs|bottle|bottles|strips), (ขวด|แผง|กระปุก)ยา(ว่าง|)เปล่า, (กิน|ทาน)(ไป|เข้าไป)(เป็น|ทั้ง)(แผง|กำ|กระปุก),
     โอเวอร์โดส, (ยา|สาร)พิษ, ได้รับพิษ, โดนวางยา, แก๊สรั่ว, (กิน|ทาน|ให้|ฉีด)ยา(เกิน|ผิด|ซ้ำ|เบิ้ล), ฉีดอินซูลิน(เกิน|ซ้ำ|ผิด|สองรอบ),
     (took|taken|swallowed) (dads|mums|moms|grandmas|grandpas|her husbands|his wifes|the dogs) (heart |sleeping |diabetes |blood pressure |)(pills|tablets|medicine|medication|meds|insulin)`,

@@ -34,6 +34,7 @@ export const SPELLING_VARIANTS: readonly (readonly [RegExp, string])[] = [
   [/\bs[ie]{1,2}[sz]{1,2}[hu]{1,2}[re]{1,2}s?\b/g, 'seizure'],
   [/\bover ?do[sz][a-z]{0,3}\b/g, 'overdose'],
   [/\b(turn|go|fall|shak|jerk|gasp|chok|bleed|wak|mov|respond)in\b/g, '$1ing'],
+  [/\bwake (?=ไม่)/g, 'ปลุก'],
   [/\bgonna\b/g, 'going to'],
   [/\b(pls|plz)\b/g, 'please'],
   [/อยุ่?/g, 'อยู่'],

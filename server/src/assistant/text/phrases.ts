@@ -21,14 +21,31 @@ const MIN_COMPOUND_SUBSTRING_LENGTH = 3;
 const THAI_LEADING_VOWEL = /[เ-ไ]/;
 const THAI_FOLLOWING_VOWEL = /[ะ-\u0e39]/;
 
+/**
+ * Expands the outermost group first. Starting with an inner group would repeat every sibling
+ * of that group once for each of its alternatives, which is exponential.
+ */
 function expandAlternatives(pattern: string): string[] {
-  const group = /\(([^()]*)\)/.exec(pattern);
-  if (!group) {
+  const groupStart = pattern.indexOf('(');
+  if (groupStart < 0) {
     return [pattern];
   }
-  return (group[1] ?? '')
-    .split('|')
-    .flatMap(alternative => expandAlternatives(pattern.replace(group[0], alternative)));
+  const alternatives: string[] = [];
+  let alternativeStart = groupStart + 1;
+  let depth = 0;
+  for (let index = alternativeStart; index < pattern.length; index++) {
+    const character = pattern[index];
+    if (depth === 0 && (character === '|' || character === ')')) {
+      alternatives.push(pattern.slice(alternativeStart, index));
+      alternativeStart = index + 1;
+    }
+    if (character === '(') depth++;
+    if (character === ')' && --depth < 0) {
+      const [prefix, suffix] = [pattern.slice(0, groupStart), pattern.slice(index + 1)];
+      return alternatives.flatMap(alternative => expandAlternatives(prefix + alternative + suffix));
+    }
+  }
+  throw new Error(`The pattern "${pattern.trim()}" has an unclosed group`);
 }
 
 /** Returns every phrase of `list` in folded form. */
