@@ -59,17 +59,15 @@ async function seedCarerHistory(
     };
   });
 
-  await database
-    .insert(bookings)
-    .values(
-      jobs.map<typeof bookings.$inferInsert>(job => ({
-        ...job,
-        status: 'closed',
-        currentStep: 'done',
-        traits: [],
-        languages: ['thai'],
-      })),
-    );
+  await database.insert(bookings).values(
+    jobs.map<typeof bookings.$inferInsert>(job => ({
+      ...job,
+      status: 'closed',
+      currentStep: 'done',
+      traits: [],
+      languages: ['thai'],
+    })),
+  );
   await database.insert(bookingHistory).values(
     jobs.flatMap<typeof bookingHistory.$inferInsert>(
       ({ id: bookingId, bookedBy, createdAt, endsAt }) => [
