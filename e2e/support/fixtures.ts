@@ -60,6 +60,9 @@ export const test = base.extend<{ openApp: OpenApp }>({
       return page;
     });
 
+    // Closing a page disposes the response of a route handler that is still running.
+    const pages = contexts.flatMap(context => context.pages());
+    await Promise.all(pages.map(page => page.unrouteAll({ behavior: 'ignoreErrors' })));
     await Promise.all(contexts.map(context => context.close()));
     expect(pageErrors, 'uncaught errors in the app').toEqual([]);
   },
