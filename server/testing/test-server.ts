@@ -111,12 +111,11 @@ export class TestServer {
   }
 }
 
-/** Creates a migrated temporary database and returns its URL. */
-export async function createTestDatabase() {
-  const templateName = inject('templateName');
+/** Copies `templateName`, by default the migrated template, and returns the copy's URL. */
+export async function createTestDatabase(templateName = inject('templateName')) {
   const databaseUrl = replaceDatabaseName(
     getDevDatabaseUrl(),
-    `${templateName}_${randomBytes(4).toString('hex')}`,
+    `${inject('templateName')}_${randomBytes(4).toString('hex')}`,
   );
   await createDatabaseIfMissing(databaseUrl, templateName);
   return databaseUrl;

@@ -55,6 +55,8 @@ async function createWaitingSlip(date) {
   await server.database.insert(slips).values({
     id,
     paymentId: payment.id,
+    isBalance: false,
+    jobStartsAt: booking.startsAt,
     status: 'pending',
     fileHash: id,
     uploadedBy: booking.bookedBy,

@@ -97,8 +97,21 @@ export async function openDeposit(
   });
 }
 
+/** At a reschedule: moves the deposit's deadline, and its slip's position in the review queue. */
+export async function rescheduleDeposit(
+  transaction: Transaction,
+  booking: BookingRow,
+): Promise<void> {
+  const deposit = await moveDepositDeadline(transaction, booking);
+  if (!deposit) return;
+  await transaction.database
+    .update(slips)
+    .set({ jobStartsAt: booking.startsAt })
+    .where(eq(slips.paymentId, deposit.id));
+}
+
 /** Restarts an unapproved deposit's deadline for `booking.startsAt`, and returns the deposit. */
-export async function moveDepositDeadline(
+async function moveDepositDeadline(
   transaction: Transaction,
   booking: BookingRow,
 ): Promise<PaymentRow | undefined> {

@@ -116,6 +116,8 @@ export async function insertSlip(
   await transaction.database.insert(slips).values({
     id,
     paymentId: payment.id,
+    isBalance: payment.part === 'balance',
+    jobStartsAt: booking.startsAt,
     fileId: await storeFile(transaction, { kind: 'slip', elderId: booking.elderId, image }),
     fileHash: createHash('sha256').update(image).digest('hex'),
     ...reference,

@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { bigint, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { bookings } from '../bookings/bookings.tables.js';
 import type {
   PaymentPart,
@@ -62,6 +71,9 @@ export const slips = pgTable(
     paymentId: uuid()
       .notNull()
       .references(() => payments.id),
+    /** Copied from the payment and the booking, so that an index can order the review queue. */
+    isBalance: boolean().notNull(),
+    jobStartsAt: instant().notNull(),
     /** Null once the elder's profile is deleted. */
     fileId: uuid().references(() => files.id, { onDelete: 'set null' }),
     /** SHA-256 of the normalised image. */
@@ -85,6 +97,9 @@ export const slips = pgTable(
     index('slips_file_index').on(table.fileId),
     index('slips_file_hash_index').on(table.fileHash),
     index('slips_reference_index').on(table.transactionReference),
+    index('slips_queue_index')
+      .on(table.isBalance, table.jobStartsAt, table.id)
+      .where(sql`${table.status} = 'pending'`),
     uniqueIndex('slips_pending_unique')
       .on(table.paymentId)
       .where(sql`${table.status} = 'pending'`),

@@ -29,7 +29,7 @@ export async function listSlipQueue(
   { cursor, limit }: PageQuery,
 ): Promise<Page<QueuedSlip>> {
   const sortKey = decodeCursor(cursor, queueCursorSchema);
-  const sortColumns = sql`${payments.part} = 'balance', ${bookings.startsAt}, ${slips.id}`;
+  const sortColumns = sql`${slips.isBalance}, ${slips.jobStartsAt}, ${slips.id}`;
   const rows = await context.database
     .select({
       id: slips.id,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createStaff, listNotificationTypes } from '../../testing/factories.js';
 import {
@@ -38,6 +39,20 @@ describe('the slip queue', () => {
     } while (cursor);
 
     expect(slipIds).toEqual([soonerDeposit.slipId, laterDeposit.slipId, balance.slipId]);
+  });
+
+  it('follows a job to its new start', async () => {
+    const moved = await arrangeReview(createDeposit, { status: 'pending_match', carerId: null });
+    const other = await arrangeReview(createDeposit, { date: '2027-11-15' });
+    await server
+      .request(moved.relative)
+      .post(`/bookings/${moved.booking.id}/reschedules`)
+      .send({ id: randomUUID(), date: '2027-11-20', slot: 'full_day' })
+      .expect(200);
+
+    const { body } = await server.request(moved.staff).get('/staff-api/slips');
+
+    expect(body.items.map(item => item.id)).toEqual([other.slipId, moved.slipId]);
   });
 
   it('drops a decided slip', async () => {

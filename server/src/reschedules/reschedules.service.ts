@@ -26,7 +26,7 @@ import { restartOffers } from '../matching/offers.service.js';
 import { offers } from '../matching/offers.tables.js';
 import { unassignCarer } from '../matching/returns.service.js';
 import { notifyFamily, notifyUsers } from '../notifications/notify.service.js';
-import { moveDepositDeadline } from '../payments/payment-lifecycle.service.js';
+import { rescheduleDeposit } from '../payments/payment-lifecycle.service.js';
 import { addHours } from '../time/thai-time.js';
 import { closeOpenReschedule, declineOpenReschedule } from './open-reschedule.service.js';
 import {
@@ -116,7 +116,7 @@ async function moveBooking(
     .set({ startsAt })
     .where(and(eq(offers.bookingId, booking.id), eq(offers.status, 'accepted')));
   await closeOpenReschedule(transaction, booking.id, 'applied');
-  await moveDepositDeadline(transaction, movedBooking);
+  await rescheduleDeposit(transaction, movedBooking);
   await publishBookingChange(transaction, movedBooking);
   await notifyFamily(
     transaction,
