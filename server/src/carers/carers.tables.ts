@@ -53,6 +53,8 @@ export const carers = pgTable(
     licenseNumber: text(),
     /** The last day on which the licence is valid. */
     licenseExpiresOn: date(),
+    /** Incremented by each edit of the profile or the checks, so that a stale edit is refused. */
+    version: integer().notNull().default(1),
     createdAt: instant().notNull(),
   },
   table => [

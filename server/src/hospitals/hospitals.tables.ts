@@ -1,4 +1,4 @@
-import { boolean, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Province } from '../codes/province.codes.js';
 import { buildNormalizedSql } from '../database/text-search.js';
 
@@ -14,6 +14,8 @@ export const hospitals = pgTable(
     lat: doublePrecision(),
     lng: doublePrecision(),
     active: boolean().notNull().default(true),
+    /** Incremented by each edit, including an import's, so that a stale edit is refused. */
+    version: integer().notNull().default(1),
     /** Both names and the code, normalised, each preceded by `|`. */
     searchText: text()
       .notNull()
