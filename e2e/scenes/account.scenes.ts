@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { createAccount, setOffline, signIn, TEST_PHONES, type OpenApp } from '../support';
-import { defineScenes } from '../support/scenes';
+import { createStateScenes, defineScenes } from '../support/scenes';
 
 const BLOCKED_NOTIFICATIONS = { 'dev.permission.notifications': 'blocked' };
 
@@ -54,6 +54,9 @@ defineScenes('notifications', {
       .waitFor();
     return page;
   },
+  ...createStateScenes('list', /^\/notifications$/, async ({ openApp }) =>
+    openApp(await signIn(TEST_PHONES.relative), { path: '/notifications' }),
+  ),
   async empty({ openApp, t }) {
     const page = await openApp(await createAccount('relative'), {
       path: '/notifications',

@@ -3,6 +3,7 @@ import { test as base, expect, type BrowserContext, type Page } from '@playwrigh
 import type { Language } from '../../src/i18n';
 import type { TextSize } from '../../src/store/preferencesSlice';
 import type { Account } from './api';
+import { failRequests, holdRequests } from './requests';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const CONSOLE_VIEWPORT = { width: 1440, height: 900 };
@@ -16,6 +17,10 @@ export interface OpenOptions {
   timezoneId?: string;
   /** Initial localStorage items, which configure the fakes in dev/fakes. */
   storage?: Record<string, string>;
+  /** API paths whose requests stay pending from launch. */
+  heldRequests?: RegExp;
+  /** API paths whose requests fail from launch. */
+  failedRequests?: RegExp;
 }
 
 export type OpenApp = (account: Account | null, options?: OpenOptions) => Promise<Page>;
@@ -56,6 +61,12 @@ export const test = base.extend<{ openApp: OpenApp }>({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error.stack ?? error.message));
+      if (options.heldRequests) {
+        await holdRequests(page, options.heldRequests);
+      }
+      if (options.failedRequests) {
+        await failRequests(page, options.failedRequests);
+      }
       await page.goto(path);
       return page;
     });

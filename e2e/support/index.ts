@@ -8,3 +8,4 @@ export * from './device';
 export * from './family';
 export * from './fixtures';
 export * from './payment';
+export * from './requests';

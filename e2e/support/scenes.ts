@@ -1,7 +1,8 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { i18n } from '../../src/i18n';
+import { setOffline } from './device';
 import { test, type OpenApp, type OpenOptions } from './fixtures';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -20,6 +21,59 @@ type VariantName = keyof typeof VARIANTS;
 
 /** Brings a screen into a state, waits until that state is visible, and returns its page. */
 type Scene = (tools: { openApp: OpenApp; t: TFunction }) => Promise<Page>;
+
+function getLoadingIndicators(page: Page, t: TFunction): Locator {
+  return page.getByRole('progressbar', { name: t('common.loading') });
+}
+
+async function hasResponse(page: Page, pathPattern: RegExp): Promise<boolean> {
+  const urls = await page.evaluate(() =>
+    performance.getEntriesByType('resource').map(entry => entry.name),
+  );
+  return urls.some(url => pathPattern.test(new URL(url).pathname));
+}
+
+/** Waits until `text` is visible, and returns `page` so that a scene can end with this call. */
+export async function waitForText(page: Page, text: string): Promise<Page> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  return page;
+}
+
+/**
+ * Returns the scenes `<name>-loading`, `<name>-error` and `<name>-offline` of the screen that
+ * `openScreen` opens, without waiting for its data. `pathPattern` matches that data's API path.
+ */
+export function createStateScenes(
+  name: string,
+  pathPattern: RegExp,
+  openScreen: Scene,
+): Record<string, Scene> {
+  function openWithOptions(overrides: OpenOptions, openApp: OpenApp, t: TFunction): Promise<Page> {
+    return openScreen({
+      openApp: (account, options) => openApp(account, { ...options, ...overrides }),
+      t,
+    });
+  }
+
+  return {
+    async [`${name}-loading`]({ openApp, t }) {
+      const page = await openWithOptions({ heldRequests: pathPattern }, openApp, t);
+      await getLoadingIndicators(page, t).first().waitFor();
+      return page;
+    },
+    async [`${name}-error`]({ openApp, t }) {
+      const page = await openWithOptions({ failedRequests: pathPattern }, openApp, t);
+      return waitForText(page, t('common.retry'));
+    },
+    async [`${name}-offline`]({ openApp, t }) {
+      const page = await openScreen({ openApp, t });
+      await expect.poll(() => hasResponse(page, pathPattern)).toBe(true);
+      await expect(getLoadingIndicators(page, t)).toHaveCount(0);
+      await setOffline(page, true);
+      return waitForText(page, t('common.offline'));
+    },
+  };
+}
 
 /** Returns how much taller the window must be to show all of the largest scrolling area. */
 function measureHiddenHeight(page: Page): Promise<number> {
@@ -64,10 +118,14 @@ export function defineScenes(
     for (const variantName of variantNames.filter(name => selectedNames.includes(name))) {
       const variant = VARIANTS[variantName];
       test(`${area}/${sceneName}.${variantName}`, async ({ openApp }) => {
+        const t = i18n.getFixedT(variant.language);
         const page = await scene({
           openApp: (account, options) => openApp(account, { ...variant, ...options }),
-          t: i18n.getFixedT(variant.language),
+          t,
         });
+        if (!sceneName.endsWith('loading')) {
+          await expect(getLoadingIndicators(page, t)).toHaveCount(0);
+        }
         await captureScreen(page, `screenshots/${area}/${sceneName}.${variantName}`);
       });
     }

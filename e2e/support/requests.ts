@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+
+function createApiUrlMatcher(pathPattern: RegExp): (url: URL) => boolean {
+  return url => url.origin === process.env.E2E_API_URL && pathPattern.test(url.pathname);
+}
+
+/** Leaves each API request whose path matches `pathPattern` pending. */
+export async function holdRequests(page: Page, pathPattern: RegExp): Promise<void> {
+  await page.route(createApiUrlMatcher(pathPattern), () => undefined);
+}
+
+/** Fails each API request whose path matches `pathPattern` with a network error. */
+export async function failRequests(page: Page, pathPattern: RegExp): Promise<void> {
+  await page.route(createApiUrlMatcher(pathPattern), route => route.abort());
+}
