@@ -7,6 +7,7 @@ import type {
 import { browserServices } from '../../src/services/browser';
 import { createCipher } from '../../src/services/expo/cipher';
 import { location } from '../../src/services/expo/location';
+import { FakePhotoCamera } from './FakePhotoCamera';
 import { FakeQrScanner } from './FakeQrScanner';
 import { FakeTimePicker } from './FakeTimePicker';
 import { fakePushToken } from './pushToken';
@@ -58,6 +59,7 @@ export function createBrowserPhoneServices(): PhoneServices {
     camera: createFakePermission('camera'),
     notifications: fakeNotifications,
     pushToken: fakePushToken,
+    PhotoCamera: FakePhotoCamera,
     QrScanner: FakeQrScanner,
     TimePicker: FakeTimePicker,
   };

@@ -3,6 +3,7 @@ import { EventEmitter } from 'node:events';
 import type { ConsoleServices, PermissionState, PhoneServices } from '../../src/services';
 import { FakeQrScanner } from '../fakes/FakeQrScanner';
 import { FakeTimePicker } from '../fakes/FakeTimePicker';
+import { createMockPhotoCamera } from './photoCamera';
 
 export function createMemoryStorage() {
   const items = new Map<string, string>();
@@ -64,6 +65,10 @@ export function createMockServices() {
         status: 'picked',
         image: { uri: 'file:///picked.jpg', width: 900, height: 1600 },
       }),
+      compressImage: createAsyncMock({
+        status: 'picked',
+        image: { uri: 'file:///compressed.jpg', width: 1500, height: 2000 },
+      }),
     },
     uploads: { uploadFile: createAsyncMock({ status: 200, body: '{}' }) },
     cipher: {
@@ -83,6 +88,7 @@ export function createMockServices() {
       clearAll: createAsyncMock(),
     },
     pushToken: { getPushToken: createAsyncMock('push-token') },
+    PhotoCamera: createMockPhotoCamera(),
     QrScanner: FakeQrScanner,
     TimePicker: FakeTimePicker,
     keyboard: createKeyboard(),

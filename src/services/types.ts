@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export type Unsubscribe = () => void;
@@ -54,8 +54,6 @@ export interface LinkingService {
   dialPhone(phone: string): Promise<void>;
 }
 
-export type ImageSource = 'camera' | 'gallery';
-
 /** A local JPEG of at most 1 MB. */
 export interface PickedImage {
   uri: string;
@@ -64,13 +62,13 @@ export interface PickedImage {
 }
 
 export type PickImageResult =
-  | { status: 'picked'; image: PickedImage }
-  | { status: 'cancelled' }
-  | { status: 'denied' }
-  | { status: 'failed' };
+  { status: 'picked'; image: PickedImage } | { status: 'cancelled' } | { status: 'failed' };
 
 export interface ImageService {
-  pickImage(source: ImageSource): Promise<PickImageResult>;
+  /** Opens the system's photo picker, which needs no permission. */
+  pickImage(): Promise<PickImageResult>;
+  /** Converts the image at the local `uri`, such as a photo from `PhotoCamera`. */
+  compressImage(uri: string): Promise<PickImageResult>;
 }
 
 export interface UploadRequest {
@@ -146,6 +144,20 @@ export interface QrScannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
+export interface PhotoCameraHandle {
+  /** Resolves to the local URI of a full-size photo. Requires `onReady` to have been called. */
+  takePhoto(): Promise<string>;
+}
+
+/** The back camera's preview. Requires the `camera` permission. */
+export interface PhotoCameraProps {
+  ref: Ref<PhotoCameraHandle>;
+  onReady: () => void;
+  /** Called when the camera cannot start, such as while another app holds it. */
+  onError: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** A modal picker that is open while it is mounted. Times are `HH:mm`. */
 export interface TimePickerProps {
   title: string;
@@ -174,6 +186,7 @@ export interface PhoneServices extends Services {
   camera: Permission;
   notifications: NotificationService;
   pushToken: PushTokenService;
+  PhotoCamera: ComponentType<PhotoCameraProps>;
   QrScanner: ComponentType<QrScannerProps>;
   TimePicker: ComponentType<TimePickerProps>;
 }

@@ -5,8 +5,8 @@ import * as Linking from 'expo-linking';
 import type { DeviceService } from '../types';
 import { SHARED_FILES_DIRECTORY } from './share';
 
-/** The first two are where expo-image-picker and expo-image-manipulator write their results. */
-const CACHE_DIRECTORIES = ['ImagePicker', 'ImageManipulator', SHARED_FILES_DIRECTORY];
+/** The first three are where expo-camera, expo-image-picker and expo-image-manipulator write their results. */
+const CACHE_DIRECTORIES = ['Camera', 'ImagePicker', 'ImageManipulator', SHARED_FILES_DIRECTORY];
 
 export const device: DeviceService = {
   openSettings: () => Linking.openSettings(),

@@ -34,7 +34,7 @@ it('converts a large photo to the largest JPEG within 1 MB', async () => {
   mockPickedImage(3000, 4000);
   const images = createImageService(async uri => (uri === 'jpeg:1500' ? 1_000_001 : 1_000_000));
 
-  const result = await images.pickImage('gallery');
+  const result = await images.pickImage();
 
   expect(result.image).toEqual({ uri: 'jpeg:1200', width: 1200, height: 1600 });
 });
@@ -42,7 +42,7 @@ it('converts a large photo to the largest JPEG within 1 MB', async () => {
 it('converts a small screenshot without enlarging it', async () => {
   mockPickedImage(750, 1334);
 
-  const result = await createImageService(async () => 90_000).pickImage('gallery');
+  const result = await createImageService(async () => 90_000).pickImage();
 
   expect(result.image).toEqual({ uri: 'jpeg:750', width: 750, height: 1334 });
 });
@@ -50,7 +50,7 @@ it('converts a small screenshot without enlarging it', async () => {
 it('reports an image that stays too large', async () => {
   mockPickedImage(3000, 4000);
 
-  const result = await createImageService(async () => 2_000_000).pickImage('gallery');
+  const result = await createImageService(async () => 2_000_000).pickImage();
 
   expect(result).toEqual({ status: 'failed' });
 });
@@ -60,11 +60,13 @@ it('reports a closed picker', async () => {
     .mocked(ImagePicker.launchImageLibraryAsync)
     .mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await createImageService(jest.fn()).pickImage('gallery')).toEqual({ status: 'cancelled' });
+  expect(await createImageService(jest.fn()).pickImage()).toEqual({ status: 'cancelled' });
 });
 
-it('reports a refused camera', async () => {
-  jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted: false });
+it('converts a camera photo as it does a picked one', async () => {
+  mockPickedImage(3000, 4000);
 
-  expect(await createImageService(jest.fn()).pickImage('camera')).toEqual({ status: 'denied' });
+  const result = await createImageService(async () => 900_000).compressImage('file:///camera.jpg');
+
+  expect(result.image).toEqual({ uri: 'jpeg:1500', width: 1500, height: 2000 });
 });

@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-import type { ImageService, PickedImage } from '../types';
+import type { ImageService, PickedImage, PickImageResult } from '../types';
 
 const MAX_JPEG_BYTES = 1_000_000;
 
@@ -42,22 +42,22 @@ async function compressToJpeg(uri: string, getFileSize: GetFileSize): Promise<Pi
 }
 
 export function createImageService(getFileSize: GetFileSize): ImageService {
-  return {
-    async pickImage(source) {
-      // The system photo picker needs no permission.
-      if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-        return { status: 'denied' };
-      }
-      const launchPicker =
-        source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-      try {
-        const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-        return asset
-          ? { status: 'picked', image: await compressToJpeg(asset.uri, getFileSize) }
-          : { status: 'cancelled' };
-      } catch {
-        return { status: 'failed' };
-      }
-    },
-  };
+  async function compressImage(uri: string): Promise<PickImageResult> {
+    try {
+      return { status: 'picked', image: await compressToJpeg(uri, getFileSize) };
+    } catch {
+      return { status: 'failed' };
+    }
+  }
+
+  async function pickImage(): Promise<PickImageResult> {
+    try {
+      const { assets } = await ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images' });
+      return assets?.[0] ? await compressImage(assets[0].uri) : { status: 'cancelled' };
+    } catch {
+      return { status: 'failed' };
+    }
+  }
+
+  return { pickImage, compressImage };
 }

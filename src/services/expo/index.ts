@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 
 import type { PhoneServices } from '../types';
-import { camera, QrScanner } from './camera';
+import { camera, PhotoCamera, QrScanner } from './camera';
 import { createCipher } from './cipher';
 import { clipboard } from './clipboard';
 import { device } from './device';
@@ -32,6 +32,7 @@ export function createExpoServices(apiUrl: string): PhoneServices {
     camera,
     notifications: createNotificationService(),
     pushToken,
+    PhotoCamera,
     QrScanner,
     TimePicker,
   };

@@ -130,7 +130,7 @@ describe('adding a medicine', () => {
   it('says that the medicine is saved when only its photo fails', async () => {
     services.uploads.uploadFile.mockRejectedValue(new Error('Connection lost'));
     await renderFilledForm();
-    await press(/Take a photo/);
+    await press(/Choose from photos/);
     await screen.findByRole('button', { name: 'Remove the photo' });
 
     await press('Save medicine');

@@ -15,7 +15,7 @@ export function PhotoButton({ carer }: { carer: StaffCarer }): ReactElement {
   const { uploadFile, isUploading } = useUpload();
 
   async function replacePhoto(): Promise<void> {
-    const result = await images.pickImage('gallery');
+    const result = await images.pickImage();
     if (result.status === 'failed') {
       toast.showError(t('common.errors.image_corrupt'));
     }
