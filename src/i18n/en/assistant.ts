@@ -14,6 +14,7 @@ export const assistant = {
   inputLabel: 'Type a question',
   placeholder: 'Ask here',
   send: 'Send',
+  questionLabel: 'You asked: {{text}}',
   typing: 'The assistant is typing',
   disclaimer: 'This is not medical advice.',
   emergency: 'Get help now',

@@ -23,7 +23,7 @@ export const carer = {
     accepted: 'The job is yours',
     declined: 'Offer declined',
     declineTitle: 'Decline this job?',
-    declineMessage: '{{job}}. It won’t be offered to you again.',
+    declineMessage: '{{job}}\nIt won’t be offered to you again.',
   },
   reschedule: {
     title: 'The family asks for a new time',
@@ -40,7 +40,7 @@ export const carer = {
     today: 'Today’s job',
     reference: 'Booking reference',
     late: 'Late',
-    lateMessage: 'This job has started. Please call the family to say when you’ll arrive.',
+    lateMessage: 'The start time has passed. Please call the family to say when you’ll arrive.',
     noAccessTitle: 'No access',
     noAccessMessage:
       'You can see an elder’s details only while you have an accepted job with them.',
@@ -146,7 +146,7 @@ export const carer = {
   errors: {
     time_off_in_past: 'Choose today or a later day',
     time_off_order: 'The last day can’t be before the first',
-    time_off_too_far: 'This is too far ahead',
+    time_off_too_far: 'This is too far ahead. Choose an earlier day.',
     time_off_overlap: 'You already have time off on some of these days.',
     time_off_has_jobs:
       'Accepted jobs on these days: {{jobCount}}. Time off doesn’t cancel them. Open a job to withdraw.',

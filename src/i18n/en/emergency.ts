@@ -9,7 +9,6 @@ export const emergency = {
   noMedicines: 'No medicines recorded',
   contacts: 'Family',
   noContacts: 'No other family member is linked yet',
-  noElder: 'Add an elder to keep their address, allergies and medicines here.',
   incident: {
     action: 'Report an incident',
     description: 'Alerts the family and our staff',

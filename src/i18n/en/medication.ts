@@ -135,7 +135,7 @@ export const medication = {
     checkFields: 'Please check the marked fields.',
     saved: 'Medicine saved',
     savedForTomorrow: 'Saved. The change starts tomorrow.',
-    loadLatest: 'Show their changes',
+    loadLatest: 'Discard my edits and show theirs',
     openProfile: 'Open the profile',
     goneTitle: 'This medicine was deleted',
     delete: 'Delete this medicine',

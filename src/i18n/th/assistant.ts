@@ -14,6 +14,7 @@ export const assistant: typeof en = {
   inputLabel: 'พิมพ์คำถาม',
   placeholder: 'พิมพ์คำถาม',
   send: 'ส่ง',
+  questionLabel: 'คุณถามว่า {{text}}',
   typing: 'ผู้ช่วยกำลังพิมพ์',
   disclaimer: 'ข้อความนี้ไม่ใช่คำแนะนำทางการแพทย์',
   emergency: 'ขอความช่วยเหลือทันที',

@@ -1,8 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
 
 import { createElder } from '../../../dev/fake-api/handlers/family';
-import { ADHERENCE, createDose, createMedication } from '../../../dev/fake-api/handlers/medication';
+import {
+  ADHERENCE,
+  createDayDoses,
+  createDose,
+  createMedication,
+} from '../../../dev/fake-api/handlers/medication';
 import { fakeApi, renderScreen, services } from '../../../dev/testing';
 import type { DoctorSummary } from '../../api/generated';
 
@@ -62,6 +67,17 @@ describe('the calendar', () => {
     await waitFor(() => expect(screen.queryByText('Metformin 500 mg')).toBeNull());
   });
 
+  it('closes an open dose whose medicine was deleted', async () => {
+    const { emitChange } = await renderScreen('Medicines');
+    fireEvent.press(await screen.findByRole('button', { name: /Metformin/ }));
+    fakeApi.tables.doses = [];
+
+    emitChange(['Doses']);
+
+    await screen.findByText('No doses on this day');
+    expect(screen.queryByLabelText('Note')).toBeNull();
+  });
+
   it('leads to the form when there is no medicine', async () => {
     fakeApi.tables.medications = [];
     const { getCurrentRoute } = await renderScreen('Medicines');
@@ -80,6 +96,47 @@ describe('the calendar', () => {
     fireEvent.press(retryButton);
 
     expect(await screen.findByText('Metformin 500 mg')).toBeOnTheScreen();
+  });
+});
+
+describe('the calendar on returning to the foreground', () => {
+  async function renderPastDay() {
+    const dose = createDose({
+      name: 'Aspirin 81 mg',
+      scheduledAt: '2027-01-06T01:00:00.000Z',
+      status: 'missed',
+    });
+    fakeApi.respond('GET /elders/elder-1/doses', createDayDoses([dose], { date: '2027-01-06' }));
+    jest.mocked(AppState.addEventListener).mockClear();
+    await renderScreen('Medicines');
+    fireEvent.press(await screen.findByLabelText('Wednesday 6 January 2027'));
+    return screen.findByRole('button', { name: /Aspirin/ });
+  }
+
+  function returnToForeground() {
+    const { calls } = jest.mocked(AppState.addEventListener).mock;
+    return act(async () => calls.forEach(([, listener]) => listener('active')));
+  }
+
+  it("shows today's doses", async () => {
+    await renderPastDay();
+
+    await returnToForeground();
+
+    expect(await screen.findByText('Metformin 500 mg')).toBeOnTheScreen();
+  });
+
+  it("keeps the note being typed on another day's dose, and sends it for that dose", async () => {
+    fireEvent.press(await renderPastDay());
+    fireEvent.changeText(screen.getByLabelText('Note'), 'After lunch');
+
+    await returnToForeground();
+    fireEvent.press(screen.getByRole('button', { name: /Record as taken late/ }));
+
+    await screen.findByText('Recorded as taken');
+    expect(fakeApi.listRequests('POST /elders/elder-1/doses/confirm')).toMatchObject([
+      { body: { doses: [{ scheduledAt: '2027-01-06T01:00:00.000Z' }], note: 'After lunch' } },
+    ]);
   });
 });
 
@@ -130,6 +187,14 @@ describe("the doctor's summary", () => {
 
     await screen.findByText('Drug allergies: Penicillin');
     expect(screen.queryByRole('button', { name: 'Share this list' })).toBeNull();
+  });
+
+  it('shows "No access" to a carer whose job has ended', async () => {
+    fakeApi.fail('GET /elders/elder-1/doctor-summary', 403, { code: 'forbidden' });
+
+    await renderScreen('DoctorSummary', { params, role: 'carer' });
+
+    expect(await screen.findByText('No access')).toBeOnTheScreen();
   });
 
   it('does not claim that there are no allergies when they are unknown', async () => {

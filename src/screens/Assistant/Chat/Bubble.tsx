@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components';
@@ -10,9 +11,12 @@ interface ReplyBubbleProps {
 }
 
 export function QuestionBubble({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation();
   return (
     <View style={[styles.bubble, styles.question]}>
-      <Text color="inverse">{text}</Text>
+      <Text color="inverse" aria-label={t('assistant.questionLabel', { text })}>
+        {text}
+      </Text>
     </View>
   );
 }

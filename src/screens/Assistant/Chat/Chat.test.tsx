@@ -73,6 +73,41 @@ it('returns a refused message to the input', async () => {
   expect(screen.getByLabelText('Type a question')).toHaveDisplayValue('A long story');
 });
 
+it('keeps a failed question when another is sent', async () => {
+  await renderChat();
+  const reconnect = fakeApi.disconnect('POST /assistant/messages');
+  await sendQuestion('A long story');
+  await screen.findByRole('button', { name: 'Try again' });
+  reconnect();
+  fakeApi.respond('POST /assistant/messages', MESSAGE);
+
+  await sendQuestion('How do I book?');
+
+  await screen.findByText('Tap Book.');
+  expect(screen.getByText('A long story')).toBeOnTheScreen();
+});
+
+it('keeps the draft when a failed question returns to the input', async () => {
+  await renderChat();
+  fakeApi.disconnect('POST /assistant/messages');
+  await sendQuestion('How do I book');
+  fireEvent.changeText(screen.getByLabelText('Type a question'), 'for Sunday?');
+
+  await pressButton('Edit message');
+
+  expect(screen.getByLabelText('Type a question')).toHaveDisplayValue('How do I book for Sunday?');
+});
+
+it('keeps a draft editable, but not sendable, when the connection drops', async () => {
+  const { setOnline } = await renderChat();
+  fireEvent.changeText(await screen.findByLabelText('Type a question'), 'How do I');
+
+  setOnline(false);
+
+  expect(screen.getByLabelText('Type a question')).toHaveDisplayValue('How do I');
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
 it('dials the number of an emergency reply', async () => {
   await renderChat([{ ...MESSAGE, kind: 'emergency', phoneNumbers: ['1669', '1367'] }]);
 

@@ -16,40 +16,43 @@ interface InputBarProps {
 export function InputBar({ draft, isSending, onChangeDraft, onSend }: InputBarProps): ReactElement {
   const { t } = useTranslation();
   const { isOnline } = useConnection();
-  const canSend = !isSending && draft.trim() !== '';
+  const canSend = isOnline && !isSending && draft.trim() !== '';
 
-  if (!isOnline) {
-    return (
-      <>
-        <Text variant="caption" color="secondary" align="center">
-          {t('assistant.offline')}
-        </Text>
-        <AmbulanceButton variant="dangerTinted" />
-      </>
-    );
-  }
   return (
-    <Row gap="sm">
-      <View style={styles.field}>
-        <TextField
-          label={t('assistant.inputLabel')}
-          isLabelHidden
-          isRounded
-          placeholder={t('assistant.placeholder')}
-          value={draft}
-          returnKeyType="send"
-          onChangeText={onChangeDraft}
-          onSubmitEditing={() => canSend && onSend()}
-        />
-      </View>
-      <IconButton
-        icon="send"
-        label={t('assistant.send')}
-        variant="primary"
-        isDisabled={!canSend}
-        onPress={onSend}
-      />
-    </Row>
+    <>
+      {!isOnline && (
+        <>
+          <Text variant="caption" color="secondary" align="center">
+            {t('assistant.offline')}
+          </Text>
+          <AmbulanceButton variant="dangerTinted" />
+        </>
+      )}
+      {/* A lost signal must not take away the field while a question is being typed. */}
+      {(isOnline || draft !== '') && (
+        <Row gap="sm">
+          <View style={styles.field}>
+            <TextField
+              label={t('assistant.inputLabel')}
+              isLabelHidden
+              isRounded
+              placeholder={t('assistant.placeholder')}
+              value={draft}
+              returnKeyType="send"
+              onChangeText={onChangeDraft}
+              onSubmitEditing={() => canSend && onSend()}
+            />
+          </View>
+          <IconButton
+            icon="send"
+            label={t('assistant.send')}
+            variant="primary"
+            isDisabled={!canSend}
+            onPress={onSend}
+          />
+        </Row>
+      )}
+    </>
   );
 }
 

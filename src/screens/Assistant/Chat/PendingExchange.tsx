@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, Stack } from '../../../components';
+import { Button, Grid, Notice, Stack } from '../../../components';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
-import { AmbulanceButton } from '../../Emergency/AmbulanceButton';
 import { QuestionBubble } from './Bubble';
 import { TypingIndicator } from './TypingIndicator';
+import type { PendingQuestion } from './useThread';
 
 interface PendingExchangeProps {
-  text: string;
-  error: unknown;
+  question: PendingQuestion;
   onRetry: () => void;
   onEdit: () => void;
 }
 
 /** A question that has no reply yet. */
 export function PendingExchange({
-  text,
-  error,
+  question: { text, error },
   onRetry,
   onEdit,
 }: PendingExchangeProps): ReactElement {
@@ -34,15 +32,16 @@ export function PendingExchange({
             message={getErrorMessage(error)}
             isAlert
           />
-          <Button
-            label={t('common.retry')}
-            icon="refresh-cw"
-            size="compact"
-            requiresConnection
-            onPress={onRetry}
-          />
-          <Button label={t('assistant.edit')} variant="tinted" size="compact" onPress={onEdit} />
-          <AmbulanceButton variant="dangerTinted" />
+          <Grid>
+            <Button
+              label={t('common.retry')}
+              icon="refresh-cw"
+              size="compact"
+              requiresConnection
+              onPress={onRetry}
+            />
+            <Button label={t('assistant.edit')} variant="tinted" size="compact" onPress={onEdit} />
+          </Grid>
         </Stack>
       ) : (
         <TypingIndicator />

@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { AssistantMessage } from '../../../api/generated';
-import { Button, EmptyState, QueryView, Screen } from '../../../components';
+import { Button, EmptyState, QueryView, Screen, Stack } from '../../../components';
 import { useConnection } from '../../../hooks/useConnection';
 import { spacing } from '../../../theme';
+import { AmbulanceButton } from '../../Emergency/AmbulanceButton';
 import { ClearHistoryButton } from './ClearHistoryButton';
 import { Exchange } from './Exchange';
 import { InputBar } from './InputBar';
 import { PendingExchange } from './PendingExchange';
-import { useThread } from './useThread';
+import { useThread, type PendingQuestion } from './useThread';
 
 const STARTER_KEYS = ['nextJob', 'doses', 'prices', 'cancel'] as const;
 
@@ -18,13 +19,14 @@ export function ChatScreen(): ReactElement {
   const { t } = useTranslation();
   const { isOnline } = useConnection();
   const thread = useThread();
-  const { query, messages, pendingText } = thread;
+  const { query, messages, pendingQuestions } = thread;
   const [draft, setDraft] = useState('');
   const listRef = useRef<FlatList<AssistantMessage>>(null);
-  const hasThread = messages.length > 0 || pendingText !== undefined;
+  const hasPendingQuestions = pendingQuestions.length > 0;
+  const hasThread = messages.length > 0 || hasPendingQuestions;
 
   function sendText(text: string): void {
-    thread.sendText(text);
+    void thread.sendQuestion(text);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
@@ -33,16 +35,16 @@ export function ChatScreen(): ReactElement {
     setDraft('');
   }
 
-  function editPendingText(): void {
-    setDraft(pendingText ?? '');
-    thread.forgetLastSend();
+  function editQuestion({ id, text }: PendingQuestion): void {
+    setDraft(`${text} ${draft}`.trim());
+    thread.removeQuestion(id);
   }
 
   return (
     <Screen
       title={t('assistant.title')}
       subtitle={hasThread ? undefined : t('assistant.subtitle')}
-      action={messages.length > 0 && <ClearHistoryButton onCleared={thread.forgetLastSend} />}
+      action={messages.length > 0 && <ClearHistoryButton onCleared={thread.resetThread} />}
       query={query}
       isScrollable={!hasThread}
       footer={
@@ -63,17 +65,24 @@ export function ChatScreen(): ReactElement {
           renderItem={({ item, index }) => (
             <Exchange
               message={item}
-              onSend={index === 0 && !pendingText && isOnline ? sendText : undefined}
+              onSend={index === 0 && !hasPendingQuestions && isOnline ? sendText : undefined}
             />
           )}
           ListHeaderComponent={
-            pendingText ? (
-              <PendingExchange
-                text={pendingText}
-                error={thread.sendError}
-                onRetry={thread.retrySend}
-                onEdit={editPendingText}
-              />
+            hasPendingQuestions ? (
+              <Stack gap="sm">
+                {pendingQuestions.map(question => (
+                  <PendingExchange
+                    key={question.id}
+                    question={question}
+                    onRetry={() => thread.sendQuestion(question.text, question.id)}
+                    onEdit={() => editQuestion(question)}
+                  />
+                ))}
+                {isOnline && pendingQuestions.some(({ error }) => error) && (
+                  <AmbulanceButton variant="dangerTinted" />
+                )}
+              </Stack>
             ) : null
           }
           onEndReached={query.loadMore}

@@ -43,7 +43,7 @@ export function IncidentSheet({ bookingId, onClose }: IncidentSheetProps): React
     <BottomSheet
       isVisible
       title={t('emergency.incident.action')}
-      hasUnsavedChanges={note.trim() !== ''}
+      hasUnsavedChanges={kind !== undefined || note.trim() !== ''}
       onClose={onClose}
       footer={
         <>

@@ -22,6 +22,7 @@ export function StepFooter({ job, nextStep }: StepFooterProps): ReactElement {
   const [openStep, setOpenStep] = useState<NextStep | null>(null);
   const { id: bookingId, currentStep, departureOpensAt } = job;
   const { step, blocker } = nextStep;
+  const progress = { current: job.recordedStepCount, total: job.stepCount };
   const unresolvedCount = useListVisitDosesQuery({ bookingId }).currentData?.unresolvedCount;
 
   function getDisabledReason(): string | undefined {
@@ -44,8 +45,8 @@ export function StepFooter({ job, nextStep }: StepFooterProps): ReactElement {
             ? t('carer.step.now', { step: t(`codes.step.${currentStep}`) })
             : t('carer.step.notStarted')}
         </Text>
-        <Text variant="caption" color="secondary">
-          {t('carer.step.count', { current: job.recordedStepCount, total: job.stepCount })}
+        <Text variant="caption" color="secondary" aria-label={t('common.progress', progress)}>
+          {t('carer.step.count', progress)}
         </Text>
       </Row>
       {step === 'done' && !job.hasReport ? (

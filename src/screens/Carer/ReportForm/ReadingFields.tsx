@@ -21,6 +21,7 @@ export function ReadingFields({ control }: { control: Control<ReportFormValues> 
               control={control}
               name={`readings.${name}`}
               label={t(`report.readingNames.${name}`)}
+              accessibilityHint={t(`report.units.${measure.name}`)}
               inputMode={name === 'temperature' ? 'decimal' : 'numeric'}
               maxLength={6}
               trailing={

@@ -37,6 +37,7 @@ export function TimeOffSheet({ onClose }: { onClose: () => void }): ReactElement
     <BottomSheet
       isVisible
       title={t('carer.timeOff.add')}
+      hasUnsavedChanges={period.startDate !== tomorrow || period.endDate !== tomorrow}
       onClose={onClose}
       footer={
         <>

@@ -32,6 +32,16 @@ it('saves the working weekdays', async () => {
   expect(fakeApi.listRequests('PUT /me/carer/weekdays')[0]?.body).toEqual({ weekdays: [1, 2, 0] });
 });
 
+it('asks before changed weekdays are lost', async () => {
+  await renderWeek();
+  await pressButton(/^Working days/);
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Sunday' }));
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
 it('adds time off over an accepted job only after the warning', async () => {
   const removeFailure = fakeApi.fail(TIME_OFF, 409, {
     code: 'time_off_has_jobs',

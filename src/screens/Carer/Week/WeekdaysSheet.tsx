@@ -18,6 +18,9 @@ export function WeekdaysSheet({ weekdays, onClose }: WeekdaysSheetProps): ReactE
   const { showSuccess } = useToast();
   const [setWorkingWeekdays, { isLoading, error }] = useSetWorkingWeekdaysMutation();
   const [selection, setSelection] = useState(weekdays.map(String));
+  const hasChanges =
+    selection.length !== weekdays.length ||
+    weekdays.some(weekday => !selection.includes(String(weekday)));
 
   async function saveWeekdays(): Promise<void> {
     const result = await setWorkingWeekdays({ body: { weekdays: selection.map(Number) } });
@@ -31,6 +34,7 @@ export function WeekdaysSheet({ weekdays, onClose }: WeekdaysSheetProps): ReactE
     <BottomSheet
       isVisible
       title={t('carer.week.weekdays')}
+      hasUnsavedChanges={hasChanges}
       onClose={onClose}
       footer={
         <>

@@ -33,3 +33,20 @@ it('labels the coordinates in Thai', async () => {
 
   expect(await screen.findByText(/^พิกัด 13\./)).toBeOnTheScreen();
 });
+
+it('does not ask for an elder while the elders are loading', async () => {
+  fakeApi.delay('GET /home');
+
+  await renderScreen('EmergencyCard');
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add an elder' })).toBeNull();
+});
+
+it('leads a family without an elder to the profile form', async () => {
+  const { getCurrentRoute } = await renderScreen('EmergencyCard');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Add an elder' }));
+
+  expect(getCurrentRoute()?.name).toBe('AddElder');
+});

@@ -3,26 +3,33 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetEmergencyCardQuery } from '../../../api/generated';
-import { EmptyState, QueryView, Screen, Text } from '../../../components';
+import { QueryView, Screen, Text } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useSelectedElder } from '../../../hooks/useSelectedElder';
 import type { ScreenProps } from '../../../navigation/types';
 import { isForbidden, NoAccessState } from '../../Carer/NoAccessState';
+import { NoElderState } from '../../Family/ElderGate';
 import { AmbulanceButton } from '../AmbulanceButton';
 import { CardContent } from './CardContent';
 
+interface EmergencyCardViewProps {
+  elderId: string | undefined;
+  /** Rendered while there is no `elderId`. */
+  fallback: ReactElement;
+}
+
 /** The call button depends on no data, so it works in every state. */
-function EmergencyCardView({ elderId }: { elderId: string | undefined }): ReactElement {
+function EmergencyCardView({ elderId, fallback }: EmergencyCardViewProps): ReactElement {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const query = useGetEmergencyCardQuery(elderId ? { elderId } : skipToken);
 
   function renderContent(): ReactElement {
-    if (role === 'carer' && (!elderId || isForbidden(query))) {
-      return <NoAccessState />;
-    }
     if (!elderId) {
-      return <EmptyState illustration="document" title={t('emergency.noElder')} />;
+      return fallback;
+    }
+    if (role === 'carer' && isForbidden(query)) {
+      return <NoAccessState />;
     }
     return <QueryView query={query}>{card => <CardContent card={card} />}</QueryView>;
   }
@@ -47,10 +54,15 @@ function EmergencyCardView({ elderId }: { elderId: string | undefined }): ReactE
 }
 
 export function FamilyEmergencyCardScreen({ route }: ScreenProps<'EmergencyCard'>): ReactElement {
-  const { elder } = useSelectedElder();
-  return <EmergencyCardView elderId={route.params?.elderId ?? elder?.id} />;
+  const { elder, query } = useSelectedElder();
+  return (
+    <EmergencyCardView
+      elderId={route.params?.elderId ?? elder?.id}
+      fallback={<QueryView query={query}>{() => <NoElderState />}</QueryView>}
+    />
+  );
 }
 
 export function CarerEmergencyCardScreen({ route }: ScreenProps<'EmergencyCard'>): ReactElement {
-  return <EmergencyCardView elderId={route.params?.elderId} />;
+  return <EmergencyCardView elderId={route.params?.elderId} fallback={<NoAccessState />} />;
 }

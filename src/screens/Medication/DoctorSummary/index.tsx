@@ -7,6 +7,7 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services';
+import { isForbidden, NoAccessState } from '../../Carer/NoAccessState';
 import { ElderGate } from '../../Family/ElderGate';
 import { SummaryContent } from './SummaryContent';
 import { useSummaryText } from './useSummaryText';
@@ -18,7 +19,7 @@ function ElderSummary({ elderId }: { elderId: string }): ReactElement {
   const { share } = useServices();
   const { formatDate } = useFormat();
   const describeSummary = useSummaryText();
-  const canShare = useCurrentUser().role !== 'carer';
+  const isCarer = useCurrentUser().role === 'carer';
   const query = useGetDoctorSummaryQuery({ elderId });
   const summary = query.currentData;
 
@@ -29,7 +30,7 @@ function ElderSummary({ elderId }: { elderId: string }): ReactElement {
       query={query}
       footer={
         summary &&
-        canShare && (
+        !isCarer && (
           <Button
             label={t('medication.summary.share')}
             icon="share"
@@ -42,7 +43,11 @@ function ElderSummary({ elderId }: { elderId: string }): ReactElement {
         )
       }
     >
-      <QueryView query={query}>{data => <SummaryContent summary={data} />}</QueryView>
+      {isCarer && isForbidden(query) ? (
+        <NoAccessState />
+      ) : (
+        <QueryView query={query}>{data => <SummaryContent summary={data} />}</QueryView>
+      )}
     </Screen>
   );
 }

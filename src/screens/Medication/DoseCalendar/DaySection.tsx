@@ -7,6 +7,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../utils/text';
 import { DayDoseList } from '../components/DayDoseList';
 import { useDoseRefresh } from '../components/useDoseRefresh';
+import { useDoseSheet } from '../components/useDoseSheet';
 
 interface DaySectionProps {
   elderId: string;
@@ -26,6 +27,8 @@ export function DaySection({
   const { formatDay, formatRelativeDay } = useFormat();
   const isIncluded = date === todayDoses.date;
   const query = useListDayDosesQuery({ elderId, date }, { skip: isIncluded });
+  const dayQuery = isIncluded ? { ...query, error: undefined, currentData: todayDoses } : query;
+  const { openDose, sheet } = useDoseSheet(elderId, dayQuery.currentData);
   const relativeDay = formatRelativeDay(date);
   useDoseRefresh(query.currentData?.refreshAt);
 
@@ -38,7 +41,7 @@ export function DaySection({
         }
       />
       <QueryView
-        query={isIncluded ? { ...query, error: undefined, currentData: todayDoses } : query}
+        query={dayQuery}
         skeleton={<Skeleton cardCount={2} />}
         isEmpty={({ doses }) => doses.length === 0}
         empty={
@@ -47,8 +50,9 @@ export function DaySection({
           </ListGroup>
         }
       >
-        {dayDoses => <DayDoseList elderId={elderId} dayDoses={dayDoses} />}
+        {dayDoses => <DayDoseList dayDoses={dayDoses} onOpenDose={openDose} />}
       </QueryView>
+      {sheet}
     </Stack>
   );
 }

@@ -171,7 +171,7 @@ describe('editing a medicine', () => {
     fakeApi.fail(UPDATE, 409, { code: 'medication_changed' });
 
     await press('Save medicine');
-    await press('Show their changes');
+    await press('Discard my edits and show theirs');
 
     expect(await screen.findByDisplayValue('3 tablets')).toBeOnTheScreen();
   });

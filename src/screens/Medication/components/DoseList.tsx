@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { Dose } from '../../../api/generated';
 import { ListGroup } from '../../../components';
@@ -10,7 +11,9 @@ export function DoseList({ doses }: { doses: Dose[] }): ReactElement {
   return (
     <ListGroup>
       {doses.map(dose => (
-        <DoseRow key={getDoseId(dose)} dose={dose} />
+        <View key={getDoseId(dose)} accessible>
+          <DoseRow dose={dose} />
+        </View>
       ))}
     </ListGroup>
   );

@@ -7,6 +7,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { DayDoseList, type DayDosesProps } from './DayDoseList';
 import { isDoseTaken } from './doses';
 import { useDoseRefresh } from './useDoseRefresh';
+import { useDoseSheet } from './useDoseSheet';
 
 /** The doses section of the relative's home. A stored copy from an earlier day shows that day. */
 export function TodayDoses({ elderId, dayDoses }: DayDosesProps): ReactElement {
@@ -15,6 +16,7 @@ export function TodayDoses({ elderId, dayDoses }: DayDosesProps): ReactElement {
   const { today, formatRelativeDay } = useFormat();
   const { date, doses, refreshAt } = dayDoses;
   const takenCount = doses.filter(isDoseTaken).length;
+  const { openDose, sheet } = useDoseSheet(elderId, dayDoses);
   useDoseRefresh(refreshAt);
 
   return (
@@ -28,7 +30,7 @@ export function TodayDoses({ elderId, dayDoses }: DayDosesProps): ReactElement {
         }
       />
       {doses.length > 0 ? (
-        <DayDoseList elderId={elderId} dayDoses={dayDoses} />
+        <DayDoseList dayDoses={dayDoses} onOpenDose={openDose} />
       ) : (
         <ListGroup>
           <ListRow
@@ -39,6 +41,7 @@ export function TodayDoses({ elderId, dayDoses }: DayDosesProps): ReactElement {
           />
         </ListGroup>
       )}
+      {sheet}
     </Stack>
   );
 }

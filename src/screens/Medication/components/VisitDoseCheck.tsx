@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,8 +19,8 @@ import { spacing } from '../../../theme';
 import { DoseButtons } from './DoseButtons';
 import { DoseRow } from './DoseRow';
 import { getDoseId } from './doses';
-import { DoseSheet } from './DoseSheet';
 import { useDoseRefresh } from './useDoseRefresh';
+import { useDoseSheet } from './useDoseSheet';
 
 interface VisitDoseCheckProps {
   bookingId: string;
@@ -32,8 +32,7 @@ export function VisitDoseCheck({ bookingId, elderId }: VisitDoseCheckProps): Rea
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useListVisitDosesQuery({ bookingId });
-  const [openDoseId, setOpenDoseId] = useState<string | null>(null);
-  const openDose = query.currentData?.doses.find(dose => getDoseId(dose) === openDoseId);
+  const { openDose, sheet } = useDoseSheet(elderId, query.currentData);
   const count = query.currentData?.unresolvedCount;
   useDoseRefresh(query.currentData?.refreshAt);
 
@@ -52,7 +51,7 @@ export function VisitDoseCheck({ bookingId, elderId }: VisitDoseCheckProps): Rea
               )}
               {doses.map(dose => (
                 <Stack key={getDoseId(dose)} gap="xs">
-                  <Touchable onPress={() => setOpenDoseId(getDoseId(dose))}>
+                  <Touchable onPress={() => openDose(dose)}>
                     <DoseRow dose={dose} />
                   </Touchable>
                   {(dose.canMarkMissed || dose.canUndo) && (
@@ -61,10 +60,11 @@ export function VisitDoseCheck({ bookingId, elderId }: VisitDoseCheckProps): Rea
                       {dose.canMarkMissed && (
                         <Button
                           label={t('medication.dose.addNote')}
+                          accessibilityLabel={`${t('medication.dose.addNote')}: ${dose.name}`}
                           icon="edit-3"
                           variant="text"
                           size="compact"
-                          onPress={() => setOpenDoseId(getDoseId(dose))}
+                          onPress={() => openDose(dose)}
                         />
                       )}
                     </Stack>
@@ -87,9 +87,7 @@ export function VisitDoseCheck({ bookingId, elderId }: VisitDoseCheckProps): Rea
           </>
         )}
       </QueryView>
-      {openDose && (
-        <DoseSheet elderId={elderId} dose={openDose} onClose={() => setOpenDoseId(null)} />
-      )}
+      {sheet}
     </Stack>
   );
 }
