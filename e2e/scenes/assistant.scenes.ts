@@ -2,13 +2,19 @@ import type { TFunction } from 'i18next';
 
 import {
   createAccount,
+  failRequests,
+  holdRequests,
   setOffline,
   signIn,
   TEST_PHONES,
   type Account,
   type OpenApp,
 } from '../support';
-import { defineScenes } from '../support/scenes';
+import { LONG_NOTE, openAs, pressUntilText } from '../support/careScenes';
+import { createStateScenes, defineScenes, waitForText } from '../support/scenes';
+import { pressButton } from '../support/screen';
+
+const MESSAGES_PATTERN = /^\/assistant\/messages$/;
 
 async function openChat(
   openApp: OpenApp,
@@ -30,25 +36,44 @@ async function openChat(
 
 defineScenes('assistant', {
   empty: async ({ openApp, t }) => openChat(openApp, t, await createAccount('relative')),
+  'empty-elder': async ({ openApp, t }) => openChat(openApp, t, await signIn(TEST_PHONES.elder)),
+  ...createStateScenes('history', MESSAGES_PATTERN, async tools =>
+    openAs(tools, await createAccount('relative'), '/assistant'),
+  ),
   help: async ({ openApp, t }) =>
     openChat(openApp, t, await createAccount('relative'), [t('assistant.starters.cancel')]),
   elder: async ({ openApp, t }) =>
     openChat(openApp, t, await signIn(TEST_PHONES.elder), [t('assistant.starters.nextJob')]),
   emergency: async ({ openApp, t }) =>
     openChat(openApp, t, await createAccount('relative'), ['แม่กินยาเกินขนาด']),
+  'long-text': async ({ openApp, t }) =>
+    openChat(openApp, t, await createAccount('relative'), [LONG_NOTE]),
+  async typing({ openApp, t }) {
+    const page = await openChat(openApp, t, await createAccount('relative'));
+    await holdRequests(page, MESSAGES_PATTERN);
+    await pressButton(page, t('assistant.starters.prices'));
+    await page.getByLabel(t('assistant.typing')).waitFor();
+    return page;
+  },
+  async clear({ openApp, t }) {
+    const page = await openChat(openApp, t, await createAccount('relative'), [
+      t('assistant.starters.prices'),
+    ]);
+    return pressUntilText(page, t('assistant.clear'), t('assistant.clearTitle'));
+  },
   async failed({ openApp, t }) {
     const page = await openChat(openApp, t, await createAccount('relative'));
-    await page.route('**/assistant/messages', route => route.abort());
+    await failRequests(page, MESSAGES_PATTERN);
     await page.getByRole('button', { name: t('assistant.starters.prices') }).click();
     await page.getByText(t('assistant.sendFailed')).waitFor();
     return page;
   },
-  async offline({ openApp, t }) {
+  async 'draft-offline'({ openApp, t }) {
     const page = await openChat(openApp, t, await createAccount('relative'), [
       t('assistant.starters.prices'),
     ]);
+    await page.getByLabel(t('assistant.inputLabel')).fill(t('assistant.starters.cancel'));
     await setOffline(page, true);
-    await page.getByText(t('assistant.offline')).waitFor();
-    return page;
+    return waitForText(page, t('assistant.offline'));
   },
 });

@@ -2,8 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Step } from '../../src/api/generated';
 import { i18n } from '../../src/i18n';
-import { setClock } from './api';
-import type { Job } from './booking';
+import { listPushes, setClock, type Account } from './api';
+import { createConfirmedJob, type Job } from './booking';
 
 const english = i18n.getFixedT('en');
 
@@ -13,6 +13,21 @@ export async function arriveAtJob({ carer, booking }: Job): Promise<void> {
   for (const step of ['departed', 'arrived']) {
     await carer.api.post(`/jobs/${booking.id}/steps`, { step });
   }
+}
+
+/** As `createConfirmedJob`, with the clock moved and the carer arrived. */
+export async function createArrivedJob(
+  ...args: Parameters<typeof createConfirmedJob>
+): Promise<Job> {
+  const job = await createConfirmedJob(...args);
+  await arriveAtJob(job);
+  return job;
+}
+
+export function expectPush(account: Account, title: string): Promise<void> {
+  return expect
+    .poll(async () => JSON.stringify(await listPushes(account.user.id)))
+    .toContain(title);
 }
 
 /** Records `step` from the carer's job screen. */

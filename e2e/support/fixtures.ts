@@ -3,7 +3,7 @@ import { test as base, expect, type BrowserContext, type Page } from '@playwrigh
 import type { Language } from '../../src/i18n';
 import type { TextSize } from '../../src/store/preferencesSlice';
 import type { Account } from './api';
-import { failRequests, holdRequests } from './requests';
+import { failRequests, holdRequests, patchResponses } from './requests';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const CONSOLE_VIEWPORT = { width: 1440, height: 900 };
@@ -21,6 +21,8 @@ export interface OpenOptions {
   heldRequests?: RegExp;
   /** API paths whose requests fail from launch. */
   failedRequests?: RegExp;
+  /** Fields merged into API responses from launch, for a state that needs a later clock. */
+  responsePatches?: [pathPattern: RegExp, fields: object][];
 }
 
 export type OpenApp = (account: Account | null, options?: OpenOptions) => Promise<Page>;
@@ -66,6 +68,9 @@ export const test = base.extend<{ openApp: OpenApp }>({
       }
       if (options.failedRequests) {
         await failRequests(page, options.failedRequests);
+      }
+      for (const [pathPattern, fields] of options.responsePatches ?? []) {
+        await patchResponses(page, pathPattern, fields);
       }
       await page.goto(path);
       return page;

@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import type { Medication, NewMedication } from '../../src/api/generated';
-import { getThaiDate, type Account } from './api';
+import { toThaiDate, toThaiTime } from '../../src/utils/thaiTime';
+import { getServerNow, getThaiDate, type Account } from './api';
+import { createFamily } from './family';
 
 /** Adds a daily medicine. Its first dose is the next one after the server's current time. */
 export async function addMedication(
@@ -32,6 +34,22 @@ export function confirmDose(
 ) {
   const body = { doses: [{ medicationId, scheduledAt }], outcome: 'taken' };
   return account.api.post(`/elders/${elderId}/doses/confirm`, body);
+}
+
+/** Creates an elder with a dose later today that can already be confirmed. */
+export async function createOpenDose(role: 'relative' | 'elder', names = ['Metformin 500 mg']) {
+  const { account, elder } = await createFamily(role);
+  const now = await getServerNow();
+  const soon = now.getTime() + 30 * 60_000;
+  const time = toThaiDate(soon) === toThaiDate(now) ? toThaiTime(soon) : '23:58';
+  const medications = [];
+  for (const name of names) {
+    medications.push(await addMedication(account, elder.id, { name, times: [time] }));
+  }
+  const medicationId = medications[0]!.id;
+  const scheduledAt = `${toThaiDate(now)}T${time}:00+07:00`;
+  const confirm = () => confirmDose(account, elder.id, medicationId, scheduledAt);
+  return { account, elder, medicationId, scheduledAt, confirm };
 }
 
 /** Returns the reminders that the app last handed to the fake notification service. */

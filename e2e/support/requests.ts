@@ -13,3 +13,15 @@ export async function holdRequests(page: Page, pathPattern: RegExp): Promise<voi
 export async function failRequests(page: Page, pathPattern: RegExp): Promise<void> {
   await page.route(createApiUrlMatcher(pathPattern), route => route.abort());
 }
+
+/** Merges `fields` into the JSON body of each API response whose path matches `pathPattern`. */
+export async function patchResponses(
+  page: Page,
+  pathPattern: RegExp,
+  fields: object,
+): Promise<void> {
+  await page.route(createApiUrlMatcher(pathPattern), async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+  });
+}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useAppSelector } from '../store/hooks';
 
@@ -8,10 +8,15 @@ const DEFAULT_INTERVAL_MS = 60_000;
 export function useServerNow(intervalMs: number = DEFAULT_INTERVAL_MS): Date {
   const offsetMs = useAppSelector(state => state.serverClock.offsetMs);
   const [now, setNow] = useState(() => new Date(Date.now() + offsetMs));
+  const appliedOffsetMs = useRef(offsetMs);
 
   useEffect(() => {
     const updateNow = (): void => setNow(new Date(Date.now() + offsetMs));
-    updateNow();
+    // An update on mount would render every caller twice.
+    if (appliedOffsetMs.current !== offsetMs) {
+      appliedOffsetMs.current = offsetMs;
+      updateNow();
+    }
     const timer = setInterval(updateNow, intervalMs);
     return () => clearInterval(timer);
   }, [offsetMs, intervalMs]);
