@@ -42,9 +42,9 @@ async function visitBookingScreens(tour: EnglishTour, { bookings, receiptId }: H
 export async function visitFamilyScreens(tour: EnglishTour, household: Household): Promise<void> {
   const elderPath = `/elders/${household.elderId}`;
   await tour.openTab('Home', 'Arrived at home');
-  await tour.openTab('Assistant', en.assistant.welcomeTitle);
-  await tour.pressButton(en.assistant.starters.nextJob, en.assistant.disclaimer);
   await tour.openTab('Medicines', ...Object.values(en.medication.status));
+  await tour.openPath('/assistant', en.assistant.welcomeTitle);
+  await tour.pressButton(en.assistant.starters.nextJob, en.assistant.disclaimer);
   await tour.openPath(`${elderPath}/medicines`, 'Metformin');
   await tour.pressButton('Metformin', en.medication.form.editNote);
   await tour.openPath(`${elderPath}/doctor-summary`, en.medication.summary.share);

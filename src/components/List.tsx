@@ -69,7 +69,7 @@ function RowContent({
   trailing,
   isDestructive,
 }: RowContentProps): ReactElement {
-  const { isStacked } = useTheme();
+  const { isStacked, hasIconColumn } = useTheme();
   const accessory = (
     <>
       {value ? (
@@ -83,7 +83,8 @@ function RowContent({
 
   return (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />)}
+      {leading ??
+        (icon && hasIconColumn && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />)}
       <View style={styles.text}>
         <Text weight="semibold" color={isDestructive ? 'danger' : 'text'}>
           {title}

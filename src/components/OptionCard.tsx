@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, gradients, radii, shadows, spacing, tones } from '../theme';
+import { colors, gradients, radii, shadows, spacing, tones, useTheme } from '../theme';
 import { cardStyles } from './Card';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
@@ -46,6 +46,7 @@ export function OptionCard({
   size = 'regular',
   children,
 }: OptionCardProps): ReactElement {
+  const { hasIconColumn } = useTheme();
   const isRadio = isSelected !== undefined;
   const isCompact = size === 'compact';
   const radioIcon = isSelected ? 'check-circle' : 'circle';
@@ -71,7 +72,7 @@ export function OptionCard({
           color={isDisabled ? colors.textDisabled : colors.primary}
         />
       ) : (
-        <IconTile icon={icon} size={48} tone={isSelected ? 'solid' : 'primary'} />
+        hasIconColumn && <IconTile icon={icon} size={48} tone={isSelected ? 'solid' : 'primary'} />
       )}
       <View style={styles.text}>
         <Text weight="semibold" color={isDisabled ? 'secondary' : 'text'}>

@@ -27,12 +27,20 @@ const DEFAULT_WEIGHTS: Record<TextVariant, FontWeight> = {
   display: 'bold',
 };
 
+/** Headings grow less than body text, so that a long word still fits on one line. */
+const DEFAULT_MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  section: 1.85,
+  header: 1.75,
+  title: 1.6,
+  display: 1.5,
+};
+
 export function Text({
   variant = 'body',
   weight = DEFAULT_WEIGHTS[variant],
   color = 'text',
   align,
-  maxScale = MAX_TEXT_SCALE,
+  maxScale = DEFAULT_MAX_SCALES[variant] ?? MAX_TEXT_SCALE,
   style,
   ...nativeProps
 }: TextProps): ReactElement {

@@ -12,24 +12,30 @@ import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { colors, gradients, radii, shadows, spacing, useTheme } from '../theme';
 import { TAB_ICONS, type TabName } from './tabs';
 
-/** The width of each language's longest tab label and its margins, in multiples of the font size. */
-const LONGEST_LABEL_WIDTH_EM = { th: 4.5, en: 5.4 };
+/** The widths of each language's tab labels with their margins, in multiples of the font size. */
+const LABEL_WIDTHS_EM = { th: { average: 3.6, longest: 4.3 }, en: { average: 4.2, longest: 4.9 } };
+/** Below this window width, an elder's labels need most of the bar's side margins. */
+const NARROW_WINDOW_WIDTH = 360;
 
 interface TabButtonProps {
   name: TabName;
-  width: number;
+  averageWidth: number;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function TabButton({ name, width, isSelected, onPress }: TabButtonProps): ReactElement {
+function TabButton({ name, averageWidth, isSelected, onPress }: TabButtonProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const label = t(`navigation.tabs.${name}`);
-  const preferredFont = useTheme().getFontStyle('micro', 'regular');
-  // The label follows the text size until it fills its tab, and never wraps.
-  const maxFontSize = width / LONGEST_LABEL_WIDTH_EM[i18n.language === 'th' ? 'th' : 'en'];
-  const scale = Math.min(fontScale, maxFontSize / preferredFont.fontSize);
+  const { isElder, touchTarget, secondaryTextColor, getFontStyle } = useTheme();
+  const preferredFont = getFontStyle(isElder ? 'caption' : 'micro', 'regular');
+  const labelWidths = LABEL_WIDTHS_EM[i18n.language === 'th' ? 'th' : 'en'];
+  // The labels follow the text size until they fill the bar, and never wrap.
+  const scale = Math.min(fontScale, averageWidth / labelWidths.average / preferredFont.fontSize);
+  const fontSize = preferredFont.fontSize * scale;
+  // Tabs have equal widths if the longest label allows it, and otherwise follow their labels.
+  const flexBasis = fontSize * labelWidths.longest <= averageWidth ? 0 : 'auto';
 
   return (
     <Touchable
@@ -37,7 +43,7 @@ function TabButton({ name, width, isSelected, onPress }: TabButtonProps): ReactE
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={styles.tab}
+      style={[styles.tab, { flexBasis, minWidth: touchTarget }]}
     >
       <View style={styles.tile}>
         {isSelected && (
@@ -49,7 +55,11 @@ function TabButton({ name, width, isSelected, onPress }: TabButtonProps): ReactE
           />
         )}
         <View>
-          <Icon name={TAB_ICONS[name]} color={isSelected ? colors.inverse : colors.textSecondary} />
+          <Icon
+            name={TAB_ICONS[name]}
+            size={isElder ? 24 : 20}
+            color={isSelected ? colors.inverse : secondaryTextColor}
+          />
         </View>
       </View>
       <Text
@@ -58,7 +68,7 @@ function TabButton({ name, width, isSelected, onPress }: TabButtonProps): ReactE
         numberOfLines={1}
         allowFontScaling={false}
         style={{
-          fontSize: preferredFont.fontSize * scale,
+          fontSize,
           lineHeight: Math.ceil(preferredFont.lineHeight * scale),
         }}
       >
@@ -71,7 +81,10 @@ function TabButton({ name, width, isSelected, onPress }: TabButtonProps): ReactE
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const isKeyboardVisible = useIsKeyboardVisible();
-  const barWidth = useWindowDimensions().width - 2 * (spacing.md + spacing.xs);
+  const { width } = useWindowDimensions();
+  const { isElder } = useTheme();
+  const marginHorizontal = isElder && width < NARROW_WINDOW_WIDTH ? spacing.xs : spacing.md;
+  const barWidth = width - 2 * (marginHorizontal + spacing.xs);
 
   function selectTab(route: { key: string; name: string }): void {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -94,13 +107,16 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       {!isKeyboardVisible && (
         <View
           role="tablist"
-          style={[styles.bar, { marginBottom: Math.max(insets.bottom, spacing.md) }]}
+          style={[
+            styles.bar,
+            { marginHorizontal, marginBottom: Math.max(insets.bottom, spacing.md) },
+          ]}
         >
           {state.routes.map((route, index) => (
             <TabButton
               key={route.key}
               name={route.name as TabName}
-              width={barWidth / state.routes.length}
+              averageWidth={barWidth / state.routes.length}
               isSelected={index === state.index}
               onPress={() => selectTab(route)}
             />
@@ -123,13 +139,12 @@ const styles = StyleSheet.create({
   backdrop: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   bar: {
     flexDirection: 'row',
-    marginHorizontal: spacing.md,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.hero,
     backgroundColor: colors.card,
     ...shadows.floating,
   },
-  tab: { flex: 1, alignItems: 'center', paddingVertical: spacing.sm },
+  tab: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.sm },
   tile: {
     width: 42,
     height: 36,

@@ -1,6 +1,6 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 
 import { renderScreen } from '../../dev/testing';
 import openApi from '../../server/openapi.json';
@@ -11,16 +11,28 @@ import { getDestination } from './screenTargets';
 
 jest.mock('expo-linking', () => ({ createURL: () => 'klaijai://' }));
 
-const FAMILY_TABS = ['Home', 'Bookings', 'Medicines', 'Assistant', 'Settings'];
 const IDS = { bookingId: 'booking-1', elderId: 'elder-1' };
 
 describe('tabs', () => {
   it.each([
-    ['relative', FAMILY_TABS],
-    ['elder', FAMILY_TABS],
+    ['relative', ['Home', 'Bookings', 'Medicines', 'Assistant', 'Settings']],
+    ['elder', ['Home', 'Bookings', 'Medicines', 'Settings']],
     ['carer', ['Jobs', 'Week', 'Profile', 'Settings']],
   ])('lists the tabs of the %s in order', (role, expectedTabs) => {
     expect(listTabRoutes(role).map(route => route.tab)).toEqual(expectedTabs);
+  });
+
+  it.each([
+    ['en', 'Medicines'],
+    ['th', 'หน้าหลัก'],
+  ])("keeps an elder's %s labels at 18 points in a window 320 wide", async (language, label) => {
+    const initialWindow = Dimensions.get('window');
+    Dimensions.set({ window: { ...initialWindow, width: 320, fontScale: 1 } });
+
+    await renderScreen('Settings', { role: 'elder', language });
+
+    expect(screen.getByText(label)).toHaveStyle({ fontSize: 18 });
+    act(() => Dimensions.set({ window: initialWindow }));
   });
 
   it('hides the bar while the keyboard is open', async () => {
@@ -65,6 +77,12 @@ describe('deep links', () => {
     const state = getStateFromPath('notifications', createRoleLinking('relative').config);
 
     expect(state.routes.map(route => route.name)).toEqual(['Tabs', 'Notifications']);
+  });
+
+  it("opens an elder's assistant above the tabs", () => {
+    const state = getStateFromPath('assistant', createRoleLinking('elder').config);
+
+    expect(state.routes.map(route => route.name)).toEqual(['Tabs', 'ElderAssistant']);
   });
 
   it("ignores a link to another role's screen", () => {

@@ -54,7 +54,7 @@ export function getDestination(target: ScreenTarget, role: PhoneRole): Destinati
     notifications: { name: 'Notifications' },
     settings: toTab('Settings'),
     privacy: { name: 'Privacy' },
-    assistant: toTab('Assistant'),
+    assistant: role === 'elder' ? { name: 'ElderAssistant' } : toTab('Assistant'),
     attention: firstTab,
   };
   const isAvailable = role === 'carer' ? CARER_SCREENS.includes(screen) : screen !== 'carerWeek';

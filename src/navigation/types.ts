@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 
 import type { User } from '../api/generated';
 import type { AccountParams } from './routes/account';
+import type { AssistantParams } from './routes/assistant';
 import type { BookingParams } from './routes/booking';
 import type { CareParams } from './routes/care';
 import type { FamilyParams } from './routes/family';
@@ -18,6 +19,7 @@ export type TabParams = Record<TabName, undefined>;
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 } & AccountParams &
+  AssistantParams &
   BookingParams &
   CareParams &
   FamilyParams &

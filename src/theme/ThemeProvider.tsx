@@ -14,6 +14,8 @@ import type { FontWeight, TextVariant } from './typography';
 
 /** Below this window width, in multiples of the body font size, two text columns do not fit. */
 const MIN_TWO_COLUMN_WIDTH_EM = 18;
+/** Below this window width, a long word does not fit beside a decorative icon. */
+const MIN_ICON_COLUMN_WIDTH_EM = 14;
 
 interface FontStyle {
   fontFamily: string;
@@ -25,6 +27,8 @@ interface Theme {
   isElder: boolean;
   /** True when text is so large for the window that side-by-side content must stack. */
   isStacked: boolean;
+  /** False when text is so large for the window that rows omit their decorative icons. */
+  hasIconColumn: boolean;
   touchTarget: number;
   secondaryTextColor: string;
   heroGradient: readonly [string, string];
@@ -50,12 +54,15 @@ export function ThemeProvider({
   const { width, fontScale } = useWindowDimensions();
   const fontSizes = isElder ? elderFontSizes : standardFontSizes;
   const totalScale = Math.min(textScale * fontScale, MAX_TEXT_SCALE);
-  const isStacked = width / (fontSizes.body * totalScale) < MIN_TWO_COLUMN_WIDTH_EM;
+  const widthEm = width / (fontSizes.body * totalScale);
+  const isStacked = widthEm < MIN_TWO_COLUMN_WIDTH_EM;
+  const hasIconColumn = widthEm >= MIN_ICON_COLUMN_WIDTH_EM;
 
   const theme = useMemo<Theme>(
     () => ({
       isElder,
       isStacked,
+      hasIconColumn,
       touchTarget: isElder ? 56 : 48,
       secondaryTextColor: isElder ? colors.text : colors.textSecondary,
       heroGradient: isElder ? gradients.elderHero : gradients.hero,
@@ -69,7 +76,7 @@ export function ThemeProvider({
         };
       },
     }),
-    [fontSizes, isElder, isStacked, textScale],
+    [fontSizes, hasIconColumn, isElder, isStacked, textScale],
   );
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;

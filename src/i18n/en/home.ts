@@ -27,6 +27,7 @@ export const home = {
     message: 'Your profile tells carers where to come and how to help.',
     create: 'Create my profile',
     claim: 'My family already added me',
+    ask: 'Ask the assistant',
   },
   elder: {
     greeting: 'Hello, {{name}}',

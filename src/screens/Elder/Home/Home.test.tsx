@@ -2,10 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createElder } from '../../../../dev/fake-api/handlers/family';
 import { fakeApi, renderScreen } from '../../../../dev/testing';
+import { en } from '../../../i18n/en';
+
+beforeEach(() => fakeApi.respond('GET /assistant/messages', { items: [], nextCursor: null }));
 
 it.each([
   ['Create my profile', 'Full name'],
   ['My family already added me', 'Find my profile'],
+  ['Ask the assistant', en.assistant.welcomeTitle],
 ])('opens "%s" for an elder without a profile', async (choice, expectedText) => {
   await renderScreen('Home', { role: 'elder' });
 
@@ -21,4 +25,13 @@ it('opens the link code from My QR', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'My QR' }));
 
   expect(getCurrentRoute()).toMatchObject({ name: 'LinkCode', params: { elderId: 'elder-1' } });
+});
+
+it('opens the assistant from its tile', async () => {
+  fakeApi.tables.elders = [createElder()];
+  await renderScreen('Home', { role: 'elder' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Assistant' }));
+
+  expect(await screen.findByText(en.assistant.welcomeTitle)).toBeOnTheScreen();
 });

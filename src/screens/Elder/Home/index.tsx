@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ElderDay } from '../../../api/generated';
 import {
   ActionTile,
+  Button,
   Grid,
   ListGroup,
   ListRow,
@@ -16,7 +17,6 @@ import {
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormat } from '../../../hooks/useFormat';
 import { useHomeQuery } from '../../../hooks/useSelectedElder';
-import { useOpenTarget } from '../../../navigation/useOpenTarget';
 import { getShortName } from '../../../utils/shortName';
 import { HomeWelcome } from '../../Family/HomeWelcome';
 import { NextBooking } from '../../Family/NextBooking';
@@ -39,6 +39,12 @@ function Onboarding(): ReactElement {
         title={t('home.onboarding.claim')}
         onPress={() => navigation.navigate('ScanLink')}
       />
+      <Button
+        label={t('home.onboarding.ask')}
+        icon="message-circle"
+        variant="text"
+        onPress={() => navigation.navigate('ElderAssistant')}
+      />
     </HomeWelcome>
   );
 }
@@ -46,7 +52,6 @@ function Onboarding(): ReactElement {
 function OwnDay({ elder: { id: elderId }, nextBooking, dayDoses }: ElderDay): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openTarget = useOpenTarget();
   return (
     <>
       <NextBooking booking={nextBooking} />
@@ -66,7 +71,7 @@ function OwnDay({ elder: { id: elderId }, nextBooking, dayDoses }: ElderDay): Re
         <ActionTile
           label={t('home.elder.assistant')}
           icon="message-circle"
-          onPress={() => openTarget({ screen: 'assistant' })}
+          onPress={() => navigation.navigate('ElderAssistant')}
         />
         <ActionTile
           label={t('home.elder.emergency')}
