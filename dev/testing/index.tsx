@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import type { InitialState } from '@react-navigation/native';
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { api, type Role, type User } from '../../src/api/generated';
@@ -38,7 +38,6 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 afterEach(async () => {
-  cleanup();
   const runningQueries = openStores.flatMap(({ store }) =>
     store.dispatch(api.util.getRunningQueriesThunk()),
   );
@@ -139,4 +138,9 @@ export async function renderStaffScreen(name: StaffScreenName, options: ScreenOp
     { role: 'staff', appName: 'console', ...options },
     { routes: [{ name, params: options.params }] },
   );
+}
+
+/** Presses a button once it is shown. Awaiting its handler too would update state outside act(). */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
 }

@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -9,3 +9,7 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The library's own hook, which is registered later, yields to the event loop before it unmounts.
+// A response or a timer would then update the tree outside act().
+afterEach(cleanupAsync);
