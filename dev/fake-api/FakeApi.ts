@@ -62,6 +62,14 @@ export class FakeApi {
     return this.requests.filter(request => request.endpoint === endpoint);
   }
 
+  /** Returns the endpoints requested since the last call, sorted, and forgets those requests. */
+  drainRequests(): string[] {
+    return this.requests
+      .splice(0)
+      .map(request => request.endpoint)
+      .sort();
+  }
+
   /** Answers `endpoint` with `body`. Each override returns a function that removes it. */
   respond<Body>(endpoint: Endpoint, body: Body): () => void {
     return this.override(endpoint, (_request, response) => response.json(body));

@@ -1,8 +1,9 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { EventEmitter } from 'node:events';
+import { AppState } from 'react-native';
 import { io } from 'socket.io-client';
 
-import { fakeApi, renderComponent } from '../../dev/testing';
+import { fakeApi, renderComponent, services } from '../../dev/testing';
 import { useHomeQuery } from '../hooks/useSelectedElder';
 import { SessionEffects } from '../navigation/SessionEffects';
 import { api } from './generated';
@@ -10,59 +11,162 @@ import { RealtimeProvider } from './RealtimeProvider';
 
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 
-const BACKGROUND_READS = ['GET /me', 'GET /me/dose-reminders'];
+const HOME = 'GET /home';
+const BACKGROUND_READS = ['GET /me', 'GET /me/dose-reminders', 'GET /me/emergency-cards'];
+const PUSH_TOKEN = 'PUT /me/push-token';
+const ELDER_IDS = ['elder-1', 'elder-2', 'elder-3'];
 
 function Home() {
   useHomeQuery(true);
   return null;
 }
 
-const countRequests = route => fakeApi.listRequests(route).length;
+function createMockSocket() {
+  const methods = { connect: jest.fn(), disconnect: jest.fn(), off: jest.fn() };
+  return Object.assign(new EventEmitter(), { active: true, ...methods });
+}
 
-async function launchApp() {
-  const socket = Object.assign(new EventEmitter(), {
-    active: true,
-    connect: jest.fn(),
-    disconnect: jest.fn(),
-    off: jest.fn(),
-  });
-  io.mockReturnValue(socket);
-  const { store } = await renderComponent(
+const getSocket = () => io.mock.results.at(-1).value;
+const emitSocketEvent = (...args) => act(async () => void getSocket().emit(...args));
+
+beforeEach(() => {
+  io.mockClear().mockImplementation(createMockSocket);
+  jest.mocked(AppState.addEventListener).mockClear();
+  fakeApi.respond(HOME, { elders: ELDER_IDS.map(id => ({ id })) });
+  fakeApi.respond('GET /me/emergency-cards', { items: ELDER_IDS.map(elderId => ({ elderId })) });
+});
+
+async function launchApp(options = {}) {
+  const app = await renderComponent(
     <RealtimeProvider token="token">
       <Home />
       <SessionEffects />
     </RealtimeProvider>,
+    options,
   );
-  const waitForReads = () =>
-    waitFor(() => expect(store.dispatch(api.util.getRunningQueriesThunk())).toHaveLength(0));
-  await waitForReads();
+  const listRunningRequests = () => [
+    ...app.store.dispatch(api.util.getRunningQueriesThunk()),
+    ...app.store.dispatch(api.util.getRunningMutationsThunk()),
+  ];
 
-  return {
-    async emitSocketEvent(name) {
-      await act(async () => void socket.emit(name));
-      await waitForReads();
-    },
-  };
+  /** Waits until no request is running, and returns those made since the last call. */
+  async function drainRequests() {
+    await waitFor(() => expect(listRunningRequests()).toHaveLength(0));
+    return fakeApi.drainRequests();
+  }
+  return { ...app, drainRequests, launchRequests: await drainRequests() };
 }
 
-it('requests only home before the socket connects', async () => {
-  await launchApp();
-
-  expect(['GET /home', ...BACKGROUND_READS].map(countRequests)).toEqual([1, 0, 0]);
-});
-
-it('refetches home when the socket connects, for the events that it missed', async () => {
-  const { emitSocketEvent } = await launchApp();
-
+async function launchConnectedApp() {
+  const app = await launchApp();
   await emitSocketEvent('connect');
+  await app.drainRequests();
+  return app;
+}
 
-  expect(countRequests('GET /home')).toBe(2);
+async function reconnectNetwork(app) {
+  app.setOnline(false);
+  app.setOnline(true);
+  const requestsBeforeSocket = await app.drainRequests();
+  await emitSocketEvent('connect');
+  return [requestsBeforeSocket, await app.drainRequests()];
+}
+
+describe('at launch', () => {
+  it('requests only home before the socket connects', async () => {
+    expect((await launchApp()).launchRequests).toEqual([HOME]);
+  });
+
+  it('refetches home on connect, and makes each background request once', async () => {
+    const { drainRequests } = await launchApp();
+
+    await emitSocketEvent('connect');
+
+    expect(await drainRequests()).toEqual([HOME, ...BACKGROUND_READS, PUSH_TOKEN]);
+  });
+
+  it('makes the background requests when the socket cannot connect', async () => {
+    const { drainRequests } = await launchApp();
+
+    await emitSocketEvent('connect_error');
+
+    expect(await drainRequests()).toEqual([...BACKGROUND_READS, PUSH_TOKEN]);
+  });
+
+  it.each(ELDER_IDS)('caches the emergency card of %s', async elderId => {
+    const { store } = await launchConnectedApp();
+
+    const { data } = api.endpoints.getEmergencyCard.select({ elderId })(store.getState());
+
+    expect(data).toEqual({ elderId });
+  });
+
+  it('renews the reminders from the stored times while offline', async () => {
+    const times = ['2027-01-11T05:00:00.000Z'];
+    fakeApi.tables.doseReminders = [{ elderId: 'elder-1', elderName: 'Malee', times }];
+    const { persistor } = await launchConnectedApp();
+    screen.unmount();
+    await persistor.flush();
+    services.notifications.replaceScheduled.mockClear();
+
+    await launchApp({ isOnline: false });
+
+    expect(services.notifications.replaceScheduled).toHaveBeenLastCalledWith([
+      expect.objectContaining({ id: `dose-${times[0]}` }),
+    ]);
+  });
 });
 
-it.each(['connect', 'connect_error'])('requests each background read once after %s', async name => {
-  const { emitSocketEvent } = await launchApp();
+describe('when the network returns', () => {
+  it('requests home at once and on connect, and each background read once', async () => {
+    const app = await launchConnectedApp();
 
-  await emitSocketEvent(name);
+    expect(await reconnectNetwork(app)).toEqual([[HOME], [HOME, ...BACKGROUND_READS]]);
+  });
 
-  expect(BACKGROUND_READS.map(countRequests)).toEqual([1, 1]);
+  it('replaces the socket without waiting for its ping timeout', async () => {
+    const app = await launchConnectedApp();
+    const previousSocket = getSocket();
+
+    await reconnectNetwork(app);
+
+    expect(previousSocket.disconnect).toHaveBeenCalled();
+    expect(getSocket()).not.toBe(previousSocket);
+  });
+
+  it('registers the push token if that failed before', async () => {
+    const restoreEndpoint = fakeApi.disconnect(PUSH_TOKEN);
+    const app = await launchConnectedApp();
+    restoreEndpoint();
+
+    expect((await reconnectNetwork(app)).flat()).toContain(PUSH_TOKEN);
+  });
+});
+
+it('requests each read once on foreground', async () => {
+  const { drainRequests } = await launchConnectedApp();
+
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(await drainRequests()).toEqual([HOME, ...BACKGROUND_READS]);
+});
+
+it('refetches home while a background read is still running', async () => {
+  const { emitChange } = await launchConnectedApp();
+  fakeApi.delay('GET /me');
+  emitChange(['Me']);
+  await waitFor(() => expect(fakeApi.drainRequests()).toContain('GET /me'));
+
+  await emitSocketEvent('changed', { tags: ['Bookings'] });
+
+  await waitFor(() => expect(fakeApi.listRequests(HOME)).toHaveLength(1));
+});
+
+it('reads only the user when the server refuses the socket', async () => {
+  const { drainRequests } = await launchConnectedApp();
+  getSocket().active = false;
+
+  await emitSocketEvent('connect_error');
+
+  expect(await drainRequests()).toEqual(['GET /me']);
 });

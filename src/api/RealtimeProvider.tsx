@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 
+import { useConnection } from '../hooks/useConnection';
 import { useForegroundEffect } from '../hooks/useForegroundEffect';
 import { useServices } from '../services';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -14,13 +15,11 @@ import { refetchActiveReads } from '../store/readCacheThunks';
 import { useGetCurrentUserQuery } from './generated';
 import { connectSocket, createSocket, type RealtimeSocket } from './realtime';
 
+/** Null while offline. */
 export const SocketContext = createContext<RealtimeSocket | null>(null);
 
-/**
- * True once the socket's first attempt has succeeded or failed. Connecting refetches every mounted
- * read, so a read that no screen waits for starts then, and is requested once.
- */
-export const SocketSettledContext = createContext(false);
+/** False while offline, and until the socket's first attempt has succeeded or failed. */
+export const SocketSettledContext = createContext(true);
 
 interface RealtimeProviderProps {
   token: string;
@@ -31,15 +30,25 @@ interface RealtimeProviderProps {
 export function RealtimeProvider({ token, children }: RealtimeProviderProps): ReactElement {
   const dispatch = useAppDispatch();
   const { network } = useServices();
+  const { isOnline } = useConnection();
   const apiUrl = useAppSelector(state => state.config.apiUrl);
-  const socket = useMemo(() => createSocket(apiUrl, token), [apiUrl, token]);
-  const [isSettled, setIsSettled] = useState(false);
+  // Each online period has its own socket. The previous one would wait for its ping timeout and its
+  // retry delay before it reconnected.
+  const socket = useMemo(
+    () => (isOnline ? createSocket(apiUrl, token) : null),
+    [apiUrl, isOnline, token],
+  );
+  const [settledSocket, setSettledSocket] = useState<RealtimeSocket>();
+  const isSettled = socket === settledSocket;
   // The store copies each result into the session.
   useGetCurrentUserQuery(undefined, { skip: !isSettled });
 
   useEffect(() => {
-    socket.once('connect', () => setIsSettled(true));
-    socket.once('connect_error', () => setIsSettled(true));
+    if (!socket) {
+      return undefined;
+    }
+    socket.once('connect', () => setSettledSocket(socket));
+    socket.once('connect_error', () => setSettledSocket(socket));
     return connectSocket(socket, dispatch, network.refresh);
   }, [socket, dispatch, network]);
 

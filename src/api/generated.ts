@@ -1182,6 +1182,13 @@ const injectedRtkApi = api
         }),
         providesTags: ["Elders", "Links", "Medications"],
       }),
+      listEmergencyCards: build.query<
+        ListEmergencyCardsApiResponse,
+        ListEmergencyCardsApiArg
+      >({
+        query: () => ({ url: `/me/emergency-cards` }),
+        providesTags: ["Elders", "Links", "Medications"],
+      }),
       reportIncident: build.mutation<
         ReportIncidentApiResponse,
         ReportIncidentApiArg
@@ -1996,6 +2003,10 @@ export type GetEmergencyCardApiResponse = /** status 200 OK */ EmergencyCard;
 export type GetEmergencyCardApiArg = {
   elderId: string;
 };
+export type ListEmergencyCardsApiResponse = /** status 200 OK */ {
+  items: EmergencyCard[];
+};
+export type ListEmergencyCardsApiArg = void;
 export type ReportIncidentApiResponse = unknown;
 export type ReportIncidentApiArg = {
   bookingId: string;
@@ -3803,6 +3814,8 @@ export const {
   useLazyGetWellbeingQuery,
   useGetEmergencyCardQuery,
   useLazyGetEmergencyCardQuery,
+  useListEmergencyCardsQuery,
+  useLazyListEmergencyCardsQuery,
   useReportIncidentMutation,
   useListIncidentsQuery,
   useLazyListIncidentsQuery,

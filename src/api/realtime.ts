@@ -34,10 +34,10 @@ export function connectSocket(
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
   // Socket.IO retries a lost transport by itself, but not a refusal or a disconnect by the server.
-  // The refetch answers 401 if the session was revoked, which ends the retries.
+  // Reading the user answers 401 if the session was revoked, which ends the retries.
   function reconnectIfRefused(): void {
     if (!socket.active) {
-      dispatch(refetchActiveReads());
+      dispatch(api.util.invalidateTags(['Me']));
       reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
     }
   }

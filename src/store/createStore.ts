@@ -7,7 +7,7 @@ import { api } from '../api/generated';
 import { i18n } from '../i18n';
 import type { PhoneServices, Services } from '../services';
 import { createEncryptedStorage } from './encryptedStorage';
-import { dropUnlinkedElderReads } from './readCacheThunks';
+import { cacheEmergencyCards, dropUnlinkedElderReads } from './readCacheThunks';
 import {
   createRootReducer,
   READ_CACHE_KEY,
@@ -49,6 +49,12 @@ function createStore({ clearAccountData, ...reducerOptions }: StoreOptions): Per
     matcher: api.endpoints.getHome.matchFulfilled,
     effect: (action, { dispatch, getOriginalState }) => {
       dispatch(dropUnlinkedElderReads(getOriginalState(), action.payload));
+    },
+  });
+  listeners.startListening({
+    matcher: api.endpoints.listEmergencyCards.matchFulfilled,
+    effect: (action, { dispatch }) => {
+      dispatch(cacheEmergencyCards(action.payload.items));
     },
   });
   listeners.startListening({

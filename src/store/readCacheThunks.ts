@@ -1,4 +1,4 @@
-import { addTagTypes, api, type Home } from '../api/generated';
+import { addTagTypes, api, type EmergencyCard, type Home } from '../api/generated';
 import type { AppThunk } from './createStore';
 import { findCacheKeys, readsDropped, type Read } from './readCache';
 import { elderDraftsDropped, expiredDraftsDropped } from './reportDraftsSlice';
@@ -8,6 +8,18 @@ import type { RootState } from './rootReducer';
 export function refetchActiveReads(): AppThunk {
   return dispatch => {
     dispatch(api.util.invalidateTags([...addTagTypes]));
+  };
+}
+
+/** Caches each card as the read that the card's screen makes. */
+export function cacheEmergencyCards(cards: EmergencyCard[]): AppThunk {
+  return dispatch => {
+    const entries = cards.map(card => ({
+      endpointName: 'getEmergencyCard' as const,
+      arg: { elderId: card.elderId },
+      value: card,
+    }));
+    dispatch(api.util.upsertQueryEntries(entries));
   };
 }
 

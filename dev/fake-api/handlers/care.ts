@@ -143,6 +143,9 @@ export function createCareHandlers(tables: CareTables): Router {
     .get('/bookings/:bookingId/incidents', (_request, response) =>
       response.json({ elderId: 'elder-1', items: [], offlineExpiresAt: null }),
     )
+    .get('/me/emergency-cards', (_request, response) =>
+      response.json({ items: [createEmergencyCard('elder-1')] }),
+    )
     .get('/elders/:elderId/emergency-card', (request, response) =>
       response.json(createEmergencyCard(request.params.elderId)),
     )

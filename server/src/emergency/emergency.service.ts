@@ -1,7 +1,7 @@
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import type { CurrentUser } from '../auth/sessions.service.js';
 import type { Context } from '../context.js';
-import { getElder } from '../elders/elders.service.js';
+import { getElder, listElders } from '../elders/elders.service.js';
 import { elderLinks, elders } from '../elders/elders.tables.js';
 import { listCurrentMedications } from '../medications/medications.queries.js';
 import { users } from '../users/users.tables.js';
@@ -32,4 +32,12 @@ export async function getEmergencyCard(
     medications: medications.filter(medication => medication.status === 'active'),
     contacts,
   };
+}
+
+export async function listEmergencyCards(
+  context: Context,
+  user: CurrentUser,
+): Promise<EmergencyCard[]> {
+  const linkedElders = await listElders(context, user.id);
+  return Promise.all(linkedElders.map(({ id }) => getEmergencyCard(context, user, id)));
 }

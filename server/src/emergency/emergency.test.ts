@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { createAcceptedBooking, createJobAtStep } from '../../testing/booking-factories.js';
-import { createFamily, createRelative } from '../../testing/factories.js';
+import { createElder, createFamily, createRelative } from '../../testing/factories.js';
 import { addRelative } from '../../testing/family-factories.js';
 import { createMedication } from '../../testing/medication-factories.js';
 import { useTestServer } from '../../testing/test-server.js';
@@ -49,4 +49,16 @@ it('refuses another family', async () => {
   const { elder } = await createFamily(server);
 
   expect((await getCard(await createRelative(server), elder)).status).toBe(403);
+});
+
+it("lists the card of each of the caller's elders, and of no other", async () => {
+  const { relative, elder } = await createFamily(server);
+  const secondElder = await createElder(server, relative, { name: 'Somchai Wongsa' });
+  await createFamily(server);
+  const responses = await Promise.all([getCard(relative, elder), getCard(relative, secondElder)]);
+
+  const { body } = await server.request(relative).get('/me/emergency-cards');
+
+  expect(body.items).toHaveLength(2);
+  expect(body.items).toEqual(expect.arrayContaining(responses.map(response => response.body)));
 });

@@ -167,6 +167,7 @@ export const OPERATIONS = {
   listReports: [OWNER],
   getWellbeing: [OWNER],
   getEmergencyCard: [OWNER_OR_CARER],
+  listEmergencyCards: [FAMILIES],
   reportIncident: [ASSIGNED_CARER, withNewId({ kind: 'fall' })],
   listIncidents: [['staff', ...OWNER_OR_CARER]],
 

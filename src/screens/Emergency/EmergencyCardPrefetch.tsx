@@ -1,16 +1,14 @@
-import type { ReactElement } from 'react';
-
-import { useGetEmergencyCardQuery } from '../../api/generated';
-import { useSelectedElder } from '../../hooks/useSelectedElder';
+import { useGetEmergencyCardQuery, useListEmergencyCardsQuery } from '../../api/generated';
+import { useBackgroundRead } from '../../hooks/useBackgroundRead';
 
 /** Keeps the elder's emergency card in the stored reads, so that it opens offline. */
 export function EmergencyCardPrefetch({ elderId }: { elderId: string }): null {
-  useGetEmergencyCardQuery({ elderId });
+  useGetEmergencyCardQuery({ elderId }, useBackgroundRead());
   return null;
 }
 
-/** Prefetches the card of each of a family account's elders. */
-export function FamilyEmergencyCardsPrefetch(): ReactElement[] {
-  const { elders } = useSelectedElder();
-  return elders.map(({ id }) => <EmergencyCardPrefetch key={id} elderId={id} />);
+/** Reads all of a family account's cards in one request. The store caches each under its elder. */
+export function FamilyEmergencyCardsPrefetch(): null {
+  useListEmergencyCardsQuery(undefined, useBackgroundRead());
+  return null;
 }

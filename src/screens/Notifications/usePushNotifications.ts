@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { z } from 'zod';
 
 import {
@@ -6,7 +6,7 @@ import {
   useRegisterPushTokenMutation,
   type ScreenName,
 } from '../../api/generated';
-import { useConnection } from '../../hooks/useConnection';
+import { useBackgroundRead } from '../../hooks/useBackgroundRead';
 import { useOpenTarget } from '../../navigation/useOpenTarget';
 import { usePhoneServices } from '../../services';
 
@@ -18,23 +18,33 @@ const tapDataSchema = z.object({
   notificationId: z.string().optional(),
 });
 
-/** Registers this device for pushes, and opens the screen of each tapped notification. */
-export function usePushNotifications(): void {
-  const { notifications, pushToken } = usePhoneServices();
-  const { isOnline } = useConnection();
-  const openTarget = useOpenTarget();
+/** Sends the device's token at launch, and after a reconnect if the server lacks it. */
+function usePushTokenRegistration(): void {
+  const { pushToken } = usePhoneServices();
+  const { skip } = useBackgroundRead();
   const [registerToken] = useRegisterPushTokenMutation();
-  const [markRead] = useMarkNotificationReadMutation();
+  const registeredToken = useRef<string>(null);
 
   useEffect(() => {
-    if (isOnline) {
-      void pushToken.getPushToken().then(token => {
-        if (token) {
-          void registerToken({ body: { token } });
-        }
-      });
+    async function registerNewToken(): Promise<void> {
+      const token = await pushToken.getPushToken();
+      if (token && token !== registeredToken.current) {
+        const { error } = await registerToken({ body: { token } });
+        registeredToken.current = error ? null : token;
+      }
     }
-  }, [isOnline, pushToken, registerToken]);
+    if (!skip) {
+      void registerNewToken();
+    }
+  }, [pushToken, registerToken, skip]);
+}
+
+/** Registers this device for pushes, and opens the screen of each tapped notification. */
+export function usePushNotifications(): void {
+  const { notifications } = usePhoneServices();
+  const openTarget = useOpenTarget();
+  const [markRead] = useMarkNotificationReadMutation();
+  usePushTokenRegistration();
 
   useEffect(
     () =>

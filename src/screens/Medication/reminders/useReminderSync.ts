@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useListDoseRemindersQuery } from '../../../api/generated';
+import { api } from '../../../api/generated';
 import { useToast } from '../../../components';
+import { useBackgroundRead } from '../../../hooks/useBackgroundRead';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useForegroundEffect } from '../../../hooks/useForegroundEffect';
 import { useFormat } from '../../../hooks/useFormat';
@@ -21,7 +22,11 @@ export function useReminderSync(): void {
   const { role } = useCurrentUser();
   const { notifications } = usePhoneServices();
   const clockOffsetMs = useAppSelector(state => state.serverClock.offsetMs);
-  const { currentData } = useListDoseRemindersQuery(undefined, { skip: role === 'carer' });
+  const { skip } = useBackgroundRead();
+  const { listDoseReminders } = api.endpoints;
+  listDoseReminders.useQuerySubscription(undefined, { skip: skip || role === 'carer' });
+  // The stored times are read while the request is skipped too, so reminders are renewed offline.
+  const { currentData } = listDoseReminders.useQueryState();
 
   function reconcileReminders(): void {
     if (!currentData) {
