@@ -5,16 +5,18 @@ import {
   failRequests,
   getThaiDate,
   holdRequests,
+  patchResponses,
   pickDate,
   pickTime,
   setOffline,
+  signIn,
+  TEST_PHONES,
 } from '../support';
 import {
   asElder,
   createJobWithLongNames,
   openAsRelative,
-  patchResponses,
-  pressButton,
+  pressLastButton,
   type SceneTools,
 } from '../support/bookingScenes';
 import { createStateScenes, defineScenes, waitForText } from '../support/scenes';
@@ -44,33 +46,33 @@ async function chooseFullDay(tools: SceneTools, dayCount?: number): Promise<Page
 
 async function chooseAppointment(tools: SceneTools, time: string, dayCount?: number) {
   const page = await openSchedule(tools, 'escort', dayCount);
-  await pressButton(page, tools.t('booking.wizard.schedule.appointmentTime'));
+  await pressLastButton(page, tools.t('booking.wizard.schedule.appointmentTime'));
   await pickTime(page, time);
   return page;
 }
 
 async function openHospitals(tools: SceneTools): Promise<Page> {
   const page = await chooseAppointment(tools, '09:30');
-  await pressButton(page, `${tools.t('booking.facts.hospital')}:`);
+  await pressLastButton(page, `${tools.t('booking.facts.hospital')}:`);
   return waitForText(page, tools.t('codes.province.TH-10'));
 }
 
 async function openDepartments(tools: SceneTools): Promise<Page> {
   const page = await openHospitals(tools);
   await page.getByRole('dialog').getByRole('radio').first().click();
-  await pressButton(page, `${tools.t('booking.facts.department')}:`);
+  await pressLastButton(page, `${tools.t('booking.facts.department')}:`);
   return waitForText(page, tools.t('codes.department.cardiology'));
 }
 
 async function openRequirements(tools: SceneTools): Promise<Page> {
   const page = await chooseFullDay(tools);
-  await pressButton(page, tools.t('common.continue'));
+  await pressLastButton(page, tools.t('common.continue'));
   return waitForText(page, tools.t('booking.wizard.requirements.traits'));
 }
 
 async function openCarers(tools: SceneTools): Promise<Page> {
   const page = await openRequirements(tools);
-  await pressButton(page, tools.t('booking.rematch.showCarers'));
+  await pressLastButton(page, tools.t('booking.rematch.showCarers'));
   return page;
 }
 
@@ -82,7 +84,7 @@ async function openCarerProfile(tools: SceneTools): Promise<Page> {
 
 async function openSummary(tools: SceneTools): Promise<Page> {
   const page = await openCarers(tools);
-  await pressButton(page, tools.t('booking.wizard.carers.continueBestMatch'));
+  await pressLastButton(page, tools.t('booking.wizard.carers.continueBestMatch'));
   return waitForText(page, tools.t('booking.wizard.summary.health'));
 }
 
@@ -91,7 +93,7 @@ async function submitWithRefusal(tools: SceneTools, json: object): Promise<Page>
   await page.route('**/bookings', async route =>
     route.fulfill({ status: 409, json, headers: { 'Access-Control-Allow-Origin': '*' } }),
   );
-  await pressButton(page, tools.t('booking.wizard.summary.submit'));
+  await pressLastButton(page, tools.t('booking.wizard.summary.submit'));
   return page;
 }
 
@@ -108,7 +110,7 @@ defineScenes('booking-wizard', {
   },
   async discard(tools) {
     const page = await chooseFullDay(tools);
-    await pressButton(page, tools.t('common.back'));
+    await pressLastButton(page, tools.t('common.back'));
     return waitForText(page, tools.t('common.unsavedChanges.title'));
   },
 
@@ -119,12 +121,13 @@ defineScenes('booking-wizard', {
   ),
   async 'schedule-too-soon'(tools) {
     const page = await openAsRelative(tools, '/book?service=home_care');
-    await patchResponses(page, /^\/booking-options$/, ({ slots }) => ({
+    const { slots } = await (await signIn(TEST_PHONES.relative)).api.get('/booking-options');
+    await patchResponses(page, /^\/booking-options$/, {
       slots: slots.map(option => ({
         ...option,
         unavailableReason: option.startTime === '08:00' ? 'too_soon' : null,
       })),
-    }));
+    });
     await pickDate(page, await getThaiDate(2), tools.t);
     return waitForText(page, tools.t('booking.wizard.schedule.unavailable.too_soon'));
   },
@@ -160,7 +163,7 @@ defineScenes('booking-wizard', {
     await page.getByRole('checkbox', { name: t('codes.spokenLanguage.malay') }).click();
     await page.getByRole('checkbox', { name: t('codes.spokenLanguage.thai'), exact: true }).click();
     await page.getByRole('checkbox', { name: t('codes.trait.own_vehicle') }).click();
-    await pressButton(page, t('booking.rematch.showCarers'));
+    await pressLastButton(page, t('booking.rematch.showCarers'));
     return waitForText(page, t('booking.wizard.carers.emptyTitle'));
   },
 
@@ -170,8 +173,8 @@ defineScenes('booking-wizard', {
     const { t } = tools;
     const page = await openDepartments(tools);
     await page.getByRole('radio', { name: t('codes.department.cardiology') }).click();
-    await pressButton(page, t('common.continue'));
-    await pressButton(page, t('booking.rematch.showCarers'));
+    await pressLastButton(page, t('common.continue'));
+    await pressLastButton(page, t('booking.rematch.showCarers'));
     await page.getByText(t('booking.wizard.carers.bestMatch'), { exact: true }).click();
     await page.getByRole('dialog').getByRole('button').last().click();
     return waitForText(page, t('booking.wizard.summary.health'));
@@ -184,13 +187,13 @@ defineScenes('booking-wizard', {
   async 'summary-sending'(tools) {
     const page = await openSummary(tools);
     await holdRequests(page, /^\/bookings$/);
-    await pressButton(page, tools.t('booking.wizard.summary.submit'));
+    await pressLastButton(page, tools.t('booking.wizard.summary.submit'));
     return page;
   },
   async 'summary-error'(tools) {
     const page = await openSummary(tools);
     await failRequests(page, /^\/bookings$/);
-    await pressButton(page, tools.t('booking.wizard.summary.submit'));
+    await pressLastButton(page, tools.t('booking.wizard.summary.submit'));
     await page.getByRole('alert').waitFor();
     return page;
   },

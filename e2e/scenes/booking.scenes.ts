@@ -20,8 +20,7 @@ import {
   asElder,
   createJobWithLongNames,
   openAsRelative,
-  patchResponses,
-  pressButton,
+  pressLastButton,
   type SceneTools,
 } from '../support/bookingScenes';
 import { createStateScenes, defineScenes, waitForText } from '../support/scenes';
@@ -39,15 +38,16 @@ async function openBooking(
   return waitForText(page, t('booking.facts.reference'));
 }
 
+/** Shows a state that would otherwise move the clock or change a seeded record. */
 async function openPatchedBooking(
   tools: SceneTools,
   bookingId: string,
   getOverrides: (booking: Booking) => object,
 ): Promise<Page> {
-  const page = await openBooking(tools, bookingId);
-  await patchResponses(page, BOOKING_PATH, getOverrides);
-  await page.reload();
-  return page;
+  const relative = await signIn(TEST_PHONES.relative);
+  const path = `/bookings/${bookingId}`;
+  const overrides = getOverrides(await relative.api.get(path));
+  return tools.openApp(relative, { path, responsePatches: [[BOOKING_PATH, overrides]] });
 }
 
 async function openUpcoming(tools: SceneTools): Promise<Page> {
@@ -63,13 +63,13 @@ async function openPast(tools: SceneTools): Promise<Page> {
 
 async function openChooseAgain(tools: SceneTools): Promise<Page> {
   const page = await openBooking(tools, SEED_BOOKING_IDS.declined);
-  await pressButton(page, tools.t('booking.detail.chooseCarer'));
+  await pressLastButton(page, tools.t('booking.detail.chooseCarer'));
   return waitForText(page, tools.t('booking.wizard.carers.continueBestMatch'));
 }
 
 async function openCancelDialog(tools: SceneTools): Promise<Page> {
   const page = await openBooking(tools, SEED_BOOKING_IDS.confirmed);
-  await pressButton(page, tools.t('booking.cancel.action'));
+  await pressLastButton(page, tools.t('booking.cancel.action'));
   return waitForText(page, tools.t('booking.cancel.final'));
 }
 
@@ -193,12 +193,12 @@ defineScenes('booking', {
   'choose-again': openChooseAgain,
   async 'choose-again-filters'(tools) {
     const page = await openChooseAgain(tools);
-    await pressButton(page, tools.t('booking.wizard.carers.filters'));
+    await pressLastButton(page, tools.t('booking.wizard.carers.filters'));
     return waitForText(page, tools.t('booking.wizard.requirements.traits'));
   },
   async 'book-again'(tools) {
     const page = await openBooking(tools, SEED_BOOKING_IDS.closed);
-    await pressButton(page, tools.t('booking.bookAgain'));
+    await pressLastButton(page, tools.t('booking.bookAgain'));
     await pickDate(page, await getThaiDate(12), tools.t);
     return page;
   },
@@ -207,7 +207,7 @@ defineScenes('booking', {
 
   async reschedule(tools) {
     const page = await openBooking(tools, SEED_BOOKING_IDS.confirmed);
-    await pressButton(page, tools.t('booking.reschedule.action'));
+    await pressLastButton(page, tools.t('booking.reschedule.action'));
     await pickDate(page, await getThaiDate(12), tools.t);
     return page;
   },

@@ -17,7 +17,7 @@ import {
   createJobWithLongNames,
   createRefundCase,
   openAsRelative,
-  pressButton,
+  pressLastButton,
   REFUND_TRANSFER,
 } from '../support/bookingScenes';
 import { createStateScenes, defineScenes, waitForText } from '../support/scenes';
@@ -48,13 +48,13 @@ async function openSeededDeposit(tools) {
 
 async function openSlipSources(tools) {
   const page = await openSeededDeposit(tools);
-  await pressButton(page, tools.t('payment.upload.open'));
+  await pressLastButton(page, tools.t('payment.upload.open'));
   return waitForText(page, tools.t('common.image.gallery'));
 }
 
 async function openCamera(tools) {
   const page = await openSlipSources(tools);
-  await pressButton(page, tools.t('common.image.camera'));
+  await pressLastButton(page, tools.t('common.image.camera'));
   await page
     .getByRole('button', { name: tools.t('common.image.shutter'), disabled: false })
     .waitFor();
@@ -63,13 +63,13 @@ async function openCamera(tools) {
 
 async function takePhoto(tools) {
   const page = await openCamera(tools);
-  await pressButton(page, tools.t('common.image.shutter'));
+  await pressLastButton(page, tools.t('common.image.shutter'));
   return waitForText(page, tools.t('common.image.retake'));
 }
 
 async function openReceipt({ openApp, t }, job) {
   const page = await openPayment(openApp, job, t('payment.paid.depositTitle'));
-  await pressButton(page, t('codes.paymentPart.deposit'));
+  await pressLastButton(page, t('codes.paymentPart.deposit'));
   return waitForText(page, t('payment.receipt.share'));
 }
 
@@ -101,7 +101,7 @@ defineScenes('payment', {
       t,
       openApp: (account, options) => openApp(account, { ...options, storage }),
     });
-    await pressButton(page, t('common.image.camera'));
+    await pressLastButton(page, t('common.image.camera'));
     return waitForText(page, t('common.image.cameraDenied'));
   },
   async 'slip-replace'({ openApp, t }) {
@@ -110,7 +110,7 @@ defineScenes('payment', {
       await createJobUnderReview(),
       t('payment.review.title'),
     );
-    await pressButton(page, t('payment.upload.replace'));
+    await pressLastButton(page, t('payment.upload.replace'));
     return waitForText(page, t('payment.upload.replacesOwnSlip'));
   },
   async 'slip-image'({ openApp, t }) {
@@ -119,7 +119,7 @@ defineScenes('payment', {
       await createJobUnderReview(),
       t('payment.review.title'),
     );
-    await pressButton(page, t('codes.slipStatus.pending'));
+    await pressLastButton(page, t('codes.slipStatus.pending'));
     await page.getByRole('img', { name: t('payment.slips.image') }).waitFor();
     return page;
   },

@@ -171,7 +171,7 @@ export async function fillEscortSteps(
   await page.getByRole('button', { name: /^Appointment time/ }).click();
   await pickTime(page, '09:30');
   await page.getByRole('button', { name: /^Hospital:/ }).click();
-  await page.getByRole('textbox', { name: 'Search in Thai or English' }).fill(hospitalSearch);
+  await page.getByRole('textbox', { name: 'Hospital name' }).fill(hospitalSearch);
   await page.getByRole('radio', { name: hospitalSearch }).first().click();
   await page.getByRole('button', { name: /^Department/ }).click();
   await page.getByRole('radio', { name: 'Cardiology' }).click();

@@ -20,7 +20,7 @@ export interface SceneTools {
 }
 
 /** Presses the button on the top screen or dialog, which is the last in the document. */
-export function pressButton(page: Page, name: string): Promise<void> {
+export function pressLastButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name }).last().click();
 }
 
@@ -34,25 +34,6 @@ export function asElder(scene: (tools: SceneTools) => Promise<Page>) {
     const elder = await signIn(TEST_PHONES.elder);
     return scene({ t, openApp: (_account, options) => openApp(elder, options) });
   };
-}
-
-/**
- * Overrides fields of the server's responses for `pathPattern`. It is for states that would
- * otherwise move the clock or change a seeded record.
- */
-export async function patchResponses(
-  page: Page,
-  pathPattern: RegExp,
-  getOverrides: (body) => object,
-): Promise<void> {
-  await page.route(
-    url => url.origin === process.env.E2E_API_URL && pathPattern.test(url.pathname),
-    async route => {
-      const response = await route.fetch();
-      const body = await response.json();
-      await route.fulfill({ response, json: { ...body, ...getOverrides(body) } });
-    },
-  );
 }
 
 /** Creates an accepted booking whose relative, elder and carer all have long names. */

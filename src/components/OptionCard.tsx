@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, gradients, radii, shadows, spacing, tones, useTheme } from '../theme';
 import { cardStyles } from './Card';
@@ -30,6 +30,9 @@ interface ActionTileProps {
   variant?: keyof typeof TILE_COLORS;
 }
 
+/** Below this window width, a `Grid` cell has no room for an icon beside its description. */
+const MIN_COMPACT_ICON_WINDOW_WIDTH = 375;
+
 const TILE_COLORS = {
   card: { foreground: colors.primary, background: colors.card },
   primary: tones.solid,
@@ -46,9 +49,18 @@ export function OptionCard({
   size = 'regular',
   children,
 }: OptionCardProps): ReactElement {
-  const { hasIconColumn } = useTheme();
+  const { hasIconColumn, isStacked } = useTheme();
+  const { width } = useWindowDimensions();
   const isRadio = isSelected !== undefined;
   const isCompact = size === 'compact';
+  const isIconInTitle = isCompact && !isStacked && width < MIN_COMPACT_ICON_WINDOW_WIDTH;
+  const compactIcon = (
+    <Icon
+      name={isSelected ? 'check-circle' : icon}
+      size={isIconInTitle ? 18 : 22}
+      color={isDisabled ? colors.textDisabled : colors.primary}
+    />
+  );
   const radioIcon = isSelected ? 'check-circle' : 'circle';
 
   return (
@@ -65,19 +77,17 @@ export function OptionCard({
         isDisabled && styles.disabled,
       ]}
     >
-      {isCompact ? (
-        <Icon
-          name={isSelected ? 'check-circle' : icon}
-          size={22}
-          color={isDisabled ? colors.textDisabled : colors.primary}
-        />
-      ) : (
-        hasIconColumn && <IconTile icon={icon} size={48} tone={isSelected ? 'solid' : 'primary'} />
+      {isCompact && !isIconInTitle && compactIcon}
+      {!isCompact && hasIconColumn && (
+        <IconTile icon={icon} size={48} tone={isSelected ? 'solid' : 'primary'} />
       )}
       <View style={styles.text}>
-        <Text weight="semibold" color={isDisabled ? 'secondary' : 'text'}>
-          {title}
-        </Text>
+        <View style={styles.titleRow}>
+          {isIconInTitle && compactIcon}
+          <Text weight="semibold" color={isDisabled ? 'secondary' : 'text'} style={styles.text}>
+            {title}
+          </Text>
+        </View>
         {description ? (
           <Text variant="caption" color="secondary">
             {description}
@@ -131,6 +141,7 @@ const styles = StyleSheet.create({
   compact: { gap: 10, paddingHorizontal: 10, paddingVertical: 6 },
   disabled: { backgroundColor: colors.muted, boxShadow: 'none' },
   text: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   tile: {
     ...shadows.card,
     flexGrow: 1,

@@ -56,7 +56,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const { isStacked } = useTheme();
+  const { isStacked, isShort } = useTheme();
   const { isOnline } = useConnection();
   const refreshControl = useRefreshControl(query?.refetch);
 
@@ -65,8 +65,8 @@ export function Screen({
   const goBack = onBack === null ? undefined : (onBack ?? defaultOnBack);
   const bottomInset = tabBarHeight ?? insets.bottom;
   const contentBottomInset = footer ? 0 : bottomInset;
-  // Large text needs the whole window, so the header then scrolls away with the content.
-  const isHeaderPinned = !isScrollable || !(isStacked || hasWash);
+  // With large text or a short window, the header scrolls away with the content.
+  const isHeaderPinned = !isScrollable || !(isStacked || isShort || hasWash);
 
   const headers = (
     <View style={styles.headers}>

@@ -16,6 +16,8 @@ import type { FontWeight, TextVariant } from './typography';
 const MIN_TWO_COLUMN_WIDTH_EM = 18;
 /** Below this window width, a long word does not fit beside a decorative icon. */
 const MIN_ICON_COLUMN_WIDTH_EM = 14;
+/** Below this window height, pinned headers and footers leave too little room to scroll. */
+const MIN_TALL_HEIGHT_EM = 38;
 
 interface FontStyle {
   fontFamily: string;
@@ -29,6 +31,8 @@ interface Theme {
   isStacked: boolean;
   /** False when text is so large for the window that rows omit their decorative icons. */
   hasIconColumn: boolean;
+  /** True when the window holds so few lines that only the primary action should stay pinned. */
+  isShort: boolean;
   touchTarget: number;
   secondaryTextColor: string;
   heroGradient: readonly [string, string];
@@ -51,18 +55,20 @@ export function ThemeProvider({
   textScale = 1,
   children,
 }: ThemeProviderProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const fontSizes = isElder ? elderFontSizes : standardFontSizes;
   const totalScale = Math.min(textScale * fontScale, MAX_TEXT_SCALE);
   const widthEm = width / (fontSizes.body * totalScale);
   const isStacked = widthEm < MIN_TWO_COLUMN_WIDTH_EM;
   const hasIconColumn = widthEm >= MIN_ICON_COLUMN_WIDTH_EM;
+  const isShort = height / (fontSizes.body * totalScale) < MIN_TALL_HEIGHT_EM;
 
   const theme = useMemo<Theme>(
     () => ({
       isElder,
       isStacked,
       hasIconColumn,
+      isShort,
       touchTarget: isElder ? 56 : 48,
       secondaryTextColor: isElder ? colors.text : colors.textSecondary,
       heroGradient: isElder ? gradients.elderHero : gradients.hero,
@@ -76,7 +82,7 @@ export function ThemeProvider({
         };
       },
     }),
-    [fontSizes, hasIconColumn, isElder, isStacked, textScale],
+    [fontSizes, hasIconColumn, isElder, isShort, isStacked, textScale],
   );
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;

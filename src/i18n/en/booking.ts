@@ -53,16 +53,15 @@ export const booking = {
     cancelledBy: 'Cancelled by {{name}}',
     whatsNext: 'What happens next',
     next: {
-      searching:
-        'Nobody who matches is free yet. We keep looking and will ask the first carer who is.',
+      searching: 'No matching carer is free yet. We’ll keep looking and ask the first one we find.',
       offeredChosen: 'We’ve asked {{name}}, and will tell you as soon as there is a reply.',
       offered_one: 'We’ve asked {{count}} carer, and will tell you as soon as there is a reply.',
       offered_other: 'We’ve asked {{count}} carers. The first to accept gets the visit.',
       choose: 'Choose another carer, or let us find the best match.',
-      nextOffer: 'With no reply by {{time}}, we also ask the next best carer.',
+      nextOffer: 'If there’s no reply by {{time}}, we’ll also ask the next best carer.',
       deposit: 'Once a carer accepts, you pay the {{amount}} deposit.',
       depositKept: 'Your deposit carries over to the next carer.',
-      cancels: 'If nobody accepts by {{time}}, we cancel the booking and tell you.',
+      cancels: 'If nobody accepts by {{time}}, we’ll cancel the booking and tell you.',
     },
     declined: '{{name}} can’t take this visit',
     returned: {
@@ -123,6 +122,7 @@ export const booking = {
   },
   timeline: {
     label: 'Progress of the visit',
+    current: 'Current step',
     notYet: 'Not yet',
     notNeeded: '{{step}}: not needed',
     topics: {
@@ -177,7 +177,14 @@ export const booking = {
     title: 'Review',
     question: 'How was the visit with {{name}}?',
     stars: 'Your rating',
-    starLabels: 'Tap a star,Poor,Could be better,Good,Very good,Excellent',
+    starLabels: {
+      none: 'Tap a star',
+      poor: 'Poor',
+      fair: 'Could be better',
+      good: 'Good',
+      veryGood: 'Very good',
+      excellent: 'Excellent',
+    },
     tags: 'What stood out?',
     text: 'Tell other families more',
     textHint: 'Others can read this, so leave out health details.',
@@ -190,6 +197,7 @@ export const booking = {
   carer: {
     title: 'Carer profile',
     verified: 'Identity verified',
+    averageRating: 'Rated {{rating}} out of 5. Reviews: {{reviewCount}}',
     years_one: '{{count}} year',
     years_other: '{{count}} years',
     distance: '{{distance}} km',

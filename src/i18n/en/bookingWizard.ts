@@ -4,18 +4,18 @@ export const bookingWizard = {
   noElderMessage: 'Add their profile once, then book in a minute.',
   addElder: 'Add an elder',
   service: {
-    title: 'What help do you need?',
+    title: 'What do you need?',
     elder: 'Who is it for?',
-    home_care: 'A carer comes to the home for a morning, an afternoon, an evening or a full day.',
-    escort: 'A carer goes along to the appointment, from pick-up to drop-off at home.',
+    home_care: 'A carer visits for a morning, afternoon, evening or full day.',
+    escort: 'A carer goes along to the appointment and back.',
     verified: 'Every carer is screened and identity-checked.',
     live: 'You can follow each step of the visit live.',
     payLater: 'You pay nothing until a carer accepts.',
   },
   schedule: {
     title: {
-      home_care: 'When do you need care?',
-      escort: 'When is the appointment?',
+      home_care: 'Which day and time?',
+      escort: 'The appointment',
     },
     slot: 'Time of day',
     appointmentTime: 'Appointment time',
@@ -32,9 +32,9 @@ export const bookingWizard = {
     departmentRequired: 'Choose the department',
   },
   hospital: {
-    search: 'Search in Thai or English',
+    search: 'Hospital name',
     emptyTitle: 'No hospital found',
-    emptyMessage: 'Try part of the name, or its Thai spelling.',
+    emptyMessage: 'Try part of the name, in Thai or English.',
   },
   requirements: {
     title: 'Who would suit best?',

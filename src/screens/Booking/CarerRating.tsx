@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { CarerProfile } from '../../api/generated';
 import { AverageRating, Pill } from '../../components';
@@ -15,9 +16,18 @@ export function CarerRating({ carer, hasCount = true }: CarerRatingProps): React
   return carer.ratingCount === 0 ? (
     <Pill tone="teal" label={t('booking.newCarer')} />
   ) : (
-    <AverageRating
-      rating={carer.ratingAverage}
-      reviewCount={hasCount ? carer.ratingCount : undefined}
-    />
+    <View
+      accessible
+      role="img"
+      aria-label={t('booking.carer.averageRating', {
+        rating: carer.ratingAverage.toFixed(1),
+        reviewCount: carer.ratingCount,
+      })}
+    >
+      <AverageRating
+        rating={carer.ratingAverage}
+        reviewCount={hasCount ? carer.ratingCount : undefined}
+      />
+    </View>
   );
 }

@@ -35,13 +35,19 @@ function TimelineRow({
       ? t('booking.timeline.notNeeded', { step: t(`booking.timeline.topics.${step}`) })
       : t(`codes.step.${step}`);
   const time = at && formatTime(at);
+  const spokenParts = [
+    label,
+    time ?? t('booking.timeline.notYet'),
+    state === 'current' && t('booking.timeline.current'),
+    note,
+  ];
   const inactiveColor = state === 'done' ? 'text' : 'secondary';
 
   return (
     <View
       accessible
       role="listitem"
-      aria-label={[label, time ?? t('booking.timeline.notYet'), note].filter(Boolean).join(', ')}
+      aria-label={spokenParts.filter(Boolean).join(', ')}
       style={styles.row}
     >
       <View style={styles.rail}>

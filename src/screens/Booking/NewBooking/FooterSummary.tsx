@@ -9,10 +9,10 @@ interface FooterSummaryProps {
   price: string;
 }
 
-/** The choice so far and its price. Large text leaves the footer no room for it. */
+/** The choice so far and its price. Large text or a short window leaves the footer no room for it. */
 export function FooterSummary({ label, price }: FooterSummaryProps): ReactElement | null {
-  const { isStacked } = useTheme();
-  return isStacked ? null : (
+  const { isStacked, isShort } = useTheme();
+  return isStacked || isShort ? null : (
     <Row>
       <Text variant="caption" color="secondary" style={styles.label}>
         {label}

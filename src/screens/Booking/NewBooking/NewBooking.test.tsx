@@ -86,7 +86,7 @@ describe('choosing a time', () => {
     await renderScreen('NewBooking', { params: { service: 'escort' } });
     await press('Hospital: Choose');
 
-    fireEvent.changeText(screen.getByLabelText('Search in Thai or English'), ' เลิดสิน ');
+    fireEvent.changeText(screen.getByLabelText('Hospital name'), ' เลิดสิน ');
 
     await waitFor(() =>
       expect(fakeApi.listRequests('GET /hospitals').at(-1)?.query).toEqual({

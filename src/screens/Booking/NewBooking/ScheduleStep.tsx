@@ -10,6 +10,7 @@ import { Button, QueryView, Screen, SelectField, Skeleton } from '../../../compo
 import { useCodeOptions } from '../../../hooks/useCodeOptions';
 import { useFormat } from '../../../hooks/useFormat';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
+import { useTheme } from '../../../theme';
 import { formatBaht } from '../../../utils/text';
 import { RefusalNotice } from '../RefusalNotice';
 import { ScheduleFields } from '../ScheduleFields';
@@ -43,6 +44,7 @@ function findMissingField(
 
 export function ScheduleStep({ navigation }: StepProps<'Schedule'>): ReactElement {
   const { t } = useTranslation();
+  const { isShort } = useTheme();
   const { formatTime } = useFormat();
   const { formatSchedule } = useBookingText();
   const { elder, draft, updateDraft } = useWizard();
@@ -80,17 +82,19 @@ export function ScheduleStep({ navigation }: StepProps<'Schedule'>): ReactElemen
           })}
         />
       )}
-      <Button
-        label={t('common.continue')}
-        isLoading={!missingField && !quote && !refusal}
-        isDisabled={Boolean(refusal)}
-        disabledReason={
-          missingField && !refusal
-            ? t(`booking.wizard.schedule.${missingField}Required`)
-            : undefined
-        }
-        onPress={() => navigation.navigate('Requirements')}
-      />
+      {!(refusal && isShort) && (
+        <Button
+          label={t('common.continue')}
+          isLoading={!missingField && !quote && !refusal}
+          isDisabled={Boolean(refusal)}
+          disabledReason={
+            missingField && !refusal
+              ? t(`booking.wizard.schedule.${missingField}Required`)
+              : undefined
+          }
+          onPress={() => navigation.navigate('Requirements')}
+        />
+      )}
     </>
   );
 

@@ -27,8 +27,8 @@ export function ServiceStep({ navigation }: StepProps<'Service'>): ReactElement 
   const { elders } = useSelectedElder();
   const { currentData: options } = useGetBookingOptionsQuery({});
   const serviceOptions = useCodeOptions('service');
-  const stepHeader = useStepHeader('Service', elder.name);
   const elderNames = elders.map(({ name }) => name);
+  const stepHeader = useStepHeader('Service', getShortName(elder.name, elderNames));
 
   return (
     <Screen

@@ -103,7 +103,11 @@ export function SummaryStep({ route, navigation }: StepProps<'Summary'>): ReactE
 
   return (
     <Screen {...stepHeader} title={t('booking.wizard.summary.title')} footer={footer}>
-      {job && quote ? <SummaryContent job={job} quote={quote} carer={carer} /> : <Skeleton />}
+      {job && quote ? (
+        <SummaryContent job={job} quote={quote} carer={carer} />
+      ) : (
+        !error && <Skeleton />
+      )}
       {changedPrice && (
         <ConfirmDialog
           isVisible

@@ -26,6 +26,9 @@ import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { spacing } from '../../../theme';
 import { useBookingText } from '../useBookingText';
 
+/** Indexed by the number of stars. */
+const STAR_LABEL_KEYS = ['none', 'poor', 'fair', 'good', 'veryGood', 'excellent'] as const;
+
 interface ReviewValues {
   stars: number;
   tags: ReviewTag[];
@@ -94,7 +97,7 @@ export function ReviewForm({ booking, carer, onDone }: ReviewFormProps): ReactEl
           onChange={value => form.setValue('stars', value, { shouldDirty: true })}
         />
         <Text weight="medium" color={stars === 0 ? 'secondary' : 'primary'} align="center">
-          {t('booking.review.starLabels').split(',')[stars]}
+          {t(`booking.review.starLabels.${STAR_LABEL_KEYS[stars] ?? 'none'}`)}
         </Text>
       </Card>
       <Controller
