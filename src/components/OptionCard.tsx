@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, gradients, radii, shadows, spacing, tones, useTheme } from '../theme';
 import { cardStyles } from './Card';
@@ -30,9 +30,6 @@ interface ActionTileProps {
   variant?: keyof typeof TILE_COLORS;
 }
 
-/** Below this window width, a `Grid` cell has no room for an icon beside its description. */
-const MIN_COMPACT_ICON_WINDOW_WIDTH = 375;
-
 const TILE_COLORS = {
   card: { foreground: colors.primary, background: colors.card },
   primary: tones.solid,
@@ -49,11 +46,11 @@ export function OptionCard({
   size = 'regular',
   children,
 }: OptionCardProps): ReactElement {
-  const { hasIconColumn, isStacked } = useTheme();
-  const { width } = useWindowDimensions();
+  const { hasIconColumn, isNarrow, isStacked } = useTheme();
   const isRadio = isSelected !== undefined;
   const isCompact = size === 'compact';
-  const isIconInTitle = isCompact && !isStacked && width < MIN_COMPACT_ICON_WINDOW_WIDTH;
+  // A narrow `Grid` cell has no room for an icon beside the description.
+  const isIconInTitle = isCompact && isNarrow && !isStacked;
   const compactIcon = (
     <Icon
       name={isSelected ? 'check-circle' : icon}

@@ -18,6 +18,8 @@ const MIN_TWO_COLUMN_WIDTH_EM = 18;
 const MIN_ICON_COLUMN_WIDTH_EM = 14;
 /** Below this window height, pinned headers and footers leave too little room to scroll. */
 const MIN_TALL_HEIGHT_EM = 38;
+/** Below this window width, a trailing status does not fit beside a row's text. */
+const MIN_TRAILING_COLUMN_WIDTH_EM = 22;
 
 interface FontStyle {
   fontFamily: string;
@@ -33,6 +35,8 @@ interface Theme {
   hasIconColumn: boolean;
   /** True when the window holds so few lines that only the primary action should stay pinned. */
   isShort: boolean;
+  /** True when a row has no room for a trailing status beside its text. */
+  isNarrow: boolean;
   touchTarget: number;
   secondaryTextColor: string;
   heroGradient: readonly [string, string];
@@ -61,6 +65,7 @@ export function ThemeProvider({
   const widthEm = width / (fontSizes.body * totalScale);
   const isStacked = widthEm < MIN_TWO_COLUMN_WIDTH_EM;
   const hasIconColumn = widthEm >= MIN_ICON_COLUMN_WIDTH_EM;
+  const isNarrow = widthEm < MIN_TRAILING_COLUMN_WIDTH_EM;
   const isShort = height / (fontSizes.body * totalScale) < MIN_TALL_HEIGHT_EM;
 
   const theme = useMemo<Theme>(
@@ -69,6 +74,7 @@ export function ThemeProvider({
       isStacked,
       hasIconColumn,
       isShort,
+      isNarrow,
       touchTarget: isElder ? 56 : 48,
       secondaryTextColor: isElder ? colors.text : colors.textSecondary,
       heroGradient: isElder ? gradients.elderHero : gradients.hero,
@@ -82,7 +88,7 @@ export function ThemeProvider({
         };
       },
     }),
-    [fontSizes, hasIconColumn, isElder, isShort, isStacked, textScale],
+    [fontSizes, hasIconColumn, isElder, isNarrow, isShort, isStacked, textScale],
   );
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;

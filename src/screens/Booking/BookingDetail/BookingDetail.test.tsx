@@ -46,7 +46,7 @@ beforeEach(() => {
 
 describe('the state of a booking', () => {
   it.each<[string, Booking, RegExp]>([
-    ['has no candidate', createUnmatchedBooking({ state: 'searching' }), /We keep looking/],
+    ['has no candidate', createUnmatchedBooking({ state: 'searching' }), /We’ll keep looking/],
     ['is offered', createUnmatchedBooking({ openOfferCount: 3 }), /We’ve asked 3 carers/],
     ['is delayed', createUnmatchedBooking({ isDelayed: true }), /longer than usual/],
     [
