@@ -1,17 +1,18 @@
-import { sql } from 'drizzle-orm';
+import { gt, sql } from 'drizzle-orm';
 import { recordAuditEntry } from '../../audit/audit.service.js';
 import type { Context } from '../../context.js';
 import type { Queryable } from '../../database/connection.js';
 import { ApiError } from '../../http/api-error.js';
 import { lockHospitals } from '../hospitals.service.js';
-import { hospitals } from '../hospitals.tables.js';
+import { hospitals, type HospitalRow } from '../hospitals.tables.js';
 import type { ImportEncoding, ImportProblem, ImportReport } from './import.schemas.js';
-import { parseRow } from './parse-row.js';
+import { parseRow, type HospitalLine } from './parse-row.js';
 import { planImport, type ImportPlan } from './plan-import.js';
-import { readTable, type Table } from './read-table.js';
+import { readTable } from './read-table.js';
+import { iterateInTimeSlices } from './time-slices.js';
 
 const MAX_REPORTED_COUNT = 100;
-const WRITE_BATCH_SIZE = 1000;
+const BATCH_SIZE = 1000;
 
 const PROBLEM_DESCRIPTIONS: Record<ImportProblem['code'], string> = {
   extra_cells: 'more cells than the header; quote a value that contains the separator',
@@ -34,11 +35,38 @@ interface ImportRequest {
   actorId: string | null;
 }
 
-async function planTable(database: Queryable, table: Table): Promise<ImportPlan> {
-  const results = table.rows.map(row => parseRow(row, table.columnFields));
-  const lines = results.filter(result => 'hospital' in result);
-  const { changes, problems } = planImport(await database.select().from(hospitals), lines);
-  const rowProblems = results.filter(result => 'code' in result);
+type ParsedRow = HospitalLine | ImportProblem;
+
+async function parseFile(file: Buffer, encoding: ImportEncoding): Promise<ParsedRow[]> {
+  const table = await readTable(file, encoding);
+  const rows: ParsedRow[] = [];
+  for await (const row of iterateInTimeSlices(table.rows)) {
+    rows.push(parseRow(row, table.columnFields));
+  }
+  return rows;
+}
+
+/** Reads in batches, because mapping one large result would block the event loop. */
+async function listStoredHospitals(database: Queryable): Promise<HospitalRow[]> {
+  const storedHospitals: HospitalRow[] = [];
+  let batch: HospitalRow[];
+  do {
+    const lastHospital = storedHospitals.at(-1);
+    batch = await database
+      .select()
+      .from(hospitals)
+      .where(lastHospital && gt(hospitals.id, lastHospital.id))
+      .orderBy(hospitals.id)
+      .limit(BATCH_SIZE);
+    storedHospitals.push(...batch);
+  } while (batch.length === BATCH_SIZE);
+  return storedHospitals;
+}
+
+async function planRows(database: Queryable, rows: ParsedRow[]): Promise<ImportPlan> {
+  const lines = rows.filter(row => 'hospital' in row);
+  const { changes, problems } = await planImport(await listStoredHospitals(database), lines);
+  const rowProblems = rows.filter(row => 'code' in row);
   return {
     // Updates come first: they overwrite data, so the preview must show them.
     changes: changes.sort((a, b) => Number(!a.before) - Number(!b.before) || a.line - b.line),
@@ -46,12 +74,12 @@ async function planTable(database: Queryable, table: Table): Promise<ImportPlan>
   };
 }
 
-function buildReport(table: Table, { changes, problems }: ImportPlan): ImportReport {
+function buildReport(rowCount: number, { changes, problems }: ImportPlan): ImportReport {
   const updatedCount = changes.filter(change => change.before).length;
   return {
     createdCount: changes.length - updatedCount,
     updatedCount,
-    unchangedCount: table.rows.length - changes.length - problems.length,
+    unchangedCount: rowCount - changes.length - problems.length,
     problemCount: problems.length,
     changes: changes.slice(0, MAX_REPORTED_COUNT),
     problems: problems.slice(0, MAX_REPORTED_COUNT),
@@ -70,22 +98,18 @@ function createInvalidRowsError({ problemCount, problems }: ImportReport): ApiEr
 }
 
 async function writeChanges(transaction: Queryable, changes: ImportPlan['changes']): Promise<void> {
-  for (let offset = 0; offset < changes.length; offset += WRITE_BATCH_SIZE) {
-    const batch = changes.slice(offset, offset + WRITE_BATCH_SIZE);
-    await transaction
-      .insert(hospitals)
-      .values(batch.map(({ id, after }) => ({ id, ...after })))
-      .onConflictDoUpdate({
-        target: hospitals.id,
-        set: {
-          code: sql`excluded.code`,
-          nameTh: sql`excluded.name_th`,
-          nameEn: sql`excluded.name_en`,
-          province: sql`excluded.province`,
-          lat: sql`excluded.lat`,
-          lng: sql`excluded.lng`,
-        },
-      });
+  for (let offset = 0; offset < changes.length; offset += BATCH_SIZE) {
+    const batch = changes
+      .slice(offset, offset + BATCH_SIZE)
+      .map(({ id, after }) => ({ id, ...after }));
+    await transaction.execute(sql`
+      INSERT INTO ${hospitals} (id, code, name_th, name_en, province, lat, lng)
+      SELECT * FROM json_to_recordset(${JSON.stringify(batch)})
+        AS batch(id uuid, code text, "nameTh" text, "nameEn" text, province text, lat float8, lng float8)
+      ON CONFLICT (id) DO UPDATE SET
+        code = excluded.code, name_th = excluded.name_th, name_en = excluded.name_en,
+        province = excluded.province, lat = excluded.lat, lng = excluded.lng,
+        version = hospitals.version + 1`);
   }
 }
 
@@ -94,8 +118,8 @@ export async function previewHospitalImport(
   file: Buffer,
   encoding: ImportEncoding,
 ): Promise<ImportReport> {
-  const table = readTable(file, encoding);
-  return buildReport(table, await planTable(database, table));
+  const rows = await parseFile(file, encoding);
+  return buildReport(rows.length, await planRows(database, rows));
 }
 
 /** Applies every row in one transaction, or throws and applies none. */
@@ -103,11 +127,11 @@ export async function importHospitals(
   { database, clock }: Pick<Context, 'database' | 'clock'>,
   { file, encoding, actorId }: ImportRequest,
 ): Promise<ImportReport> {
-  const table = readTable(file, encoding);
+  const rows = await parseFile(file, encoding);
   return database.transaction(async transaction => {
     await lockHospitals(transaction);
-    const plan = await planTable(transaction, table);
-    const report = buildReport(table, plan);
+    const plan = await planRows(transaction, rows);
+    const report = buildReport(rows.length, plan);
     if (report.problemCount > 0) throw createInvalidRowsError(report);
 
     await writeChanges(transaction, plan.changes);

@@ -1,8 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createHospital, createStaff } from '../../../testing/factories.js';
 import { useTestServer } from '../../../testing/test-server.js';
 import { hospitals } from '../hospitals.tables.js';
 import { MAX_IMPORT_BYTES } from './import.schemas.js';
+import { readTable } from './read-table.js';
 
 const server = useTestServer();
 
@@ -166,6 +167,14 @@ describe('matching', () => {
     expect(await listHospitals()).toMatchObject([{ id, ...LAMPANG }]);
   });
 
+  it('increments the version of a hospital that it changes', async () => {
+    await createHospital(server, { ...LAMPANG, nameEn: 'Old name' });
+
+    await importFile(CLEAN_FILE);
+
+    expect(await listHospitals()).toMatchObject([{ version: 2 }]);
+  });
+
   it('gives the code to a hospital with the same name and province', async () => {
     const { id } = await createHospital(server, { nameTh: 'รพ. ลำปาง', province: 'TH-52' });
 
@@ -196,5 +205,29 @@ describe('matching', () => {
     await Promise.all([importFile(content), importFile(content)]);
 
     expect(await listHospitals()).toHaveLength(1);
+  });
+});
+
+describe('large files', () => {
+  function buildFile(rowCount) {
+    const rows = Array.from({ length: rowCount }, (_, index) => `H${index},รพ. ${index},,TH-52,,`);
+    return Buffer.from([HEADER, ...rows].join('\n'));
+  }
+
+  it('yields to the event loop while it parses', async () => {
+    const callback = vi.fn();
+    setImmediate(callback);
+
+    await readTable(buildFile(20_000), 'utf-8');
+
+    expect(callback).toHaveBeenCalled();
+  });
+
+  it('matches stored hospitals beyond the first batch', async () => {
+    await importFile(buildFile(2500));
+
+    const response = await previewFile(buildFile(2501));
+
+    expect(response.body).toMatchObject({ createdCount: 1, unchangedCount: 2500 });
   });
 });

@@ -8,6 +8,7 @@ import {
   type ImportProblem,
 } from './import.schemas.js';
 import type { HospitalLine } from './parse-row.js';
+import { iterateInTimeSlices } from './time-slices.js';
 
 export interface ImportPlan {
   changes: (ImportChange & { id: string })[];
@@ -22,30 +23,36 @@ interface Entry {
   line?: number;
 }
 
+function addToGroup(groups: Map<string, Set<Entry>>, key: string, entry: Entry): void {
+  groups.set(key, (groups.get(key) ?? new Set<Entry>()).add(entry));
+}
+
 class HospitalIndex {
   private readonly entriesByCode = new Map<string, Entry>();
   private readonly entriesByName = new Map<string, Set<Entry>>();
+  private readonly uncodedEntriesByName = new Map<string, Set<Entry>>();
 
   add(entry: Entry): void {
+    const { code } = entry.hospital;
     const nameKey = getHospitalNameKey(entry.hospital);
-    this.entriesByName.set(
-      nameKey,
-      (this.entriesByName.get(nameKey) ?? new Set<Entry>()).add(entry),
-    );
-    if (entry.hospital.code) this.entriesByCode.set(entry.hospital.code, entry);
+    addToGroup(this.entriesByName, nameKey, entry);
+    if (code) this.entriesByCode.set(code, entry);
+    else addToGroup(this.uncodedEntriesByName, nameKey, entry);
   }
 
   replace(entry: Entry, replacement: Entry): void {
-    this.entriesByName.get(getHospitalNameKey(entry.hospital))?.delete(entry);
+    const nameKey = getHospitalNameKey(entry.hospital);
+    this.entriesByName.get(nameKey)?.delete(entry);
+    this.uncodedEntriesByName.get(nameKey)?.delete(entry);
     this.add(replacement);
   }
 
   /** Matches by code, otherwise by Thai name and province. Different codes never match. */
-  listMatches(hospital: ImportedHospital): Entry[] {
+  listMatches(hospital: ImportedHospital): Iterable<Entry> {
     const codeMatch = hospital.code && this.entriesByCode.get(hospital.code);
     if (codeMatch) return [codeMatch];
-    const nameMatches = [...(this.entriesByName.get(getHospitalNameKey(hospital)) ?? [])];
-    return nameMatches.filter(entry => !(entry.hospital.code && hospital.code));
+    const candidates = hospital.code ? this.uncodedEntriesByName : this.entriesByName;
+    return candidates.get(getHospitalNameKey(hospital)) ?? [];
   }
 }
 
@@ -66,18 +73,20 @@ function listChangedFields(before: ImportedHospital, after: ImportedHospital): I
 }
 
 /** Decides which hospital each line creates or updates. */
-export function planImport(
+export async function planImport(
   storedHospitals: (ImportedHospital & { id: string })[],
   lines: HospitalLine[],
-): ImportPlan {
+): Promise<ImportPlan> {
   const index = new HospitalIndex();
-  for (const hospital of storedHospitals) index.add({ id: hospital.id, hospital });
+  for await (const hospital of iterateInTimeSlices(storedHospitals)) {
+    index.add({ id: hospital.id, hospital });
+  }
   const plan: ImportPlan = { changes: [], problems: [] };
 
   // Coded lines can rename a hospital, so they precede the lines that match by name.
   const codedLines = lines.filter(({ hospital }) => hospital.code);
   const uncodedLines = lines.filter(({ hospital }) => !hospital.code);
-  for (const { line, hospital } of [...codedLines, ...uncodedLines]) {
+  for await (const { line, hospital } of iterateInTimeSlices([...codedLines, ...uncodedLines])) {
     const [match, secondMatch] = index.listMatches(hospital);
     if (secondMatch) {
       plan.problems.push({ line, code: 'match_ambiguous', value: hospital.nameTh });

@@ -1,13 +1,18 @@
-import { CsvError, parse } from 'csv-parse/sync';
+import { pipeline } from 'node:stream/promises';
+import { CsvError, parse as createParser } from 'csv-parse';
+import { parse } from 'csv-parse/sync';
 import { ApiError } from '../../http/api-error.js';
 import { findColumnField } from './columns.js';
 import type { ImportEncoding, ImportField } from './import.schemas.js';
+import { iterateInTimeSlices } from './time-slices.js';
 
 const DELIMITERS = [',', ';', '\t'];
 const MAX_TITLE_LINE_COUNT = 50;
 const MAX_LINE_LENGTH = 20_000;
 const MAX_LINE_COUNT = 100_000;
 const ZIP_SIGNATURE = 'PK\x03\x04';
+const LINE_BREAK = /\r\n|\r|\n/;
+const LAST_VALUE_CHARACTER = /[^\s,;][\s,;]*$/;
 const EMPTY_CELL = /^(null|n\/a|#n\/a|\\N|-)?$/i;
 
 export interface TableRow {
@@ -46,8 +51,8 @@ function decodeFile(file: Buffer, encoding: ImportEncoding): string {
 
 /** Drops the empty rows that a spreadsheet can write below the data, up to its last row. */
 function splitLines(text: string): string[] {
-  const lines = text.split(/\r\n|\r|\n/);
-  const lineCount = lines.findLastIndex(line => /[^\s,;]/.test(line)) + 1;
+  const dataLength = text.search(LAST_VALUE_CHARACTER) + 1;
+  const lineCount = text.slice(0, dataLength).split(LINE_BREAK, MAX_LINE_COUNT + 1).length;
   if (lineCount > MAX_LINE_COUNT) {
     throw new ApiError(
       'import_too_many_lines',
@@ -57,6 +62,7 @@ function splitLines(text: string): string[] {
       },
     );
   }
+  const lines = text.split(LINE_BREAK, lineCount);
   const line = lines.findIndex(text => text.length > MAX_LINE_LENGTH) + 1;
   if (line > 0) {
     throw new ApiError(
@@ -67,7 +73,7 @@ function splitLines(text: string): string[] {
       },
     );
   }
-  return lines.slice(0, lineCount);
+  return lines;
 }
 
 function cleanCell(cell: string): string {
@@ -78,22 +84,26 @@ function cleanCell(cell: string): string {
   return EMPTY_CELL.test(text) ? '' : text.normalize();
 }
 
-/** Parses `text`, which follows `lineOffset` lines of the file, and omits empty rows. */
-function parseRows(text: string, delimiter: string, lineOffset: number): TableRow[] {
+/** Parses the lines below `header`, and omits empty rows and repeats of the header. */
+async function parseRows(fileLines: string[], header: Header): Promise<TableRow[]> {
   const rows: TableRow[] = [];
+  const headerText = header.cells.join();
+  const lineOffset = header.lineIndex + 1;
   let line = lineOffset + 1;
+  const parser = createParser({
+    delimiter: header.delimiter,
+    trim: true,
+    relax_column_count: true,
+    on_record(record, { lines }) {
+      const cells = record.map(cleanCell);
+      if (cells.some(Boolean) && cells.join() !== headerText) rows.push({ line, cells });
+      line = lineOffset + lines + 1;
+      return null;
+    },
+  });
+  const chunks = fileLines.slice(lineOffset).map(text => `${text}\n`);
   try {
-    parse(text, {
-      delimiter,
-      trim: true,
-      relax_column_count: true,
-      on_record(record, { lines }) {
-        const cells = record.map(cleanCell);
-        if (cells.some(Boolean)) rows.push({ line, cells });
-        line = lineOffset + lines + 1;
-        return null;
-      },
-    });
+    await pipeline(iterateInTimeSlices(chunks), parser);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new ApiError('import_quote_invalid', `Line ${line} has an unmatched quotation mark`, {
@@ -104,8 +114,9 @@ function parseRows(text: string, delimiter: string, lineOffset: number): TableRo
 }
 
 /** The header is the first line that has a name column and a province column. */
-function findHeader(lines: string[]): Header {
-  for (const [lineIndex, line] of lines.slice(0, MAX_TITLE_LINE_COUNT).entries()) {
+async function findHeader(lines: string[]): Promise<Header> {
+  const candidates = lines.slice(0, MAX_TITLE_LINE_COUNT).entries();
+  for await (const [lineIndex, line] of iterateInTimeSlices(candidates)) {
     for (const delimiter of DELIMITERS) {
       const [record = []] = parse(line, {
         delimiter,
@@ -144,16 +155,12 @@ function assertColumnsAreDistinct(headers: string[]): void {
 }
 
 /** Reads the data rows of a CSV file. Throws an `ApiError` if the file as a whole is unreadable. */
-export function readTable(file: Buffer, encoding: ImportEncoding): Table {
+export async function readTable(file: Buffer, encoding: ImportEncoding): Promise<Table> {
   const lines = splitLines(decodeFile(file, encoding));
-  const header = findHeader(lines);
+  const header = await findHeader(lines);
   assertColumnsAreDistinct(header.cells);
 
-  const lineOffset = header.lineIndex + 1;
-  const headerText = header.cells.join();
-  const rows = parseRows(lines.slice(lineOffset).join('\n'), header.delimiter, lineOffset).filter(
-    row => row.cells.join() !== headerText,
-  );
+  const rows = await parseRows(lines, header);
   if (rows.length === 0)
     throw new ApiError('import_file_empty', 'The file has no rows below its header');
   return { columnFields: header.cells.map(findColumnField), rows };
