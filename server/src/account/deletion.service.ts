@@ -74,11 +74,11 @@ async function eraseElder(
   elderId: string,
 ): Promise<void> {
   const { database, cipher, clock } = transaction;
+  await eraseSubject(transaction, ELDER_DATA_RULES, elderId);
   for (const userId of await listFamilyUserIds(transaction, elderId)) {
     await deleteLink(transaction, elderId, userId);
   }
   await endConsents(transaction, user.id, elderId);
-  await eraseSubject(transaction, ELDER_DATA_RULES, elderId);
   await database
     .update(elders)
     .set({ address: cipher.encrypt(''), deletedAt: clock.now() })

@@ -27,6 +27,14 @@ function matchElderSlips(elderId: string): SQL {
 
 /** Every table that holds data about an elder. */
 export const ELDER_DATA_RULES = [
+  // The missed-dose task locks the cursor, then writes notifications that refer to the elder.
+  // Deleting the cursor first waits for that task, so neither deadlocks and no alert remains.
+  defineDataRule({
+    table: doseAlertCursors,
+    getCondition: matchColumn(doseAlertCursors.elderId),
+    exportedColumns: [],
+    erasure: 'delete',
+  }),
   defineDataRule({
     table: elders,
     getCondition: matchColumn(elders.id),
@@ -83,12 +91,6 @@ export const ELDER_DATA_RULES = [
   defineDataRule({
     table: notifications,
     getCondition: matchColumn(notifications.elderId),
-    exportedColumns: [],
-    erasure: 'delete',
-  }),
-  defineDataRule({
-    table: doseAlertCursors,
-    getCondition: matchColumn(doseAlertCursors.elderId),
     exportedColumns: [],
     erasure: 'delete',
   }),

@@ -15,6 +15,7 @@ import {
   requestLinkCode,
 } from '../../testing/family-factories.js';
 import { postMedication } from '../../testing/medication-factories.js';
+import { countWaitingLocks } from '../../testing/locks.js';
 import { useTestServer } from '../../testing/test-server.js';
 import { runTransaction } from '../database/transaction.js';
 import { lockElder } from '../elders/elders.service.js';
@@ -26,13 +27,6 @@ const server = useTestServer();
 const getFamily = (user, elder) => server.request(user).get(`/elders/${elder.id}/links`);
 const unlink = (user, elder, member = user) =>
   server.request(user).delete(`/elders/${elder.id}/links/${member.id}`);
-
-async function countWaitingLocks() {
-  const { rowCount } = await server.database.$client.query(
-    `SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`,
-  );
-  return rowCount;
-}
 
 describe('the family list', () => {
   it('offers the owner both codes and the removal of any relative', async () => {
@@ -146,7 +140,7 @@ describe('unlinking', () => {
     const { cancellation } = await runTransaction(server.context, async transaction => {
       await leaveFamily(transaction, await lockElder(transaction, family.elder.id), brother.id);
       const cancellation = Promise.resolve(cancelBooking(server, { relative: brother, booking }));
-      await expect.poll(countWaitingLocks).toBe(1);
+      await expect.poll(() => countWaitingLocks(server)).toBe(1);
       return { cancellation };
     });
 
