@@ -4,4 +4,5 @@ export const carerErrors = {
   carer_checks_incomplete: 409,
   carer_license_expired: 409,
   carer_status_changed: 409,
+  carer_edit_conflict: 409,
 } as const;

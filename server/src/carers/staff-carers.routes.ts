@@ -6,6 +6,7 @@ import { idSchema } from '../http/schemas.js';
 import { getStaffCarer, searchCarers } from './staff-carers.queries.js';
 import {
   carerChecksSchema,
+  carerEditSchema,
   carerInputSchema,
   carerSearchSchema,
   carerStatusReasonSchema,
@@ -59,7 +60,7 @@ export const staffCarerRoutes = [
     tags: ['Carers', 'Attention'],
     access: ['staff'],
     params: carerParamsSchema,
-    body: carerInputSchema,
+    body: carerEditSchema,
     response: staffCarerSchema,
     handle: ({ context, user, params, body }) => updateCarer(context, user, params.carerId, body),
   }),

@@ -32,22 +32,28 @@ export const carerSearchSchema = pageQuerySchema.extend({
 });
 export type CarerSearch = z.output<typeof carerSearchSchema>;
 
-export const carerInputSchema = z
-  .strictObject({
-    displayName: nameSchema,
-    phone: phoneSchema,
-    kind: carerKindSchema,
-    yearsExperience: z.int().min(0).max(60),
-    specialties: createCodeSetSchema(specialtySchema),
-    traits: createCodeSetSchema(traitSchema),
-    languages: createCodeSetSchema(spokenLanguageSchema).min(1),
-    province: provinceSchema,
-    pin: thaiPinSchema,
-    /** Defaults to `DEFAULT_RADIUS_KM`, and is at most `MAX_RADIUS_KM`. */
-    radiusKm: z.int().min(1).max(1000).optional(),
-  })
-  .meta({ id: 'CarerInput' });
+export const carerInputSchema = z.strictObject({
+  displayName: nameSchema,
+  phone: phoneSchema,
+  kind: carerKindSchema,
+  yearsExperience: z.int().min(0).max(60),
+  specialties: createCodeSetSchema(specialtySchema),
+  traits: createCodeSetSchema(traitSchema),
+  languages: createCodeSetSchema(spokenLanguageSchema).min(1),
+  province: provinceSchema,
+  pin: thaiPinSchema,
+  /** Defaults to `DEFAULT_RADIUS_KM`, and is at most `MAX_RADIUS_KM`. */
+  radiusKm: z.int().min(1).max(1000).optional(),
+});
 export type CarerInput = z.output<typeof carerInputSchema>;
+
+/** The `version` that an edit was based on. A stale one is refused. */
+const baseVersionSchema = z.int().optional();
+
+export const carerEditSchema = carerInputSchema
+  .extend({ version: baseVersionSchema })
+  .meta({ id: 'CarerEdit' });
+export type CarerEdit = z.output<typeof carerEditSchema>;
 
 export const carerChecksSchema = z
   .strictObject({
@@ -55,6 +61,7 @@ export const carerChecksSchema = z
     isBackgroundChecked: z.boolean(),
     licenseNumber: createTextSchema(40).min(1).overwrite(convertThaiDigits).nullable(),
     licenseExpiresOn: dateSchema.nullable(),
+    version: baseVersionSchema,
   })
   .meta({ id: 'CarerChecks' });
 export type CarerChecks = z.output<typeof carerChecksSchema>;
@@ -91,6 +98,7 @@ export const staffCarerSchema = staffCarerSummarySchema
     backgroundCheckedAt: instantSchema.nullable(),
     licenseNumber: z.string().nullable(),
     licenseExpiresOn: dateSchema.nullable(),
+    version: z.int(),
     createdAt: instantSchema,
     actions: z.array(z.enum(['verify', 'reject', 'suspend'])),
   })

@@ -11,8 +11,8 @@ import { publishStaffChange } from '../realtime/realtime.service.js';
 import { users } from '../users/users.tables.js';
 import { carers } from './carers.tables.js';
 import { findStaffCarer, getStaffCarer } from './staff-carers.queries.js';
-import type { CarerInput, StaffCarer } from './staff-carers.schemas.js';
-import { changeCarer, setCarerStatus } from './verification.service.js';
+import type { CarerEdit, CarerInput, StaffCarer } from './staff-carers.schemas.js';
+import { changeCarer, getNextVersion, setCarerStatus } from './verification.service.js';
 
 type CarerProfile = Omit<typeof carers.$inferInsert, 'userId' | 'status' | 'createdAt'>;
 
@@ -72,11 +72,12 @@ export function updateCarer(
   context: Context,
   staff: CurrentUser,
   carerId: string,
-  input: CarerInput,
+  input: CarerEdit,
 ): Promise<StaffCarer> {
   const entry = { actorId: staff.id, action: 'carer_updated', carerId } as const;
   return changeCarer(context, entry, async (transaction, carer) => {
     const { database } = transaction;
+    const version = getNextVersion(carer, input.version);
     const { phone, displayName } = input;
     await database
       .update(users)
@@ -85,7 +86,7 @@ export function updateCarer(
       .catch(rejectPhoneConflict);
     await database
       .update(carers)
-      .set(buildProfile(context, input))
+      .set({ ...buildProfile(context, input), version })
       .where(eq(carers.userId, carerId));
 
     if (carer.kind === 'nurse' && input.kind !== 'nurse') {

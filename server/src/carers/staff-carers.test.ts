@@ -120,6 +120,35 @@ describe('creating and editing', () => {
   });
 });
 
+describe('concurrent edits', () => {
+  it.each([
+    ['profile', '', CARER_INPUT],
+    ['checks', '/checks', COMPLETE_CHECKS],
+  ])(
+    'accepts one of two %s edits that are based on the same version',
+    async (_name, path, input) => {
+      const carer = await createVerifiedCarer(server);
+      const sendEdit = () => sendAsStaff('put', `/${carer.id}${path}`, { ...input, version: 1 });
+
+      const responses = await Promise.all([sendEdit(), sendEdit()]);
+
+      expect(responses.map(({ body }) => body.code ?? body.version).sort()).toEqual([
+        2,
+        'carer_edit_conflict',
+      ]);
+    },
+  );
+
+  it('accepts an edit after a change of status, which the edit cannot overwrite', async () => {
+    const carer = await createVerifiedCarer(server);
+    await sendAsStaff('post', `/${carer.id}/suspend`, { reason: 'Missed a visit' });
+
+    const response = await sendAsStaff('put', `/${carer.id}`, { ...CARER_INPUT, version: 1 });
+
+    expect(response.body).toMatchObject({ status: 'suspended', yearsExperience: 9 });
+  });
+});
+
 describe('search', () => {
   it.each(['พรหม', 'พรหมมา นิตยา', '081-234-5678', '+66 81 234', '๕๖๗๘'])(
     'finds a carer by %j',

@@ -33,6 +33,17 @@ export function changeCarer(
   });
 }
 
+/** Returns the version after an edit. Throws if `carer` was edited since `baseVersion`. */
+export function getNextVersion(carer: CarerRow, baseVersion: number | undefined): number {
+  if (baseVersion !== undefined && baseVersion !== carer.version) {
+    throw new ApiError(
+      'carer_edit_conflict',
+      `version ${baseVersion} is stale; the carer is at version ${carer.version}`,
+    );
+  }
+  return carer.version + 1;
+}
+
 /** Leaving `verified` ends the carer's access and returns their unstarted jobs to matching. */
 export async function setCarerStatus(
   transaction: Transaction,
@@ -70,6 +81,7 @@ export function recordCarerChecks(
   const entry = { actorId: staff.id, action: 'carer_checks_recorded', carerId } as const;
   return changeCarer(context, entry, async ({ database, clock }, carer) => {
     const values = {
+      version: getNextVersion(carer, checks.version),
       identityCheckedAt: checks.isIdentityChecked ? (carer.identityCheckedAt ?? clock.now()) : null,
       backgroundCheckedAt: checks.isBackgroundChecked
         ? (carer.backgroundCheckedAt ?? clock.now())

@@ -1,6 +1,7 @@
 export const hospitalErrors = {
   hospital_code_in_use: 409,
   hospital_name_in_use: 409,
+  hospital_edit_conflict: 409,
   import_encoding_invalid: 400,
   import_not_csv: 415,
   import_header_missing: 400,

@@ -21,7 +21,7 @@ export const hospitalSchema = z
   .meta({ id: 'Hospital' });
 
 export const staffHospitalSchema = hospitalSchema
-  .extend({ upcomingBookingCount: z.int() })
+  .extend({ version: z.int(), upcomingBookingCount: z.int() })
   .meta({ id: 'StaffHospital' });
 
 export type StaffHospital = z.output<typeof staffHospitalSchema>;
@@ -55,6 +55,8 @@ export const hospitalInputSchema = z
     nameEn: hospitalNameSchema.nullable(),
     province: provinceSchema,
     pin: thaiPinSchema.nullable(),
+    /** The `version` that an edit was based on. A stale one is refused. */
+    version: z.int().optional(),
   })
   .meta({ id: 'HospitalInput' });
 

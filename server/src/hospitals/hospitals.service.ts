@@ -72,17 +72,28 @@ export function saveHospital(
   return runTransaction(context, async transaction => {
     const { database } = transaction;
     await lockHospitals(database);
+    const [stored] = await database.select().from(hospitals).where(eq(hospitals.id, hospitalId));
+    const { pin, version, ...fields } = input;
+    if (stored && version !== undefined && version !== stored.version) {
+      throw new ApiError(
+        'hospital_edit_conflict',
+        `version ${version} is stale; the hospital is at version ${stored.version}`,
+      );
+    }
     await assertHospitalIsUnique(transaction, hospitalId, input);
-    const isNew = (await database.$count(hospitals, eq(hospitals.id, hospitalId))) === 0;
 
-    const { pin, ...fields } = input;
-    const values = { ...fields, lat: pin?.lat ?? null, lng: pin?.lng ?? null };
+    const values = {
+      ...fields,
+      lat: pin?.lat ?? null,
+      lng: pin?.lng ?? null,
+      version: (stored?.version ?? 0) + 1,
+    };
     await database
       .insert(hospitals)
       .values({ id: hospitalId, ...values })
       .onConflictDoUpdate({ target: hospitals.id, set: values });
 
-    const action = isNew ? 'hospital_created' : 'hospital_updated';
+    const action = stored ? 'hospital_updated' : 'hospital_created';
     await recordAuditEntry(transaction, { actorId: staff.id, action, hospitalId });
     await publishStaffChange(transaction, ['Hospitals']);
     return getStaffHospital(transaction, hospitalId);

@@ -112,6 +112,17 @@ describe('hospital editing', () => {
     expect(await searchNames({})).toEqual(['Nakhon Phing']);
   });
 
+  it('refuses an edit that is based on an older version, and keeps the newer values', async () => {
+    const hospital = await createHospital(server, NAKORNPING);
+    const staff = await createStaff(server);
+    await saveHospital(staff, { nameEn: 'First edit', version: 1 }, hospital.id).expect(200);
+
+    const response = await saveHospital(staff, { nameEn: 'Second edit', version: 1 }, hospital.id);
+
+    expect(response.body.code).toBe('hospital_edit_conflict');
+    expect(await searchNames({})).toEqual(['First edit']);
+  });
+
   it('rejects a code that another hospital has', async () => {
     await createHospital(server, { code: '01234' });
 
