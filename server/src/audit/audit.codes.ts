@@ -6,6 +6,7 @@ export const auditActionSchema = z
     'slip_approved',
     'slip_rejected',
     'refund_settled',
+    'balance_written_off',
     'payments_exported',
     'booking_directed',
     'booking_cancelled',

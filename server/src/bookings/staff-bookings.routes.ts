@@ -3,6 +3,7 @@ import { createPageSchema, pageQuerySchema } from '../http/pagination.js';
 import { defineRoute } from '../http/route.js';
 import { idSchema } from '../http/schemas.js';
 import { carerMatchSchema } from '../matching/carer-search.schemas.js';
+import { writeOffBalance } from '../payments/write-off.service.js';
 import { bookingParamsSchema, reasonBodySchema } from './booking-input.schemas.js';
 import { bookingSummarySchema } from './bookings.schemas.js';
 import { searchBookings } from './staff-booking-search.service.js';
@@ -89,5 +90,17 @@ export const staffBookingRoutes = [
     params: bookingParamsSchema,
     body: jobEndSchema,
     handle: ({ context, user, params, body }) => endJob(context, user, params.bookingId, body),
+  }),
+  defineRoute({
+    operationId: 'writeOffBalance',
+    summary: 'Write off an overdue balance, which closes the booking',
+    method: 'post',
+    path: '/staff-api/bookings/{bookingId}/write-off',
+    tags: ['Bookings', 'Payments', 'Attention', 'Audit'],
+    access: ['staff'],
+    params: bookingParamsSchema,
+    body: reasonBodySchema,
+    handle: ({ context, user, params, body }) =>
+      writeOffBalance(context, user, params.bookingId, body.reason),
   }),
 ];

@@ -71,7 +71,12 @@ export const staffBookingSchema = z
     reschedules: z.array(rescheduleEntrySchema),
     isOverrun: z.boolean(),
     minAdjustment: z.int(),
-    actions: z.object({ canDirect: z.boolean(), canCancel: z.boolean(), canEnd: z.boolean() }),
+    actions: z.object({
+      canDirect: z.boolean(),
+      canCancel: z.boolean(),
+      canEnd: z.boolean(),
+      canWriteOff: z.boolean(),
+    }),
   })
   .meta({ id: 'StaffBooking' });
 export type StaffBooking = z.output<typeof staffBookingSchema>;

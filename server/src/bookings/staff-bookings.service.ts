@@ -11,6 +11,8 @@ import { listCarerMatches } from '../matching/carer-search.service.js';
 import { offerToCarer } from '../matching/offers.service.js';
 import { offers } from '../matching/offers.tables.js';
 import { notifyFamily, notifyUsers } from '../notifications/notify.service.js';
+import { findCurrentPayment } from '../payments/payment-lifecycle.service.js';
+import { canWriteOff } from '../payments/payment-rules.js';
 import { reschedules } from '../reschedules/reschedules.tables.js';
 import { buildStaffEndMessage } from '../steps/steps.notifications.js';
 import { completeJob } from '../steps/steps.service.js';
@@ -82,6 +84,7 @@ export async function getStaffBooking(context: Context, bookingId: string): Prom
 
   const { booking, carer } = record;
   const view = buildBooking(context, record);
+  const balance = await findCurrentPayment(context, bookingId, 'balance');
   return {
     ...view,
     ...(await loadActivity(context, booking)),
@@ -93,6 +96,7 @@ export async function getStaffBooking(context: Context, bookingId: string): Prom
       canDirect: view.actions.canRematch,
       canCancel: view.actions.canCancel,
       canEnd: booking.status === 'in_progress',
+      canWriteOff: balance !== undefined && canWriteOff(balance, context.clock.now()),
     },
   };
 }

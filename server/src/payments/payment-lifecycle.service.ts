@@ -122,10 +122,14 @@ async function moveDepositDeadline(
   return updatePayment(transaction, deposit, { dueAt });
 }
 
-/** Opens the balance of an `awaiting_balance` booking. A balance of 0 closes the booking at once. */
+/**
+ * Opens the balance of an `awaiting_balance` booking. A balance of 0 closes the booking at once,
+ * with `closure` in its history.
+ */
 export async function openBalance(
   transaction: Transaction,
   booking: BookingRow,
+  closure: { byUserId: string | null; note?: string } = { byUserId: null },
 ): Promise<PaymentRow> {
   const amount = calculateBalance(booking);
   if (amount < 0) throw new RangeError(`Booking ${booking.id} has a negative balance: ${amount}`);
@@ -139,7 +143,7 @@ export async function openBalance(
   });
   if (amount > 0) return balance;
 
-  await changeBookingStatus(transaction, booking, { status: 'closed', byUserId: null });
+  await changeBookingStatus(transaction, booking, { status: 'closed', ...closure });
   return updatePayment(transaction, balance, { status: 'approved', approvedAt: now });
 }
 

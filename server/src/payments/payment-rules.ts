@@ -102,6 +102,11 @@ export function canCancelPayment(payment: PaymentState, booking: BookingState, n
   return isOpen(payment) && !(payment.part === 'deposit' && isPastDeadline(payment, booking, now));
 }
 
+/** A balance whose slip awaits review may have been paid, so staff decide the slip first. */
+export function canWriteOff(payment: PaymentState, now: Date): boolean {
+  return payment.part === 'balance' && isUnpaid(payment) && payment.dueAt <= now;
+}
+
 /** Returns the reason to cancel `booking` because of `deposit`, or null if there is none. */
 export function getDepositExpiryReason(
   rules: Rules,

@@ -114,6 +114,22 @@ export function buildPaymentReminderMessage(
   });
 }
 
+export function buildBalanceWrittenOffMessage(
+  booking: Booking,
+  { amount }: PaymentRow,
+): NotificationMessage {
+  return buildPaymentMessage('balance_written_off', booking, {
+    en: {
+      title: 'Nothing more to pay',
+      body: `We cancelled the ${formatBaht(amount)} balance for booking ${booking.reference}.`,
+    },
+    th: {
+      title: 'ไม่มียอดที่ต้องชำระแล้ว',
+      body: `เรายกเว้นยอดคงเหลือ ${formatBaht(amount)} ของการจอง ${booking.reference} ให้แล้ว`,
+    },
+  });
+}
+
 export function buildRefundSettledMessage(booking: Booking, amount: number): NotificationMessage {
   if (amount === 0) {
     return buildPaymentMessage('refund_declined', booking, {

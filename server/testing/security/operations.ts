@@ -207,6 +207,7 @@ export const OPERATIONS = {
   directBooking: [STAFF, ({ carerId }) => ({ body: { carerId } })],
   cancelStaffBooking: [STAFF, withBody(reason)],
   endJob: [STAFF, withBody({ ...reason, adjustment: 0 })],
+  writeOffBalance: [STAFF, withBody(reason)],
   listSlipQueue: [STAFF],
   getSlipReview: [STAFF],
   approveSlip: [STAFF],

@@ -26,6 +26,7 @@ export const staffBookings = {
   overrunMessage:
     'Call the carer. If the visit is over and they can’t finish it, end the job here.',
   inactiveHospitalMessage: 'Ask the family whether the visit should go ahead.',
+  overdueMessage: 'Call the family. If the balance can’t be collected, write it off.',
   cancelsAt: 'Cancelled if nobody accepts by: {{time}}',
   matching: {
     searching: 'No carer is available yet',
@@ -77,6 +78,13 @@ export const staffBookings = {
     balance: 'Balance to pay (baht)',
     submit: 'End job',
     done: 'Job ended',
+  },
+  writeOff: {
+    title: 'Write off {{amount}} for {{reference}}?',
+    message:
+      'The booking closes and the family is told that nothing is due. The job’s total, which the carer also sees, drops by this amount. Only staff see the reason. This can’t be undone.',
+    submit: 'Write off the balance',
+    done: 'Balance written off',
   },
   incident: {
     title: 'Resolve this incident',

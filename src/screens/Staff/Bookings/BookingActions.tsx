@@ -1,8 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCancelStaffBookingMutation, type StaffBooking } from '../../../api/generated';
+import {
+  useCancelStaffBookingMutation,
+  useWriteOffBalanceMutation,
+  type StaffBooking,
+} from '../../../api/generated';
 import { Button, Row } from '../../../components';
+import { formatBaht } from '../../../utils/text';
 import { ReasonDialog, useStaffNavigation } from '../components';
 import { DirectDialog } from './DirectDialog';
 import { EndJobForm } from './EndJobForm';
@@ -11,7 +16,8 @@ export function BookingActions({ booking }: { booking: StaffBooking }): ReactEle
   const { t } = useTranslation();
   const navigation = useStaffNavigation();
   const [cancelBooking] = useCancelStaffBookingMutation();
-  const [dialog, setDialog] = useState<'direct' | 'cancel' | 'end' | null>(null);
+  const [writeOffBalance] = useWriteOffBalanceMutation();
+  const [dialog, setDialog] = useState<'direct' | 'cancel' | 'end' | 'writeOff' | null>(null);
   const closeDialog = (): void => setDialog(null);
   const { id: bookingId, actions } = booking;
 
@@ -33,6 +39,14 @@ export function BookingActions({ booking }: { booking: StaffBooking }): ReactEle
           onPress={() => setDialog('end')}
         />
       )}
+      {actions.canWriteOff && (
+        <Button
+          label={t('staff.bookings.writeOff.submit')}
+          variant="dangerTinted"
+          size="compact"
+          onPress={() => setDialog('writeOff')}
+        />
+      )}
       {actions.canCancel && (
         <Button
           label={t('staff.bookings.cancel.submit')}
@@ -51,6 +65,19 @@ export function BookingActions({ booking }: { booking: StaffBooking }): ReactEle
 
       {dialog === 'direct' && <DirectDialog booking={booking} onClose={closeDialog} />}
       {dialog === 'end' && <EndJobForm booking={booking} onClose={closeDialog} />}
+      {dialog === 'writeOff' && (
+        <ReasonDialog
+          title={t('staff.bookings.writeOff.title', {
+            amount: formatBaht(booking.balance),
+            reference: booking.reference,
+          })}
+          message={t('staff.bookings.writeOff.message')}
+          submitLabel={t('staff.bookings.writeOff.submit')}
+          successMessage={t('staff.bookings.writeOff.done')}
+          send={body => writeOffBalance({ bookingId, body })}
+          onClose={closeDialog}
+        />
+      )}
       {dialog === 'cancel' && (
         <ReasonDialog
           title={t('staff.bookings.cancel.title', { reference: booking.reference })}

@@ -42,6 +42,13 @@ function BookingNotices({ booking }: { booking: StaffBooking }): ReactElement {
           message={t('staff.bookings.inactiveHospitalMessage')}
         />
       )}
+      {booking.actions.canWriteOff && (
+        <Notice
+          tone="warning"
+          title={t('staff.attention.kinds.overdue_balance')}
+          message={t('staff.bookings.overdueMessage')}
+        />
+      )}
       {matching && (
         <Notice
           tone={matching.state === 'offered' ? 'primary' : 'warning'}

@@ -31,7 +31,9 @@ export function BookingPayments({ booking }: { booking: StaffBooking }): ReactEl
           [t('codes.paymentPart.balance'), formatBaht(booking.balance)],
           [
             t('staff.bookings.adjustment'),
-            booking.endReason && joinDetails(formatBaht(booking.adjustment), booking.endReason),
+            booking.endReason || booking.adjustment !== 0
+              ? joinDetails(formatBaht(booking.adjustment), booking.endReason)
+              : null,
           ],
         ]}
       />

@@ -36,6 +36,21 @@ it('turns the typed balance into an adjustment', async () => {
   });
 });
 
+it('writes off an overdue balance with a reason', async () => {
+  fakeApi.respond(`POST ${BOOKING_PATH}/write-off`, {});
+  await openBooking({ balance: 1050, actions: { canWriteOff: true } });
+  fireEvent.press(screen.getByRole('button', { name: 'Write off the balance' }));
+  await screen.findByText(/^Write off ฿1,050 for/);
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'No answer');
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Write off the balance' }).at(-1));
+
+  await screen.findByText('Balance written off');
+  expect(fakeApi.listRequests(`POST ${BOOKING_PATH}/write-off`)[0].body).toEqual({
+    reason: 'No answer',
+  });
+});
+
 it('sends an offer to the chosen carer', async () => {
   fakeApi.respond(`GET ${BOOKING_PATH}/eligible-carers`, {
     items: [createCarerMatch()],
