@@ -43,6 +43,7 @@ export function createStaffCarer(overrides: Partial<StaffCarer> = {}): StaffCare
     licenseNumber: null,
     licenseExpiresOn: null,
     licenseState: null,
+    version: 1,
     createdAt: '2027-01-04T02:00:00.000Z',
     actions: ['verify', 'reject'],
     ...overrides,
@@ -60,7 +61,7 @@ export function createStaffBooking(overrides: Partial<StaffBooking> = {}): Staff
     reschedules: [],
     isOverrun: false,
     minAdjustment: 0,
-    actions: { canDirect: false, canCancel: false, canEnd: false },
+    actions: { canDirect: false, canCancel: false, canEnd: false, canWriteOff: false },
     ...overrides,
   };
 }

@@ -31,6 +31,12 @@ export const staff = {
   kilometres: '{{distance}} km',
   pinHint: 'Paste coordinates, such as 13.7262, 100.5293, or a map link.',
   keyboardHint: 'Use ↑ and ↓ to move through the list, and / to search.',
+  conflict: {
+    title: 'Not saved yet',
+    load: 'Load their changes',
+    loadedTitle: 'Their changes are loaded',
+    loadedMessage: 'The fields that you edited keep your text. Check them, then save again.',
+  },
   attention: {
     subtitle: 'Most urgent first. This list updates by itself.',
     problem: 'What happened',
@@ -88,6 +94,7 @@ export const staff = {
       slip_approved: 'Approved a slip',
       slip_rejected: 'Rejected a slip',
       refund_settled: 'Settled a refund',
+      balance_written_off: 'Wrote off a balance',
       payments_exported: 'Exported payments',
       booking_directed: 'Offered a job to a carer',
       booking_cancelled: 'Cancelled a booking',
@@ -118,6 +125,12 @@ export const staff = {
     carer_license_expired: 'This licence has expired',
     carer_status_changed:
       'A colleague has just changed this carer’s status. Close this and check it.',
+    carer_edit_conflict:
+      'A colleague changed this carer while you were editing. What you typed is still here.',
+    hospital_edit_conflict:
+      'A colleague changed this hospital while you were editing. What you typed is still here.',
+    balance_not_overdue:
+      'This balance is paid, or a slip is waiting for review, so nothing was written off.',
     hospital_code_in_use: 'Another hospital has this code',
     hospital_name_in_use: 'This province already has a hospital with this name',
     import_encoding_invalid: 'We can’t read the text in this file. Save it again as “CSV UTF-8”.',

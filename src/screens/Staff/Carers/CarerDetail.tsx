@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useGetStaffCarerQuery, type StaffCarer } from '../../../api/generated';
 import { Avatar, Button, Notice, QueryView, Row } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
-import { formatCoordinates } from '../../../utils/coordinates';
 import { formatPhone, joinDetails } from '../../../utils/text';
 import {
   DetailHeader,
@@ -15,6 +14,7 @@ import {
 } from '../components';
 import { CarerStatusPill } from './CarerStatusPill';
 import { PhotoButton } from './PhotoButton';
+import { useCarerFacts } from './useCarerFacts';
 import { Verification } from './Verification';
 
 interface CarerDetailProps {
@@ -25,12 +25,12 @@ interface CarerDetailProps {
 function CarerFacts({ carer }: { carer: StaffCarer }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const joinLabels = (labels: string[]): string => labels.join(', ') || t('common.none');
+  const { listProfileFacts } = useCarerFacts();
 
   return (
     <FactGrid
       facts={[
-        [t('staff.carers.experience'), t('staff.carers.years', { count: carer.yearsExperience })],
+        ...listProfileFacts(carer),
         [
           t('staff.carers.rating'),
           carer.ratingCount > 0
@@ -41,18 +41,6 @@ function CarerFacts({ carer }: { carer: StaffCarer }): ReactElement {
             : t('staff.carers.unrated'),
         ],
         [t('staff.carers.joined'), formatDate(carer.createdAt)],
-        [t('staff.province'), t(`codes.province.${carer.province}`)],
-        [t('staff.carers.base'), formatCoordinates(carer)],
-        [t('staff.carers.radius'), t('staff.kilometres', { distance: carer.radiusKm })],
-        [
-          t('staff.carers.specialties'),
-          joinLabels(carer.specialties.map(code => t(`codes.specialty.${code}`))),
-        ],
-        [t('staff.carers.traits'), joinLabels(carer.traits.map(code => t(`codes.trait.${code}`)))],
-        [
-          t('staff.carers.languages'),
-          joinLabels(carer.languages.map(code => t(`codes.spokenLanguage.${code}`))),
-        ],
       ]}
     />
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createId } from '../../../api/createId';
 import {
+  api,
   useCreateCarerMutation,
   useUpdateCarerMutation,
   type StaffCarer,
@@ -11,8 +12,9 @@ import {
 import { ChipGroup, FormTextField, Grid, Notice } from '../../../components';
 import { useCodeOptions } from '../../../hooks/useCodeOptions';
 import { createResolver } from '../../../utils/forms';
-import { FormDialog, ProvinceField, useFormSubmit } from '../components';
+import { FormDialog, ProvinceField, useEditBase, useFormSubmit } from '../components';
 import { carerFormSchema, getCarerFormValues } from './carerFormSchema';
+import { useCarerFacts } from './useCarerFacts';
 
 interface CarerFormProps {
   /** Undefined for a new carer. */
@@ -23,9 +25,11 @@ interface CarerFormProps {
 
 export function CarerForm({ carer, onCreated, onClose }: CarerFormProps): ReactElement {
   const { t } = useTranslation();
-  const [id] = useState(createId);
+  const [id] = useState(() => carer?.id ?? createId());
   const [createCarer] = useCreateCarerMutation();
   const [updateCarer] = useUpdateCarerMutation();
+  const [fetchCarer] = api.endpoints.getStaffCarer.useLazyQuery();
+  const { listEditableFacts } = useCarerFacts();
   const kindOptions = useCodeOptions('carerKind');
   const optionsByField = {
     languages: useCodeOptions('spokenLanguage'),
@@ -39,10 +43,16 @@ export function CarerForm({ carer, onCreated, onClose }: CarerFormProps): ReactE
   });
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
+  const { base, loadLatest } = useEditBase(form, {
+    record: carer,
+    fetchLatest: () => fetchCarer({ carerId: id }),
+    getFormValues: getCarerFormValues,
+    listFacts: listEditableFacts,
+  });
   const submit = useFormSubmit(form, {
     send: carerInput =>
-      carer
-        ? updateCarer({ carerId: carer.id, carerInput })
+      base
+        ? updateCarer({ carerId: id, carerEdit: { ...carerInput, version: base.version } })
         : createCarer({ body: { id, ...carerInput } }),
     successMessage: t(carer ? 'staff.saved' : 'staff.carers.created'),
     onSuccess() {
@@ -57,6 +67,7 @@ export function CarerForm({ carer, onCreated, onClose }: CarerFormProps): ReactE
     <FormDialog
       {...submit}
       title={t(carer ? 'staff.carers.edit' : 'staff.carers.add')}
+      onLoadLatest={loadLatest}
       onClose={onClose}
     >
       <FormTextField control={control} name="displayName" label={t('staff.carers.name')} />
@@ -86,7 +97,7 @@ export function CarerForm({ carer, onCreated, onClose }: CarerFormProps): ReactE
           />
         )}
       />
-      {carer?.status === 'verified' && kind !== carer.kind && (
+      {base?.status === 'verified' && kind !== base.kind && (
         <Notice tone="warning" isAlert message={t('staff.carers.kindChange')} />
       )}
       <Grid>

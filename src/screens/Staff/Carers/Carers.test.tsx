@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createStaffCarer } from '../../../../dev/fake-api/handlers/staff';
 import { fakeApi, renderStaffScreen, services } from '../../../../dev/testing';
@@ -7,6 +7,10 @@ const CARER_PATH = '/staff-api/carers/carer-1';
 
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+function listSentVersions(route) {
+  return fakeApi.listRequests(route).map(({ body }) => body.version);
 }
 
 async function openCarer(overrides = {}) {
@@ -111,4 +115,77 @@ it('asks before discarding an edited form', async () => {
   await pressButton('Close');
 
   expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+it('bases a second save of the checks on the first, after a refused verification', async () => {
+  await openCarer();
+  fakeApi.respond(`PUT ${CARER_PATH}/checks`, createStaffCarer({ version: 2 }));
+  fakeApi.fail(`POST ${CARER_PATH}/verify`, 409, { code: 'carer_license_expired' });
+  await pressButton('Check and verify');
+  screen.getAllByRole('checkbox').forEach(checkbox => fireEvent.press(checkbox));
+  await pressButton('Verify carer');
+  await screen.findByText('This licence has expired');
+
+  await pressButton('Verify carer');
+
+  await waitFor(() => expect(listSentVersions(`PUT ${CARER_PATH}/checks`)).toEqual([1, 2]));
+  await screen.findByRole('button', { name: 'Verify carer', busy: false });
+});
+
+describe('after a colleague’s edit', () => {
+  async function saveStaleEdit() {
+    await openCarer();
+    await pressButton('Edit');
+    fireEvent.changeText(screen.getByLabelText('Full name'), 'Kanya Boonmee');
+    fakeApi.tables.staffCarers[0] = createStaffCarer({
+      version: 2,
+      displayName: 'Kanya Srisook',
+      yearsExperience: 9,
+    });
+    fakeApi.fail(`PUT ${CARER_PATH}`, 409, { code: 'carer_edit_conflict' });
+    await pressButton('Save');
+    await screen.findByText(/A colleague changed this carer/);
+  }
+
+  it('keeps the typed text', async () => {
+    await saveStaleEdit();
+
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Kanya Boonmee');
+  });
+
+  it('lists the colleague’s values, also of a field that both edited', async () => {
+    await saveStaleEdit();
+
+    await pressButton('Load their changes');
+
+    expect(
+      await screen.findByText(/Full name: Kanya Srisook\s+• Experience: 9 years/),
+    ).toBeOnTheScreen();
+  });
+
+  it('saves the typed text together with the colleague’s other changes', async () => {
+    await saveStaleEdit();
+    await pressButton('Load their changes');
+    await screen.findByText('Their changes are loaded');
+    fakeApi.respond(`PUT ${CARER_PATH}`, {});
+
+    await pressButton('Save');
+
+    await screen.findByText('Saved');
+    expect(fakeApi.listRequests(`PUT ${CARER_PATH}`).at(-1).body).toMatchObject({
+      version: 2,
+      displayName: 'Kanya Boonmee',
+      yearsExperience: 9,
+    });
+  });
+
+  it('offers to load again when loading fails', async () => {
+    await saveStaleEdit();
+    fakeApi.fail(`GET ${CARER_PATH}`, 500, { code: 'internal_error' });
+
+    await pressButton('Load their changes');
+
+    await screen.findByText(/went wrong/);
+    expect(screen.getByRole('button', { name: 'Load their changes' })).toBeOnTheScreen();
+  });
 });

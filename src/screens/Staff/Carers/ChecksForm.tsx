@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import {
+  api,
   useRecordCarerChecksMutation,
   useVerifyCarerMutation,
   type CarerChecks,
@@ -12,8 +13,9 @@ import {
 import { BirthDateFields, Checkbox, FormTextField, Text } from '../../../components';
 import { parseBirthDate, toBirthDateParts } from '../../../utils/birthDate';
 import { createResolver } from '../../../utils/forms';
-import { FormDialog, useFormSubmit } from '../components';
+import { FormDialog, useEditBase, useFormSubmit } from '../components';
 import { nullableTextSchema } from '../components/fieldSchemas';
+import { useCarerFacts } from './useCarerFacts';
 
 const CHECK_FIELDS = ['isIdentityChecked', 'isBackgroundChecked'] as const;
 
@@ -37,25 +39,45 @@ export function ChecksForm({ carer, onClose }: ChecksFormProps): ReactElement {
   const { t, i18n } = useTranslation();
   const [recordChecks] = useRecordCarerChecksMutation();
   const [verifyCarer] = useVerifyCarerMutation();
+  const [fetchCarer] = api.endpoints.getStaffCarer.useLazyQuery();
+  const { listEditableFacts } = useCarerFacts();
   // Fixed at opening: a suspension by a colleague must not turn "Save" into "Verify".
   const [canVerify] = useState(carer.actions.includes('verify'));
+
+  function getFormValues(record: StaffCarer | undefined): z.input<typeof checksSchema> {
+    return {
+      isIdentityChecked: Boolean(record?.identityCheckedAt),
+      isBackgroundChecked: Boolean(record?.backgroundCheckedAt),
+      licenseNumber: record?.licenseNumber ?? '',
+      licenseExpiresOn: record?.licenseExpiresOn
+        ? toBirthDateParts(record.licenseExpiresOn, i18n.language)
+        : { day: '', month: '', year: '' },
+    };
+  }
   const form = useForm({
     resolver: createResolver(checksSchema),
-    defaultValues: {
-      isIdentityChecked: carer.identityCheckedAt !== null,
-      isBackgroundChecked: carer.backgroundCheckedAt !== null,
-      licenseNumber: carer.licenseNumber ?? '',
-      licenseExpiresOn: carer.licenseExpiresOn
-        ? toBirthDateParts(carer.licenseExpiresOn, i18n.language)
-        : { day: '', month: '', year: '' },
-    },
+    defaultValues: getFormValues(carer),
+  });
+  const { base, setBase, loadLatest } = useEditBase(form, {
+    record: carer,
+    fetchLatest: () => fetchCarer({ carerId: carer.id }),
+    getFormValues,
+    listFacts: listEditableFacts,
   });
   const areChecksDone = useWatch({ control: form.control, name: CHECK_FIELDS }).every(Boolean);
   const isVerifying = canVerify && areChecksDone;
 
-  async function sendChecks(carerChecks: CarerChecks): Promise<{ error?: unknown }> {
-    const result = await recordChecks({ carerId: carer.id, carerChecks });
-    return isVerifying && !result.error ? verifyCarer({ carerId: carer.id }) : result;
+  async function sendChecks(checks: CarerChecks): Promise<{ error?: unknown }> {
+    const result = await recordChecks({
+      carerId: carer.id,
+      carerChecks: { ...checks, version: base?.version },
+    });
+    if (!result.data || !isVerifying) {
+      return result;
+    }
+    // The form stays open if the verification is refused, and its next save follows this one.
+    setBase(result.data);
+    return verifyCarer({ carerId: carer.id });
   }
   const submit = useFormSubmit(form, {
     send: sendChecks,
@@ -68,6 +90,7 @@ export function ChecksForm({ carer, onClose }: ChecksFormProps): ReactElement {
       {...submit}
       title={t('staff.carers.checksTitle', { name: carer.displayName })}
       submitLabel={t(isVerifying ? 'staff.carers.verify' : 'staff.carers.saveChecks')}
+      onLoadLatest={loadLatest}
       onClose={onClose}
     >
       {canVerify && <Text color="secondary">{t('staff.carers.checksMessage')}</Text>}

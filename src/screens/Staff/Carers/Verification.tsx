@@ -12,6 +12,7 @@ import type { Tone } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { DetailSection, ReasonDialog, TableCell } from '../components';
 import { ChecksForm } from './ChecksForm';
+import { useCarerFacts } from './useCarerFacts';
 
 const LICENSE_TONES = {
   missing: 'neutral',
@@ -41,6 +42,7 @@ function CheckRow({
 export function Verification({ carer }: { carer: StaffCarer }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const { describeCheck } = useCarerFacts();
   const [rejectCarer] = useRejectCarerMutation();
   const [suspendCarer] = useSuspendCarerMutation();
   const [dialog, setDialog] = useState<'checks' | 'reject' | 'suspend' | null>(null);
@@ -55,11 +57,7 @@ export function Verification({ carer }: { carer: StaffCarer }): ReactElement {
           <CheckRow
             key={field}
             title={t(`staff.carers.checks.${field}`)}
-            detail={
-              carer[field]
-                ? t('staff.carers.checkedOn', { date: formatDate(carer[field]) })
-                : t('staff.carers.notRecorded')
-            }
+            detail={describeCheck(carer[field])}
             tone={carer[field] ? 'success' : 'neutral'}
           />
         ))}

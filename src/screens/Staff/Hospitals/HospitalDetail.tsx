@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import {
   useGetStaffHospitalQuery,
   useSetHospitalActiveMutation,
-  type Hospital,
   type StaffHospital,
 } from '../../../api/generated';
 import {
@@ -25,10 +24,11 @@ import {
   FactGrid,
   useStaffNavigation,
 } from '../components';
+import { listHospitalFacts } from './hospitalFacts';
 
 interface HospitalDetailProps {
   hospitalId: string;
-  onEdit: (hospital: Hospital) => void;
+  onEdit: (hospital: StaffHospital) => void;
 }
 
 function ActivationButton({ hospital }: { hospital: StaffHospital }): ReactElement {
@@ -124,14 +124,7 @@ export function HospitalDetail({ hospitalId, onEdit }: HospitalDetailProps): Rea
             <DetailSection title={t('staff.details')}>
               <FactGrid
                 facts={[
-                  [t('staff.hospitals.fields.nameTh'), hospital.nameTh],
-                  [t('staff.hospitals.fields.nameEn'), hospital.nameEn ?? t('common.none')],
-                  [t('staff.hospitals.fields.code'), hospital.code ?? t('common.none')],
-                  [t('staff.province'), t(`codes.province.${hospital.province}`)],
-                  [
-                    t('staff.hospitals.location'),
-                    hospital.lat === null ? t('common.none') : `${hospital.lat}, ${hospital.lng}`,
-                  ],
+                  ...listHospitalFacts(hospital, t),
                   [t('staff.hospitals.upcoming'), String(hospital.upcomingBookingCount)],
                 ]}
               />

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { createId } from '../../../api/createId';
-import { useSaveHospitalMutation, type Hospital } from '../../../api/generated';
+import { api, useSaveHospitalMutation, type StaffHospital } from '../../../api/generated';
 import { FormTextField, Grid } from '../../../components';
 import { createResolver } from '../../../utils/forms';
-import { FormDialog, ProvinceField, useFormSubmit } from '../components';
+import { FormDialog, ProvinceField, useEditBase, useFormSubmit } from '../components';
 import { nullableTextSchema, pinTextSchema, provinceSchema } from '../components/fieldSchemas';
+import { formatHospitalPin, listHospitalFacts } from './hospitalFacts';
 
 const hospitalFormSchema = z.object({
   nameTh: z.string().trim().min(1),
@@ -18,9 +19,19 @@ const hospitalFormSchema = z.object({
   pin: nullableTextSchema.pipe(pinTextSchema.nullable()),
 });
 
+function getFormValues(hospital: StaffHospital | undefined): z.input<typeof hospitalFormSchema> {
+  return {
+    nameTh: hospital?.nameTh ?? '',
+    nameEn: hospital?.nameEn ?? '',
+    province: hospital?.province ?? null,
+    code: hospital?.code ?? '',
+    pin: hospital ? formatHospitalPin(hospital) : '',
+  };
+}
+
 interface HospitalFormProps {
   /** Undefined for a new hospital. */
-  hospital: Hospital | undefined;
+  hospital: StaffHospital | undefined;
   onCreated: (hospitalId: string) => void;
   onClose: () => void;
 }
@@ -29,19 +40,21 @@ export function HospitalForm({ hospital, onCreated, onClose }: HospitalFormProps
   const { t } = useTranslation();
   const [hospitalId] = useState(() => hospital?.id ?? createId());
   const [saveHospital] = useSaveHospitalMutation();
+  const [fetchHospital] = api.endpoints.getStaffHospital.useLazyQuery();
   const form = useForm({
     resolver: createResolver(hospitalFormSchema),
-    defaultValues: {
-      nameTh: hospital?.nameTh ?? '',
-      nameEn: hospital?.nameEn ?? '',
-      province: hospital?.province ?? null,
-      code: hospital?.code ?? '',
-      pin: hospital?.lat ? `${hospital.lat}, ${hospital.lng}` : '',
-    },
+    defaultValues: getFormValues(hospital),
   });
   const { control } = form;
+  const { base, loadLatest } = useEditBase(form, {
+    record: hospital,
+    fetchLatest: () => fetchHospital({ hospitalId }),
+    getFormValues,
+    listFacts: record => listHospitalFacts(record, t),
+  });
   const submit = useFormSubmit(form, {
-    send: hospitalInput => saveHospital({ hospitalId, hospitalInput }),
+    send: values =>
+      saveHospital({ hospitalId, hospitalInput: { ...values, version: base?.version } }),
     successMessage: t('staff.saved'),
     onSuccess() {
       onClose();
@@ -55,6 +68,7 @@ export function HospitalForm({ hospital, onCreated, onClose }: HospitalFormProps
     <FormDialog
       {...submit}
       title={t(hospital ? 'staff.hospitals.edit' : 'staff.hospitals.add')}
+      onLoadLatest={loadLatest}
       onClose={onClose}
     >
       <FormTextField control={control} name="nameTh" label={t('staff.hospitals.fields.nameTh')} />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { api, type Hospital } from '../../../api/generated';
+import { api, type StaffHospital } from '../../../api/generated';
 import { Button, EmptyState, Pill, Row } from '../../../components';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
@@ -24,7 +24,7 @@ export function HospitalsPage({ route, navigation }: StaffScreenProps<'Hospitals
     status,
     limit: 50,
   });
-  const [openForm, setOpenForm] = useState<{ hospital?: Hospital } | null>(null);
+  const [openForm, setOpenForm] = useState<{ hospital?: StaffHospital } | null>(null);
 
   return (
     <QueuePage

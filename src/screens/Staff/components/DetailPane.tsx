@@ -5,6 +5,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState, KeyValue, Row, SectionHeader, Stack, Text } from '../../../components';
 import { colors, spacing } from '../../../theme';
 
+export type Fact = [label: string, value: string | null | undefined];
+
 interface DetailHeaderProps {
   title: string;
   subtitle: string;
@@ -71,11 +73,7 @@ export function DetailSection({
 }
 
 /** Labelled values in columns. An entry without a value is omitted. */
-export function FactGrid({
-  facts,
-}: {
-  facts: [label: string, value: string | null | undefined][];
-}): ReactElement {
+export function FactGrid({ facts }: { facts: Fact[] }): ReactElement {
   return (
     <View style={styles.facts}>
       {facts.map(([label, value]) =>

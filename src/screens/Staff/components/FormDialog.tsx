@@ -1,8 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorCode } from '../../../api/errors';
 import { BottomSheet, Button, ConfirmDialog, ErrorNotice } from '../../../components';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import { EditConflictNotice } from './EditConflictNotice';
+import type { LoadLatest } from './useEditBase';
 
 interface FormDialogProps {
   title: string;
@@ -11,6 +14,8 @@ interface FormDialogProps {
   formState: { isDirty: boolean; isSubmitting: boolean };
   /** A failure that no field shows. */
   error: unknown;
+  /** Offered when the server refuses the edit as stale. */
+  onLoadLatest?: LoadLatest;
   onSubmit: () => void;
   onClose: () => void;
   children: ReactNode;
@@ -23,6 +28,7 @@ export function FormDialog({
   isDestructive = false,
   formState,
   error,
+  onLoadLatest,
   onSubmit,
   onClose,
   children,
@@ -38,7 +44,11 @@ export function FormDialog({
       onClose={() => (formState.isDirty ? setIsClosing(true) : onClose())}
       footer={
         <>
-          <ErrorNotice error={error} />
+          {onLoadLatest && getErrorCode(error).endsWith('_edit_conflict') ? (
+            <EditConflictNotice error={error} onLoadLatest={onLoadLatest} />
+          ) : (
+            <ErrorNotice error={error} />
+          )}
           <Button
             label={submitLabel ?? t('common.save')}
             variant={isDestructive ? 'danger' : 'primary'}

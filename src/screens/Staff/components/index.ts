@@ -7,6 +7,7 @@ export * from './QueueFilters';
 export * from './QueuePage';
 export * from './ReasonDialog';
 export * from './Table';
+export * from './useEditBase';
 export * from './useFormSubmit';
 export * from './usePushParams';
 export * from './useShortcut';
