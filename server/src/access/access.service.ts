@@ -97,7 +97,8 @@ export function listCarerAccessJobs(
 
 /**
  * Throws 403 unless `user` is in the elder's family or is an assigned carer. A carer's read is
- * audited. For a carer it returns the instant at which an offline copy expires, otherwise null.
+ * audited against their earliest job. For a carer it returns the instant at which an offline copy
+ * expires, otherwise null.
  */
 export async function assertHealthAccess(
   context: Context,
@@ -108,10 +109,16 @@ export async function assertHealthAccess(
     await assertFamilyAccess(context, user, elderId);
     return { offlineExpiresAt: null };
   }
-  const lastJob = (await listCarerAccessJobs(context, user.id, elderId)).at(-1);
-  if (!lastJob) throw createForbiddenError(user, `elder ${elderId}`);
+  const jobs = await listCarerAccessJobs(context, user.id, elderId);
+  const [nextJob, lastJob] = [jobs.at(0), jobs.at(-1)];
+  if (!nextJob || !lastJob) throw createForbiddenError(user, `elder ${elderId}`);
 
-  await recordAuditEntry(context, { actorId: user.id, action: 'health_profile_viewed', elderId });
+  await recordAuditEntry(context, {
+    actorId: user.id,
+    action: 'health_profile_viewed',
+    elderId,
+    bookingId: nextJob.id,
+  });
   return { offlineExpiresAt: addHours(lastJob.endsAt, context.config.rules.offlineProfileHours) };
 }
 

@@ -83,6 +83,9 @@ export const profileViewSchema = z
     id: z.int(),
     viewerName: z.string(),
     viewerRole: roleSchema,
+    /** The date of the booking that gave access. Null for a read audited without one. */
+    visitDate: dateSchema.nullable(),
+    /** The number of Thai dates with a read, so that automatic refetches do not count. */
     viewCount: z.int(),
     lastViewedAt: instantSchema,
   })

@@ -57,7 +57,12 @@ export async function listIncidents(
     .where(eq(incidents.bookingId, bookingId))
     .orderBy(desc(incidents.reportedAt));
   if (user.role === 'staff' && rows.length > 0) {
-    await recordAuditEntry(context, { actorId: user.id, action: 'health_profile_viewed', elderId });
+    await recordAuditEntry(context, {
+      actorId: user.id,
+      action: 'health_profile_viewed',
+      elderId,
+      bookingId,
+    });
   }
   return {
     elderId,
