@@ -11,10 +11,6 @@ export const JOB_DATE = '2027-11-11';
 
 const FULL_DAY = { service: 'home_care', date: JOB_DATE, slot: 'full_day', carerKind: 'carer' };
 
-export function setThaiTime(server, dateTime) {
-  server.clock.set(`${dateTime}+07:00`);
-}
-
 function getBody(response) {
   if (!response.ok) throw new Error(`${response.body.code}: ${response.body.message}`);
   return response.body;

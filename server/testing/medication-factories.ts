@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { statusEvents } from '../src/bookings/bookings.tables.js';
 import { getInstant } from '../src/time/thai-time.js';
+import { setThaiTime } from './clock.js';
 import { createVerifiedCarer, insertBooking } from './factories.js';
 
 /** The test clock starts on Monday at 09:00, so a new medicine's first 08:00 dose is Tuesday's. */
@@ -18,10 +19,6 @@ export const MEDICATION_INPUT = {
   startDate: MONDAY,
   endDate: null,
 };
-
-export function setThaiTime(server, date, time) {
-  server.clock.set(getInstant(date, time));
-}
 
 export function postMedication(server, { relative, elder }, overrides = {}) {
   return server

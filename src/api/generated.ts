@@ -377,7 +377,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/staff-api/carers/${encodeURIComponent(String(queryArg.carerId))}`,
           method: "PUT",
-          body: queryArg.carerInput,
+          body: queryArg.carerEdit,
         }),
         invalidatesTags: ["Carers", "Attention"],
       }),
@@ -814,6 +814,17 @@ const injectedRtkApi = api
           url: `/staff-api/bookings/${encodeURIComponent(String(queryArg.bookingId))}/end`,
           method: "POST",
           body: queryArg.jobEnd,
+        }),
+        invalidatesTags: ["Bookings", "Payments", "Attention", "Audit"],
+      }),
+      writeOffBalance: build.mutation<
+        WriteOffBalanceApiResponse,
+        WriteOffBalanceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff-api/bookings/${encodeURIComponent(String(queryArg.bookingId))}/write-off`,
+          method: "POST",
+          body: queryArg.body,
         }),
         invalidatesTags: ["Bookings", "Payments", "Attention", "Audit"],
       }),
@@ -1533,7 +1544,7 @@ export type GetStaffCarerApiArg = {
 export type UpdateCarerApiResponse = /** status 200 OK */ StaffCarer;
 export type UpdateCarerApiArg = {
   carerId: string;
-  carerInput: CarerInput;
+  carerEdit: CarerEdit;
 };
 export type ReplaceCarerPhotoApiResponse = /** status 200 OK */ StaffCarer;
 export type ReplaceCarerPhotoApiArg = {
@@ -1794,6 +1805,13 @@ export type EndJobApiResponse = unknown;
 export type EndJobApiArg = {
   bookingId: string;
   jobEnd: JobEnd;
+};
+export type WriteOffBalanceApiResponse = unknown;
+export type WriteOffBalanceApiArg = {
+  bookingId: string;
+  body: {
+    reason: string;
+  };
 };
 export type ExportAccountApiResponse = /** status 200 OK */ DataExport;
 export type ExportAccountApiArg = void;
@@ -2301,6 +2319,7 @@ export type ErrorCode =
   | "carer_checks_incomplete"
   | "carer_license_expired"
   | "carer_status_changed"
+  | "carer_edit_conflict"
   | "birth_date_in_future"
   | "pin_outside_thailand"
   | "consent_required"
@@ -2326,6 +2345,7 @@ export type ErrorCode =
   | "image_too_many_pixels"
   | "hospital_code_in_use"
   | "hospital_name_in_use"
+  | "hospital_edit_conflict"
   | "import_encoding_invalid"
   | "import_not_csv"
   | "import_header_missing"
@@ -2350,6 +2370,7 @@ export type ErrorCode =
   | "payment_closed"
   | "payment_already_approved"
   | "payment_deadline_passed"
+  | "balance_not_overdue"
   | "slip_replaced"
   | "slip_withdrawn"
   | "slip_already_decided"
@@ -2656,6 +2677,7 @@ export type StaffHospital = {
   lat: number | null;
   lng: number | null;
   active: boolean;
+  version: number;
   upcomingBookingCount: number;
 };
 export type Pin = {
@@ -2668,6 +2690,7 @@ export type HospitalInput = {
   nameEn: string | null;
   province: Province;
   pin: Pin | null;
+  version?: number;
 };
 export type ImportedHospital = {
   code: string | null;
@@ -2756,10 +2779,11 @@ export type StaffCarer = {
   backgroundCheckedAt: string | null;
   licenseNumber: string | null;
   licenseExpiresOn: string | null;
+  version: number;
   createdAt: string;
   actions: ("verify" | "reject" | "suspend")[];
 };
-export type CarerInput = {
+export type CarerEdit = {
   displayName: string;
   phone: string;
   kind: CarerKind;
@@ -2770,12 +2794,14 @@ export type CarerInput = {
   province: Province;
   pin: Pin;
   radiusKm?: number;
+  version?: number;
 };
 export type CarerChecks = {
   isIdentityChecked: boolean;
   isBackgroundChecked: boolean;
   licenseNumber: string | null;
   licenseExpiresOn: string | null;
+  version?: number;
 };
 export type AttentionKind =
   | "incident"
@@ -2813,6 +2839,7 @@ export type AuditAction =
   | "slip_approved"
   | "slip_rejected"
   | "refund_settled"
+  | "balance_written_off"
   | "payments_exported"
   | "booking_directed"
   | "booking_cancelled"
@@ -2952,6 +2979,7 @@ export type ProfileView = {
   id: number;
   viewerName: string;
   viewerRole: Role;
+  visitDate: string | null;
   viewCount: number;
   lastViewedAt: string;
 };
@@ -3200,6 +3228,7 @@ export type StaffBooking = {
     canDirect: boolean;
     canCancel: boolean;
     canEnd: boolean;
+    canWriteOff: boolean;
   };
 };
 export type JobEnd = {
@@ -3758,6 +3787,7 @@ export const {
   useDirectBookingMutation,
   useCancelStaffBookingMutation,
   useEndJobMutation,
+  useWriteOffBalanceMutation,
   useExportAccountMutation,
   useGetBookingPaymentsQuery,
   useLazyGetBookingPaymentsQuery,

@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
+import { setThaiTime } from '../../testing/clock.js';
 import { createFamily } from '../../testing/factories.js';
 import { addRelative, createClaimedElder } from '../../testing/family-factories.js';
 import { countWaitingLocks } from '../../testing/locks.js';
-import { createMedication, setThaiTime, TUESDAY } from '../../testing/medication-factories.js';
+import { createMedication, TUESDAY } from '../../testing/medication-factories.js';
 import { useTestServer } from '../../testing/test-server.js';
 import { runTransaction } from '../database/transaction.js';
 import { processMissedDoses } from '../doses/missed-doses.service.js';

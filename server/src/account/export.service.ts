@@ -23,8 +23,8 @@ export async function exportAccount(context: Context, user: CurrentUser): Promis
   const rules = [...ACCOUNT_DATA_RULES, ...(user.role === 'carer' ? CARER_DATA_RULES : [])];
   const account = await exportSubject(context, rules, user.id);
   const elders: DataExport['elders'] = [];
-  for (const elder of await listElders(context, user.id)) {
-    elders.push({ ...elder, tables: await exportSubject(context, ELDER_DATA_RULES, elder.id) });
+  for (const { id, name } of await listElders(context, user.id)) {
+    elders.push({ id, name, tables: await exportSubject(context, ELDER_DATA_RULES, id) });
   }
   return { exportedAt: context.clock.now(), account, elders };
 }

@@ -1,8 +1,7 @@
-import { eq } from 'drizzle-orm';
 import type { CurrentUser } from '../auth/sessions.service.js';
 import type { Language } from '../codes/people.codes.js';
 import type { Context } from '../context.js';
-import { elderLinks, elders } from '../elders/elders.tables.js';
+import { listElders } from '../elders/elders.service.js';
 import type { Reply } from './assistant.schemas.js';
 import { classifyQuestion, type Classification } from './classification.js';
 import { selectElder, type ElderCandidate } from './elder-selection.js';
@@ -46,15 +45,6 @@ function buildReply(values: Pick<Reply, 'text'> & Partial<Reply>): ComposedReply
 
 function listTitles(topicIds: readonly HelpTopicId[], language: Language): string[] {
   return topicIds.map(topicId => HELP_TOPICS[topicId].title[language]);
-}
-
-function listFamilyElders({ database }: Context, userId: string): Promise<ElderCandidate[]> {
-  return database
-    .select({ id: elders.id, name: elders.name, sex: elders.sex })
-    .from(elderLinks)
-    .innerJoin(elders, eq(elders.id, elderLinks.elderId))
-    .where(eq(elderLinks.userId, userId))
-    .orderBy(elderLinks.createdAt);
 }
 
 /** A name is no word of any topic, so it can make a known question look off-topic. */
@@ -141,7 +131,7 @@ export async function composeReply(
   text: string,
   pendingQuestion?: PendingQuestion,
 ): Promise<ComposedReply> {
-  const familyElders = await listFamilyElders(context, user.id);
+  const familyElders = await listElders(context, user.id);
   const question = { text, user, familyElders, language: detectLanguage(text, user.language) };
   const classification = classifyQuestion(text);
 

@@ -6,9 +6,9 @@ import {
   createAcceptedBooking,
   createPendingBooking,
   JOB_DATE,
-  setThaiTime,
   submitBooking,
 } from '../../testing/booking-factories.js';
+import { setThaiTime } from '../../testing/clock.js';
 import {
   createFamily,
   createHospital,
@@ -30,18 +30,21 @@ async function linkSibling({ elder }) {
 
 describe('lead time', () => {
   it.each([
-    ['2027-11-10T08:00:00', 200],
-    ['2027-11-10T08:00:01', 422],
-    ['2027-09-12T08:00:00', 200],
-    ['2027-09-12T07:59:59', 422],
-  ])('answers a full day on 11 November submitted at %s with %i', async (now, expectedStatus) => {
-    setThaiTime(server, now);
-    const response = await submitBooking(server, await createFamily(server));
-    expect(response.status).toBe(expectedStatus);
-  });
+    ['2027-11-10', '08:00:00', 200],
+    ['2027-11-10', '08:00:01', 422],
+    ['2027-09-12', '08:00:00', 200],
+    ['2027-09-12', '07:59:59', 422],
+  ])(
+    'answers a full day on 11 November submitted on %s at %s with %i',
+    async (date, time, expectedStatus) => {
+      setThaiTime(server, date, time);
+      const response = await submitBooking(server, await createFamily(server));
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
 
   it('measures an escort to its start, 2 hours before the appointment', async () => {
-    setThaiTime(server, '2027-11-10T08:00');
+    setThaiTime(server, '2027-11-10', '08:00');
     const escort = await buildEscort(server, { appointmentTime: '09:00' });
     const { body } = await submitBooking(server, await createFamily(server), escort);
     expect(body).toMatchObject({ code: 'booking_too_soon', fields: { date: 'booking_too_soon' } });
@@ -49,7 +52,7 @@ describe('lead time', () => {
 
   it('checks again at submission a time that was quoted minutes earlier', async () => {
     const family = await createFamily(server);
-    setThaiTime(server, '2027-11-10T07:55');
+    setThaiTime(server, '2027-11-10', '07:55');
     await server
       .request(family.relative)
       .get('/booking-quote')
@@ -62,7 +65,7 @@ describe('lead time', () => {
       })
       .expect(200);
 
-    setThaiTime(server, '2027-11-10T08:01');
+    setThaiTime(server, '2027-11-10', '08:01');
     const { body } = await submitBooking(server, family, { slot: 'morning' });
 
     expect(body.code).toBe('booking_too_soon');
@@ -71,7 +74,7 @@ describe('lead time', () => {
 
 describe('submission', () => {
   it('books the given date in Thai time', async () => {
-    setThaiTime(server, '2028-02-20T09:00');
+    setThaiTime(server, '2028-02-20', '09:00');
     const { booking } = await createPendingBooking(server, { date: '2028-02-28' });
     expect(booking).toMatchObject({ date: '2028-02-28', startsAt: '2028-02-28T01:00:00.000Z' });
   });
@@ -105,7 +108,7 @@ describe('submission', () => {
 
   it('returns the booking to a retry that arrives inside the lead time', async () => {
     const job = await createPendingBooking(server);
-    setThaiTime(server, '2027-11-10T09:00');
+    setThaiTime(server, '2027-11-10', '09:00');
     const { body } = await submitBooking(server, job, { id: job.booking.id });
     expect(body.reference).toBe(job.booking.reference);
   });

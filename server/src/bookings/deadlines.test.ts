@@ -8,9 +8,9 @@ import {
   getBooking,
   listOffers,
   listStatusHistory,
-  setThaiTime,
   withdrawFromJob,
 } from '../../testing/booking-factories.js';
+import { setThaiTime } from '../../testing/clock.js';
 import {
   createStaff,
   createVerifiedCarer,
@@ -20,8 +20,8 @@ import { TestServer, useTestServer } from '../../testing/test-server.js';
 
 const server = useTestServer();
 
-async function runJobsAt(dateTime) {
-  setThaiTime(server, dateTime);
+async function runJobsAt(date, time) {
+  setThaiTime(server, date, time);
   await server.runDueJobs();
 }
 
@@ -32,24 +32,24 @@ async function countNotifications(user, type) {
 describe('an unmatched booking', () => {
   it('gets no notice before 12 hours', async () => {
     const { relative } = await createPendingBooking(server);
-    await runJobsAt('2027-11-08T20:59');
+    await runJobsAt('2027-11-08', '20:59');
     expect(await countNotifications(relative, 'no_match_yet')).toBe(0);
   });
 
   it('gets the 12-hour notice once', async () => {
     const job = await createPendingBooking(server);
-    await runJobsAt('2027-11-08T21:00');
-    await runJobsAt('2027-11-09T21:00');
+    await runJobsAt('2027-11-08', '21:00');
+    await runJobsAt('2027-11-09', '21:00');
     expect(await countNotifications(job.relative, 'no_match_yet')).toBe(1);
     expect((await getBooking(server, job)).matching.isDelayed).toBe(true);
   });
 
   it('is cancelled with a notice 4 hours before its start', async () => {
     const job = await createPendingBooking(server);
-    await runJobsAt('2027-11-11T03:59');
+    await runJobsAt('2027-11-11', '03:59');
     expect(await listStatusHistory(server, job)).toEqual(['pending_match']);
 
-    await runJobsAt('2027-11-11T04:00');
+    await runJobsAt('2027-11-11', '04:00');
 
     expect(await listStatusHistory(server, job)).toEqual(['pending_match', 'cancelled']);
     expect(await countNotifications(job.relative, 'booking_cancelled')).toBe(1);
@@ -59,7 +59,7 @@ describe('an unmatched booking', () => {
     const carer = await createVerifiedCarer(server);
     const job = await createPendingBooking(server);
     const [offer] = await listOffers(server, carer);
-    setThaiTime(server, '2027-11-11T04:00');
+    setThaiTime(server, '2027-11-11', '04:00');
 
     const { body } = await answerOffer(server, carer, 'accept', offer);
 
@@ -69,7 +69,7 @@ describe('an unmatched booking', () => {
 
   it('reads as cancelled after the cut-off, even if no background job has run', async () => {
     const job = await createPendingBooking(server);
-    setThaiTime(server, '2027-11-11T04:00');
+    setThaiTime(server, '2027-11-11', '04:00');
     expect(await getBooking(server, job)).toMatchObject({
       status: 'cancelled',
       cancelReason: 'no_match',
@@ -79,10 +79,10 @@ describe('an unmatched booking', () => {
   it('is kept until its start if a carer withdrew from it', async () => {
     const job = await createConfirmedBooking(server);
     await withdrawFromJob(server, job);
-    await runJobsAt('2027-11-11T07:59');
+    await runJobsAt('2027-11-11', '07:59');
     expect((await listStatusHistory(server, job)).at(-1)).toBe('pending_match');
 
-    await runJobsAt('2027-11-11T08:00');
+    await runJobsAt('2027-11-11', '08:00');
 
     expect((await listStatusHistory(server, job)).at(-1)).toBe('cancelled');
   });
@@ -91,7 +91,7 @@ describe('an unmatched booking', () => {
 describe('a withdrawal after the start', () => {
   it('cancels the booking at once, with a refund case', async () => {
     const job = await createConfirmedBooking(server);
-    setThaiTime(server, '2027-11-11T08:10');
+    setThaiTime(server, '2027-11-11', '08:10');
 
     await withdrawFromJob(server, job).expect(204);
 
@@ -102,7 +102,7 @@ describe('a withdrawal after the start', () => {
   it('offers the job to nobody, and promises the family no other carer', async () => {
     const job = await createConfirmedBooking(server);
     const otherCarer = await createVerifiedCarer(server);
-    setThaiTime(server, '2027-11-11T08:10');
+    setThaiTime(server, '2027-11-11', '08:10');
 
     await withdrawFromJob(server, job);
 
@@ -118,21 +118,21 @@ describe('late arrival', () => {
   ])('alerts the family and staff once when the carer %s', async (_name, createJob) => {
     const { relative } = await createJob();
     const staff = await createStaff(server);
-    await runJobsAt('2027-11-11T08:30');
-    await runJobsAt('2027-11-11T09:00');
+    await runJobsAt('2027-11-11', '08:30');
+    await runJobsAt('2027-11-11', '09:00');
     expect(await countNotifications(relative, 'carer_late')).toBe(1);
     expect(await countNotifications(staff, 'carer_late')).toBe(1);
   });
 
   it('alerts nobody within 30 minutes', async () => {
     const { relative } = await createConfirmedBooking(server);
-    await runJobsAt('2027-11-11T08:29');
+    await runJobsAt('2027-11-11', '08:29');
     expect(await countNotifications(relative, 'carer_late')).toBe(0);
   });
 
   it('alerts nobody once the carer has arrived', async () => {
     const { relative } = await createJobAtStep(server, 'arrived');
-    await runJobsAt('2027-11-11T09:00');
+    await runJobsAt('2027-11-11', '09:00');
     expect(await countNotifications(relative, 'carer_late')).toBe(0);
   });
 });
@@ -140,8 +140,8 @@ describe('late arrival', () => {
 it('tells staff once of an overrun, and completes nothing by itself', async () => {
   const job = await createJobAtStep(server, 'arrived');
   const staff = await createStaff(server);
-  await runJobsAt('2027-11-11T20:01');
-  await runJobsAt('2027-11-13T08:00');
+  await runJobsAt('2027-11-11', '20:01');
+  await runJobsAt('2027-11-13', '08:00');
   expect(await countNotifications(staff, 'job_overrun')).toBe(1);
   expect((await getBooking(server, job)).status).toBe('in_progress');
 });

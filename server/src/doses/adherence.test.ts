@@ -1,11 +1,11 @@
 import { beforeEach, expect, it } from 'vitest';
+import { setThaiTime } from '../../testing/clock.js';
 import { createFamily, createRelative } from '../../testing/factories.js';
 import {
   buildDoseKey,
   confirmDose,
   createMedication,
   getCalendar,
-  setThaiTime,
   TUESDAY,
   WEDNESDAY,
 } from '../../testing/medication-factories.js';

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { setThaiTime } from '../../testing/clock.js';
 import { createFamily } from '../../testing/factories.js';
 import {
   buildDoseKey,
@@ -10,7 +11,6 @@ import {
   listDoses,
   listReminders,
   MONDAY,
-  setThaiTime,
   TUESDAY,
   WEDNESDAY,
 } from '../../testing/medication-factories.js';

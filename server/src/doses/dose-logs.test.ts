@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { setThaiTime } from '../../testing/clock.js';
 import { createFamily, createRelative, linkUser } from '../../testing/factories.js';
 import {
   buildDoseKey,
@@ -9,7 +10,6 @@ import {
   listDoses,
   listReminders,
   MONDAY,
-  setThaiTime,
   TUESDAY,
   undoDose,
   WEDNESDAY,

@@ -1,4 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
+import { setThaiTime } from '../../testing/clock.js';
 import {
   createElder,
   createFamily,
@@ -15,7 +16,6 @@ import {
   editMedication,
   insertArrivedVisit,
   MONDAY,
-  setThaiTime,
   TUESDAY,
   undoDose,
   WEDNESDAY,

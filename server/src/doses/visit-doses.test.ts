@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { setThaiTime } from '../../testing/clock.js';
 import {
   createFamily,
   createVerifiedCarer,
@@ -13,7 +14,6 @@ import {
   getCalendar,
   insertArrivedVisit,
   MONDAY,
-  setThaiTime,
   TUESDAY,
   undoDose,
 } from '../../testing/medication-factories.js';

@@ -25,7 +25,7 @@ import { elderLinks, elders, type ElderRow } from './elders.tables.js';
 
 const getEldersQuery = definePreparedQuery(database =>
   database
-    .select({ id: elders.id, name: elders.name })
+    .select({ id: elders.id, name: elders.name, sex: elders.sex })
     .from(elderLinks)
     .innerJoin(elders, eq(elders.id, elderLinks.elderId))
     .where(eq(elderLinks.userId, sql.placeholder('userId')))
@@ -34,7 +34,10 @@ const getEldersQuery = definePreparedQuery(database =>
 );
 
 /** Returns the elders of `userId`, longest-linked first. */
-export function listElders(context: Context, userId: string): Promise<ElderSummary[]> {
+export function listElders(
+  context: Context,
+  userId: string,
+): Promise<(ElderSummary & Pick<ElderRow, 'sex'>)[]> {
   return getEldersQuery(context.database).execute({ userId });
 }
 

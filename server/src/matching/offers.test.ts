@@ -10,9 +10,9 @@ import {
   getBooking,
   listOffers,
   listStatusHistory,
-  setThaiTime,
   withdrawFromJob,
 } from '../../testing/booking-factories.js';
+import { setThaiTime } from '../../testing/clock.js';
 import {
   createFamily,
   createVerifiedCarer,
@@ -274,7 +274,7 @@ describe('withdrawal', () => {
     const job = await createAcceptedBooking(server);
     const nextCarer = await createVerifiedCarer(server);
     await withdrawFromJob(server, job);
-    setThaiTime(server, '2027-11-11T05:00');
+    setThaiTime(server, '2027-11-11', '05:00');
     await answerOffer(server, nextCarer, 'accept');
     expect((await getBooking(server, job)).openPayment.dueAt).toBe(job.booking.startsAt);
   });

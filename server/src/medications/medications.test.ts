@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { setThaiTime } from '../../testing/clock.js';
 import { createElder, createFamily, createJpeg, createRelative } from '../../testing/factories.js';
 import {
   createMedication,
@@ -8,7 +9,6 @@ import {
   listDoses,
   MONDAY,
   postMedication,
-  setThaiTime,
   TUESDAY,
   WEDNESDAY,
 } from '../../testing/medication-factories.js';

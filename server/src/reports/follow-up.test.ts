@@ -3,9 +3,9 @@ import {
   buildEscort,
   createJobAtStep,
   createPendingBooking,
-  setThaiTime,
 } from '../../testing/booking-factories.js';
 import { getVisitReport, submitReport } from '../../testing/care-factories.js';
+import { setThaiTime } from '../../testing/clock.js';
 import { listNotificationTypes } from '../../testing/factories.js';
 import { useTestServer } from '../../testing/test-server.js';
 
@@ -64,10 +64,10 @@ it('sends the reminder once, on the morning when booking is open', async () => {
     reminderDate: '2027-12-13',
   });
 
-  setThaiTime(server, '2027-12-13T08:59');
+  setThaiTime(server, '2027-12-13', '08:59');
   await server.runDueJobs();
   const earlyCount = await countReminders(job);
-  setThaiTime(server, '2027-12-13T09:00');
+  setThaiTime(server, '2027-12-13', '09:00');
   await Promise.all([server.runDueJobs(), server.runDueJobs()]);
 
   expect([earlyCount, await countReminders(job)]).toEqual([0, 1]);
@@ -79,7 +79,7 @@ it('sends no reminder after it is cancelled', async () => {
   await sendReminderRequest(job, 'put');
   await sendReminderRequest(job, 'delete');
 
-  setThaiTime(server, '2027-12-14T09:00');
+  setThaiTime(server, '2027-12-14', '09:00');
   await server.runDueJobs();
 
   expect(await countReminders(job)).toBe(0);

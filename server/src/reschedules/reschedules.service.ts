@@ -38,6 +38,12 @@ import {
 import type { NewReschedule, RescheduleParams } from './reschedules.schemas.js';
 import { reschedules, type RescheduleRow } from './reschedules.tables.js';
 
+interface RescheduleTarget {
+  booking: BookingRow;
+  reschedule: RescheduleRow | undefined;
+  user: CurrentUser;
+}
+
 async function findReschedule(
   context: Context,
   { bookingId, rescheduleId }: RescheduleParams,
@@ -162,14 +168,24 @@ export function requestReschedule(
   });
 }
 
-export function acceptReschedule(
-  context: Context,
-  user: CurrentUser,
-  params: RescheduleParams,
-): Promise<void> {
-  return runCarerAction(context, user, params.bookingId, async (transaction, booking) => {
-    const reschedule = await findReschedule(transaction, params);
-    if (reschedule?.status === 'applied') return;
+/** The result skips `action` for a retry, which finds the request already in `resultStatus`. */
+function defineRescheduleAction(
+  runAction: typeof runFamilyAction,
+  resultStatus: RescheduleRow['status'],
+  action: (transaction: Transaction, target: RescheduleTarget) => Promise<void>,
+): (context: Context, user: CurrentUser, params: RescheduleParams) => Promise<void> {
+  return (context, user, params) =>
+    runAction(context, user, params.bookingId, async (transaction, booking) => {
+      const reschedule = await findReschedule(transaction, params);
+      if (reschedule?.status !== resultStatus)
+        await action(transaction, { booking, reschedule, user });
+    });
+}
+
+export const acceptReschedule = defineRescheduleAction(
+  runCarerAction,
+  'applied',
+  async (transaction, { booking, reschedule, user }) => {
     assertRescheduleStatus(transaction, reschedule, 'pending');
     const { elderId, id } = booking;
     if ((await listOverlappingBookings(transaction, elderId, reschedule, id)).length > 0) {
@@ -177,53 +193,38 @@ export function acceptReschedule(
     }
     await assertCarerCanWork(transaction, user.id, { ...reschedule, id });
     await moveBooking(transaction, booking, reschedule, user.id);
-  });
-}
+  },
+);
 
-export function declineReschedule(
-  context: Context,
-  user: CurrentUser,
-  params: RescheduleParams,
-): Promise<void> {
-  return runCarerAction(context, user, params.bookingId, async (transaction, booking) => {
-    const reschedule = await findReschedule(transaction, params);
-    if (reschedule?.status === 'declined') return;
+export const declineReschedule = defineRescheduleAction(
+  runCarerAction,
+  'declined',
+  async (transaction, { booking, reschedule }) => {
     assertRescheduleStatus(transaction, reschedule, 'pending');
     await declineOpenReschedule(transaction, booking.id);
     await publishBookingChange(transaction, booking);
     await notifyFamily(transaction, booking.elderId, buildRescheduleRefusalMessage(booking));
-  });
-}
+  },
+);
 
 /** Keeps the old time, whether the request is pending or declined. */
-export function dismissReschedule(
-  context: Context,
-  user: CurrentUser,
-  params: RescheduleParams,
-): Promise<void> {
-  return runFamilyAction(context, user, params.bookingId, async (transaction, booking) => {
-    const reschedule = await findReschedule(transaction, params);
-    if (reschedule?.status === 'dismissed') return;
+export const dismissReschedule = defineRescheduleAction(
+  runFamilyAction,
+  'dismissed',
+  async (transaction, { booking, reschedule }) => {
     if (!reschedule || reschedule.closedAt) {
-      throw new ApiError(
-        'reschedule_closed',
-        `Reschedule request ${params.rescheduleId} is not open`,
-      );
+      throw new ApiError('reschedule_closed', 'The reschedule request is not open');
     }
     await closeOpenReschedule(transaction, booking.id, 'dismissed');
     await publishBookingChange(transaction, booking);
-  });
-}
+  },
+);
 
 /** Moves the booking to the time that its carer declined, and looks for another carer. */
-export function rematchReschedule(
-  context: Context,
-  user: CurrentUser,
-  params: RescheduleParams,
-): Promise<void> {
-  return runFamilyAction(context, user, params.bookingId, async (transaction, booking) => {
-    const reschedule = await findReschedule(transaction, params);
-    if (reschedule?.status === 'applied') return;
+export const rematchReschedule = defineRescheduleAction(
+  runFamilyAction,
+  'applied',
+  async (transaction, { booking, reschedule, user }) => {
     assertRescheduleStatus(transaction, reschedule, 'declined');
     await assertElderFree(transaction, booking.elderId, reschedule, booking.id);
 
@@ -241,8 +242,8 @@ export function rematchReschedule(
       await notifyUsers(transaction, [carerId], buildJobCancellationMessage(booking));
     }
     await restartOffers(transaction, movedBooking);
-  });
-}
+  },
+);
 
 /** Periodic task: closes the open requests whose new start is too close to arrange. */
 export async function expireReschedules(context: Context): Promise<void> {

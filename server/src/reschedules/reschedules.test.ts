@@ -11,9 +11,9 @@ import {
   JOB_DATE,
   listOffers,
   recordStep,
-  setThaiTime,
   withdrawFromJob,
 } from '../../testing/booking-factories.js';
+import { setThaiTime } from '../../testing/clock.js';
 import {
   createStaff,
   createVerifiedCarer,
@@ -97,7 +97,7 @@ describe('a request', () => {
 
   it('lapses with a notice 4 hours before its new start', async () => {
     const job = await createRequest({ date: '2027-11-10' });
-    setThaiTime(server, '2027-11-10T04:00');
+    setThaiTime(server, '2027-11-10', '04:00');
     await server.runDueJobs();
     expect((await getBooking(server, job)).reschedule).toBeNull();
     expect(await listNotificationTypes(server, job.relative)).toContain('reschedule_expired');
@@ -144,7 +144,7 @@ describe("the carer's acceptance", () => {
   it("keeps an unpaid deposit's deadline before the new start", async () => {
     const job = await createAcceptedBooking(server, { slot: 'morning' });
     const { body } = await requestReschedule(job, { date: '2027-11-09', slot: 'afternoon' });
-    setThaiTime(server, '2027-11-08T20:00');
+    setThaiTime(server, '2027-11-08', '20:00');
     await answerAsCarer({ ...job, reschedule: body.reschedule }, 'accept');
     expect((await getBooking(server, job)).openPayment.dueAt).toBe('2027-11-09T03:00:00.000Z');
   });

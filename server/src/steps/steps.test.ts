@@ -9,8 +9,8 @@ import {
   listStatusHistory,
   markReported,
   recordStep,
-  setThaiTime,
 } from '../../testing/booking-factories.js';
+import { setThaiTime } from '../../testing/clock.js';
 import { createFamily, createVerifiedCarer } from '../../testing/factories.js';
 import { useTestServer } from '../../testing/test-server.js';
 import { carers } from '../carers/carers.tables.js';
@@ -34,11 +34,11 @@ async function watchBooking(user, { booking }) {
 
 describe('departure', () => {
   it.each([
-    ['2027-11-11T04:59', 'departure_too_early'],
-    ['2027-11-11T05:00', 'in_progress'],
-  ])('at %s gives %s', async (now, expectedResult) => {
+    ['2027-11-11', '04:59', 'departure_too_early'],
+    ['2027-11-11', '05:00', 'in_progress'],
+  ])('on %s at %s gives %s', async (date, time, expectedResult) => {
     const job = await createConfirmedBooking(server);
-    setThaiTime(server, now);
+    setThaiTime(server, date, time);
     const { body } = await recordStep(server, job, 'departed');
     expect(body.code ?? body.status).toBe(expectedResult);
   });

@@ -1,6 +1,6 @@
+import { convertThaiDigits } from '../../auth/phone.js';
 import type { Language } from '../../codes/people.codes.js';
 
-const THAI_ZERO_CODE_POINT = 0x0e50;
 const THAI_LETTER = /[ก-ฮ]/;
 // Group 1 holds words that folding would turn into other common words, such as ย่า
 // (grandmother) into ยา (medicine). The rest are the characters that typists omit or confuse.
@@ -26,11 +26,10 @@ export function detectLanguage(text: string, defaultLanguage: Language): Languag
 
 /** Returns `text` in lower case, with canonical Thai spelling and no punctuation. */
 export function normalizeText(text: string): string {
-  return text
+  return convertThaiDigits(text)
     .replace(/[\p{Cf}'‘’ʼ`´]/gu, '')
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[๐-๙]/g, digit => String(digit.charCodeAt(0) - THAI_ZERO_CODE_POINT))
     .replace(/([\u0e30-\u0e3a\u0e47-\u0e4d])\1+/g, '$1')
     .replace(/\u0e4d([\u0e48-\u0e4b]?)า/g, '$1ำ')
     .replace(/([\u0e48-\u0e4b])([\u0e31\u0e34-\u0e39])/g, '$2$1')
