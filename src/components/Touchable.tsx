@@ -1,12 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import type { PressableProps, Role, StyleProp, ViewStyle } from 'react-native';
+import type { PressableProps, Role, StyleProp, View, ViewStyle } from 'react-native';
 
 import { PRESSED_OPACITY } from '../theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'role'> {
   role?: Role;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
   children: ReactNode;
 }
 
