@@ -1,7 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-export type Unsubscribe = () => void;
+type Unsubscribe = () => void;
 
 /** `denied` can be requested again; `blocked` can only be changed in the system settings. */
 export type PermissionState = 'granted' | 'undetermined' | 'denied' | 'blocked';
@@ -71,7 +71,7 @@ export interface ImageService {
   compressImage(uri: string): Promise<PickImageResult>;
 }
 
-export interface UploadRequest {
+interface UploadRequest {
   url: string;
   method: 'POST' | 'PUT';
   headers: Record<string, string>;
@@ -82,7 +82,7 @@ export interface UploadRequest {
   onProgress(fraction: number): void;
 }
 
-export interface UploadResponse {
+interface UploadResponse {
   status: number;
   body: string;
 }
@@ -95,6 +95,7 @@ export interface UploadService {
 export type LocationResult =
   | { status: 'located'; lat: number; lng: number }
   | { status: 'denied' }
+  | { status: 'imprecise' }
   | { status: 'unavailable' };
 
 export interface LocationService {

@@ -44,6 +44,8 @@ export const family = {
     location: {
       denied:
         'Location is turned off for Klaijai. Allow it in your phone’s settings, or paste the coordinates.',
+      imprecise:
+        'We could find only your rough position. Allow precise location for Klaijai in your phone’s settings, or paste the coordinates.',
       unavailable:
         'We couldn’t find your position. Try again near a window, or paste the coordinates.',
     },

@@ -170,6 +170,15 @@ describe('editing an elder', () => {
     expect(await screen.findByText(/Location is turned off/)).toBeOnTheScreen();
   });
 
+  it('asks for the precise location when only the approximate one is allowed', async () => {
+    services.location.getCurrentPosition.mockResolvedValue({ status: 'imprecise' });
+    await openEditor('address');
+
+    await press('Use where I am now');
+
+    expect(await screen.findByText(/Allow precise location/)).toBeOnTheScreen();
+  });
+
   it("shows another relative's allergy for review, then saves both", async () => {
     await openEditor('health');
     await addAllergy(2, 'Aspirin');

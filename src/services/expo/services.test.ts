@@ -46,6 +46,18 @@ describe('location', () => {
     expect(await location.getCurrentPosition()).toEqual({ status: 'denied' });
   });
 
+  it.each([
+    [20, { status: 'located', lat: 13.7, lng: 100.5 }],
+    [2000, { status: 'imprecise' }],
+  ])('maps a position with an uncertainty of %d m', async (accuracy, expectedResult) => {
+    jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue({ granted: true });
+    jest
+      .mocked(Location.getCurrentPositionAsync)
+      .mockResolvedValue({ coords: { latitude: 13.7, longitude: 100.5, accuracy } });
+
+    expect(await location.getCurrentPosition()).toEqual(expectedResult);
+  });
+
   it('times out when no position arrives', async () => {
     jest.useFakeTimers();
     jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue({ granted: true });

@@ -37,7 +37,7 @@ function PinCard({ control }: ElderFieldsProps): ReactElement {
         isLoading={status === 'locating'}
         onPress={readPosition}
       />
-      {(status === 'denied' || status === 'unavailable') && (
+      {(status === 'denied' || status === 'imprecise' || status === 'unavailable') && (
         <Notice tone="warning" isAlert message={t(`family.form.location.${status}`)} />
       )}
       <FormTextField
