@@ -59,11 +59,11 @@ it('keeps only the later of two concurrent schedules', async () => {
   expect([...scheduledIds]).toEqual(['new']);
 });
 
-it('omits a reminder whose time has passed', async () => {
+it.each([-1, 900])('omits a reminder that is due in %d ms', async offsetMs => {
   const scheduledIds = trackScheduledIds();
 
   await createNotificationService().replaceScheduled([
-    createReminder('past', -1),
+    createReminder('due', offsetMs),
     createReminder('next'),
   ]);
 

@@ -6,6 +6,9 @@ import { toPermissionState } from './permissions';
 
 const CHANNEL_ID = 'default';
 
+/** iOS rounds a trigger date down to a whole second, and rejects it if that has passed. */
+const MIN_TRIGGER_DELAY_MS = 2000;
+
 /** Android 13 shows its permission prompt only once a channel exists. iOS ignores the call. */
 async function createChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
@@ -17,9 +20,8 @@ async function createChannel(): Promise<void> {
 async function scheduleAll(notifications: LocalNotification[]): Promise<void> {
   await createChannel();
   await Notifications.cancelAllScheduledNotificationsAsync();
-  // iOS rejects a trigger date that has passed.
   for (const { id, at, title, body, data } of notifications) {
-    if (at.getTime() > Date.now()) {
+    if (at.getTime() - Date.now() >= MIN_TRIGGER_DELAY_MS) {
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, data, sound: true },
