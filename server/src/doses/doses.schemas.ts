@@ -95,7 +95,7 @@ export const dayDosesSchema = z
 
 export type DayDoses = z.output<typeof dayDosesSchema>;
 
-export const visitDosesSchema = z
+const visitDosesSchema = z
   .object({
     ...doseListShape,
     isCarerPresent: z.boolean(),

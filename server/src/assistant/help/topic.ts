@@ -5,7 +5,7 @@ import type { Rules } from '../../config/rules.js';
 export type LocalizedText = Record<Language, string>;
 
 /** The server settings that reply texts quote. */
-export interface ReplySettings extends Rules {
+interface ReplySettings extends Rules {
   supportPhone: string;
 }
 
