@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import {
+  addElder,
   completeJob,
   createConfirmedJob,
   createFamily,
@@ -63,6 +64,17 @@ test.describe('after a cold start without a network', () => {
       await expect(findText(page, /You’re offline · updated/)).toBeVisible();
     });
   }
+
+  test("a second elder's emergency card opens without an earlier visit", async ({ openApp }) => {
+    const { account } = await createFamily();
+    const elder = await addElder(account, { name: 'Somchai Wongsa', address: '7 Sathon Road' });
+    const page = await openApp(account);
+    await waitUntilStored(page, '7 Sathon Road');
+
+    await restartOffline(page, `/emergency?elderId=${elder.id}`);
+
+    await expect(findText(page, /7 Sathon Road/)).toBeVisible();
+  });
 
   test("the carer's job shows the allergy and disables the next status", async ({ openApp }) => {
     const { carer, booking } = await createRunningJob();

@@ -84,6 +84,29 @@ describe('after a restart', () => {
     expect(selectProfile(await restartApp(app))).toBeUndefined();
   });
 
+  it('has a read that version 1.0.0 stored', async () => {
+    const read = {
+      status: 'fulfilled',
+      endpointName: 'getElder',
+      requestId: 'request-1',
+      originalArgs: { elderId: 'elder-1' },
+      startedTimeStamp: 1,
+      fulfilledTimeStamp: 2,
+      data: PROFILE,
+    };
+    const stored = {
+      queries: JSON.stringify({ 'getElder({"elderId":"elder-1"})': read }),
+      _persist: '{"version":1,"rehydrated":true}',
+    };
+
+    await AsyncStorage.setItem(
+      'phone.reads',
+      await services.cipher.encrypt(JSON.stringify(stored)),
+    );
+
+    expect(selectProfile((await openStore()).store)).toEqual(PROFILE);
+  });
+
   it('stays signed in when the reads cannot be decrypted', async () => {
     const app = await openStoreWithProfile();
     services.cipher.decrypt = () => Promise.reject(new Error('Wrong key'));

@@ -22,7 +22,18 @@ describe('contrast', () => {
     },
   );
 
+  it.each(['text', 'primary', 'success', 'danger', 'warning'])(
+    'is at least 7:1 for %s text on each surface',
+    colorName => {
+      const surfaces = [colors.page, colors.card, colors.muted, colors.primaryTint];
+      const ratios = surfaces.map(surface => calculateContrast(colors[colorName], surface));
+      expect(Math.min(...ratios)).toBeGreaterThanOrEqual(7);
+    },
+  );
+
   it.each([
+    ['a badge', colors.inverse, colors.badge, 7],
+    ["an elder's placeholder", colors.textSecondary, colors.card, 7],
     ['elder text on the wash', colors.text, colors.washBlue, 7],
     ['text on the elder hero', colors.inverse, gradients.elderHero[1], 7],
     ['text on the hero', colors.inverse, gradients.hero[1], 4.5],
