@@ -49,6 +49,14 @@ it("serves the console at a page's URL", async () => {
   expect(await (await fetch(`${server.url}/staff/slips`)).text()).toContain('src="/staff/_expo/');
 });
 
+it("lets a browser store the console's script", async () => {
+  const [, scriptPath] = (await (await fetch(`${server.url}/staff`)).text()).match(/src="(.+?)"/);
+
+  const { headers } = await fetch(server.url + scriptPath, { method: 'HEAD' });
+
+  expect(headers.get('cache-control')).toBe('public, max-age=604800');
+});
+
 it.each([
   ['/dev/sms?phone=%2B66810000001', 404],
   ['/metrics', 401],

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import express, { type Express, type RequestHandler } from 'express';
-import helmet from 'helmet';
 import type { Logger } from 'pino';
 import swaggerUi from 'swagger-ui-express';
 import type { Config } from './config/config.js';
@@ -13,6 +12,7 @@ import { Cipher } from './encryption/cipher.js';
 import type { PushGateway, SmsGateway } from './gateways/gateways.js';
 import { ApiError } from './http/api-error.js';
 import { createErrorHandler } from './http/error-handler.js';
+import { createDefaultHeaders, pageHeaders } from './http/headers.js';
 import { createOpenApiDocument } from './http/openapi.js';
 import { RateLimiter } from './http/rate-limits.js';
 import { createRequestLog } from './http/request-log.js';
@@ -31,6 +31,8 @@ interface AppDependencies {
   logger?: Logger;
   /** Returns the entry point's own middleware, which runs before the API's routes. */
   createMiddleware?: (context: Context) => RequestHandler[];
+  /** The entry point's own pages, which are tried after the API's routes. */
+  pages?: RequestHandler[];
 }
 
 interface App {
@@ -42,7 +44,7 @@ interface App {
 }
 
 export async function createApp(dependencies: AppDependencies): Promise<App> {
-  const { createMiddleware, ...services } = dependencies;
+  const { createMiddleware, pages = [], ...services } = dependencies;
   const { config, database, clock } = services;
   const context: Context = {
     ...services,
@@ -51,7 +53,7 @@ export async function createApp(dependencies: AppDependencies): Promise<App> {
     rateLimiter: new RateLimiter(database.$client, config.rules, clock),
   };
   const httpServer: Server = createServer(
-    createExpressApp(context, createMiddleware?.(context) ?? []),
+    createExpressApp(context, createMiddleware?.(context) ?? [], pages),
   );
   const socketServer = await startSocketServer(context, httpServer);
 
@@ -65,21 +67,18 @@ export async function createApp(dependencies: AppDependencies): Promise<App> {
   };
 }
 
-function createExpressApp(context: Context, middleware: RequestHandler[]): Express {
+function createExpressApp(
+  context: Context,
+  middleware: RequestHandler[],
+  pages: RequestHandler[],
+): Express {
   const app = express();
   app.set('trust proxy', context.config.trustedProxyCount);
   app.disable('etag');
-  app.use(createRequestLog(context.logger));
-  app.use(
-    helmet({ contentSecurityPolicy: { directives: { imgSrc: ["'self'", 'data:', 'blob:'] } } }),
-  );
-  middleware.forEach(handler => app.use(handler));
-  app.use((_request, response, next) => {
-    response.setHeader('X-Server-Time', context.clock.now().toISOString());
-    response.setHeader('Cache-Control', 'no-store');
-    next();
-  });
+  app.disable('x-powered-by');
+  app.use(createRequestLog(context.logger), createDefaultHeaders(context.clock), ...middleware);
   app.use(createRouter(context, routes));
+  app.use(pageHeaders, ...pages);
   app.use('/delete-account', createDeletionPageRouter(context));
   app.use('/api-docs', swaggerUi.serve, swaggerUi.setup(createOpenApiDocument(routes)));
   app.use(request => {

@@ -38,7 +38,7 @@ await runCommand(async () => {
     clock: systemClock,
     smsGateway: new HttpSmsGateway({ ...webhook, url: settings.smsGatewayUrl }),
     pushGateway: new HttpPushGateway({ ...webhook, url: settings.pushGatewayUrl }),
-    createMiddleware: () => [operatorRouter],
+    pages: [operatorRouter],
   });
   const { logger } = app.context;
   const stopBackgroundJobs = await startBackgroundJobs(app.context, database.$client);

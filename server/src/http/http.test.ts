@@ -56,6 +56,22 @@ describe('responses', () => {
     });
   });
 
+  it('of the API are never stored, framed or run as a page', async () => {
+    const { headers } = await server.request().get('/health');
+
+    expect(headers).toMatchObject({
+      'cache-control': 'no-store',
+      'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+      'x-content-type-options': 'nosniff',
+    });
+  });
+
+  it('of a page allow only its own scripts', async () => {
+    const { headers } = await server.request().get('/delete-account');
+
+    expect(headers['content-security-policy']).toContain("script-src 'self';");
+  });
+
   it('include Swagger UI', async () => {
     expect((await server.request().get('/api-docs/')).text).toContain('swagger-ui');
   });

@@ -10,7 +10,14 @@ export function createConsoleRouter(directory: string): Router {
   }
   const router = Router();
   router.get('/', (_request, response) => response.redirect('/staff'));
-  router.use('/staff', express.static(directory, { index: false, redirect: false, maxAge: '7d' }));
+  router.use(
+    '/staff',
+    express.static(directory, {
+      index: false,
+      redirect: false,
+      setHeaders: response => response.setHeader('Cache-Control', 'public, max-age=604800'),
+    }),
+  );
   router.get('/staff{/*page}', (_request, response) => {
     response.sendFile('index.html', { root: directory });
   });
