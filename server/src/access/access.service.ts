@@ -24,6 +24,11 @@ export function buildFamilyCondition(userId: string | SQLWrapper, elderId: SQLWr
   return sql`EXISTS (SELECT 1 FROM elder_links AS family_link WHERE family_link.user_id = ${userId} AND family_link.elder_id = ${elderId})`;
 }
 
+/** A SQL array of the IDs of the elder's own account and linked relatives. */
+export function selectFamilyUserIds(elderId: SQLWrapper): SQL<string[]> {
+  return sql`ARRAY(SELECT family_link.user_id FROM elder_links AS family_link WHERE family_link.elder_id = ${elderId})`;
+}
+
 const getFamilyQuery = definePreparedQuery(database =>
   database
     .select({ userId: elderLinks.userId })

@@ -1,8 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import { eq, lte, type SQL } from 'drizzle-orm';
 import type { Language, Role } from '../codes/people.codes.js';
 import type { Context } from '../context.js';
-import { definePreparedQuery } from '../database/prepared-query.js';
+import { defineBatchedQuery } from '../database/batched-query.js';
+import { buildAnyCondition } from '../database/prepared-query.js';
 import { runTransaction, type Transaction } from '../database/transaction.js';
 import { ApiError } from '../http/api-error.js';
 import { enqueueJob } from '../jobs/job-queue.js';
@@ -54,29 +55,27 @@ export async function createSession(
   return token;
 }
 
-const getSessionQuery = definePreparedQuery(database =>
-  database
-    .select({ id: sessions.id, phone: sessions.phone, user: currentUserColumns })
-    .from(sessions)
-    .leftJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
-        gt(sessions.expiresAt, sql.placeholder('now')),
-      ),
-    )
-    .prepare('find_session'),
+const findSession = defineBatchedQuery(
+  database =>
+    database
+      .select({
+        tokenHash: sessions.tokenHash,
+        id: sessions.id,
+        phone: sessions.phone,
+        expiresAt: sessions.expiresAt,
+        user: currentUserColumns,
+      })
+      .from(sessions)
+      .leftJoin(users, eq(users.id, sessions.userId))
+      .where(buildAnyCondition(sessions.tokenHash, 'keys'))
+      .prepare('list_sessions'),
+  session => session.tokenHash,
 );
 
 /** Returns the session of `token`, or throws 401. */
 export async function authenticate(context: Context, token: string | undefined): Promise<Session> {
-  const [session] = token
-    ? await getSessionQuery(context.database).execute({
-        tokenHash: hashToken(token),
-        now: context.clock.now(),
-      })
-    : [];
-  if (!session)
+  const session = token && (await findSession(context.database, hashToken(token)));
+  if (!session || session.expiresAt <= context.clock.now())
     throw new ApiError('unauthenticated', 'The bearer token is missing, unknown or expired');
   return session;
 }

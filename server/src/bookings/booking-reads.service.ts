@@ -3,7 +3,8 @@ import { assertFamilyAccess, buildFamilyCondition } from '../access/access.servi
 import type { CurrentUser } from '../auth/sessions.service.js';
 import type { BookingStatus } from '../codes/booking.codes.js';
 import type { Context } from '../context.js';
-import { definePreparedQuery } from '../database/prepared-query.js';
+import { defineBatchedQuery } from '../database/batched-query.js';
+import { buildAnyCondition, definePreparedQuery } from '../database/prepared-query.js';
 import { ApiError } from '../http/api-error.js';
 import { buildCursorCondition, buildPage, type Page, type PageQuery } from '../http/pagination.js';
 import type { BookingListQuery, ScopeQuery } from './booking-input.schemas.js';
@@ -15,21 +16,12 @@ import { bookings } from './bookings.tables.js';
 import { cancelExpiredBooking } from './cancellation.service.js';
 import { getExpiryReason } from './deadline-rules.js';
 
-const getFamilyBookingQuery = definePreparedQuery(database =>
-  selectBookingRecords(database)
-    .where(
-      and(
-        eq(bookings.id, sql.placeholder('bookingId')),
-        buildFamilyCondition(sql.placeholder('userId'), bookings.elderId),
-      ),
-    )
-    .prepare('get_family_booking'),
-);
-
-const getRecordsQuery = definePreparedQuery(database =>
-  selectBookingRecords(database)
-    .where(sql`${bookings.id} = ANY (${sql.placeholder('bookingIds')})`)
-    .prepare('list_booking_records'),
+const findBookingRecord = defineBatchedQuery(
+  database =>
+    selectBookingRecords(database)
+      .where(buildAnyCondition(bookings.id, 'keys'))
+      .prepare('list_booking_records'),
+  record => record.booking.id,
 );
 
 const getNextBookingQuery = definePreparedQuery(database => {
@@ -69,9 +61,10 @@ export async function getBooking(
   user: CurrentUser,
   bookingId: string,
 ): Promise<Booking> {
-  const [record] = await readCurrentRecords(context, () =>
-    getFamilyBookingQuery(context.database).execute({ bookingId, userId: user.id }),
-  );
+  const [record] = await readCurrentRecords(context, async () => {
+    const storedRecord = await findBookingRecord(context.database, bookingId);
+    return storedRecord?.familyUserIds.includes(user.id) ? [storedRecord] : [];
+  });
   if (!record) {
     throw new ApiError('forbidden', `User ${user.id} has no access to booking ${bookingId}`);
   }
@@ -90,14 +83,16 @@ export async function findNextBooking(
 }
 
 /** Returns the records of those of `bookingIds` that exist, in the same order. */
-export async function loadBookingRecords(
+export function loadBookingRecords(
   context: Context,
   bookingIds: string[],
 ): Promise<BookingRecord[]> {
-  const records = await readCurrentRecords(context, () =>
-    getRecordsQuery(context.database).execute({ bookingIds }),
-  );
-  return bookingIds.flatMap(id => records.find(record => record.booking.id === id) ?? []);
+  return readCurrentRecords(context, async () => {
+    const records = await Promise.all(
+      bookingIds.map(bookingId => findBookingRecord(context.database, bookingId)),
+    );
+    return records.filter(record => record !== undefined);
+  });
 }
 
 /** Returns a page of the bookings that match `condition`, ordered by start. */

@@ -18,7 +18,7 @@ import {
   listNotificationTypes,
 } from '../../testing/factories.js';
 import { useTestServer } from '../../testing/test-server.js';
-import { findNextBooking } from './booking-reads.service.js';
+import { findNextBooking, getBooking as getFamilyBooking } from './booking-reads.service.js';
 
 const server = useTestServer();
 
@@ -28,6 +28,20 @@ describe('reading a booking', () => {
     const stranger = await createRelative(server);
     await server.request(stranger).get(`/bookings/${booking.id}`).expect(403);
     await server.request(stranger).get(`/bookings/${randomUUID()}`).expect(403);
+  });
+
+  it('refuses a stranger whose read shares a query with the family', async () => {
+    const { booking, relative } = await createPendingBooking(server);
+    const stranger = await createRelative(server);
+
+    const results = await Promise.allSettled(
+      [relative, stranger].map(user => getFamilyBooking(server.context, user, booking.id)),
+    );
+
+    expect(results).toMatchObject([
+      { value: { id: booking.id } },
+      { reason: { code: 'forbidden' } },
+    ]);
   });
 
   it('shows the carer by first name and initial, with the deposit to pay', async () => {

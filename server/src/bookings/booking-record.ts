@@ -1,9 +1,10 @@
 import { and, eq, getTableColumns, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { selectFamilyUserIds } from '../access/access.service.js';
 import { carers } from '../carers/carers.tables.js';
 import type { Step } from '../codes/booking.codes.js';
 import type { PaymentPart } from '../codes/payment.codes.js';
 import type { Queryable } from '../database/connection.js';
-import { selectJsonRow } from '../database/json-row.js';
+import { selectJsonObject, selectJsonRow } from '../database/json-row.js';
 import { elders } from '../elders/elders.tables.js';
 import type { Encrypted } from '../encryption/cipher.js';
 import { hospitals } from '../hospitals/hospitals.tables.js';
@@ -36,8 +37,9 @@ function selectPayment(part: PaymentPart): SQL<PaymentRow | null> {
 }
 
 const recordColumns = {
-  booking: bookings,
+  booking: selectJsonObject(getTableColumns(bookings)),
   elderName: elders.name,
+  familyUserIds: selectFamilyUserIds(bookings.elderId),
   bookedByName: selectDisplayName<string>(bookings.bookedBy),
   cancelledByName: selectDisplayName<string | null>(bookings.cancelledBy),
   chosenCarerName: selectDisplayName<string | null>(bookings.chosenCarerId),

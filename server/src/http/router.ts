@@ -22,6 +22,7 @@ export function createRouter(context: Context, routes: Route[]): Router {
 }
 
 function createHandler(context: Context, route: Route): RequestHandler {
+  const format = route.response instanceof z.ZodType ? z.compile(route.response) : route.response;
   return async (request, response) => {
     response.locals.operationId = route.operationId;
     const session = await authorize(context, route, request);
@@ -34,7 +35,7 @@ function createHandler(context: Context, route: Route): RequestHandler {
     const body = route.body && parseInput(route.body, request.body ?? {});
 
     const routeRequest = { context, session, user: session?.user, params, query, body, file };
-    await sendResult(response, route, await route.handle(routeRequest as RouteRequest));
+    await sendResult(response, format, await route.handle(routeRequest as RouteRequest));
   };
 }
 
@@ -53,16 +54,20 @@ async function authorize(
   return session;
 }
 
-async function sendResult(response: Response, route: Route, result: unknown): Promise<void> {
-  if (route.response === undefined) {
+async function sendResult(
+  response: Response,
+  format: Route['response'],
+  result: unknown,
+): Promise<void> {
+  if (format === undefined) {
     response.status(204).end();
-  } else if (typeof route.response === 'string') {
+  } else if (typeof format === 'string') {
     const { content, fileName } = result as FileResponse;
     if (fileName) response.attachment(fileName);
-    response.type(route.response);
+    response.type(format);
     if (typeof content === 'string' || Buffer.isBuffer(content)) response.send(content);
     else await pipeline(content, response);
   } else {
-    response.json(route.response.parse(result));
+    response.json(format.parse(result));
   }
 }

@@ -1,7 +1,7 @@
 import { and, sql } from 'drizzle-orm';
 import { carers } from '../carers/carers.tables.js';
 import type { Context } from '../context.js';
-import { definePreparedQuery } from '../database/prepared-query.js';
+import { buildAnyCondition, definePreparedQuery } from '../database/prepared-query.js';
 import { ApiError } from '../http/api-error.js';
 import { users } from '../users/users.tables.js';
 import type { CarerProfile } from './carer-search.schemas.js';
@@ -24,12 +24,7 @@ const getProfilesQuery = definePreparedQuery(database =>
       ratingCount: carers.ratingCount,
     })
     .from(carers)
-    .where(
-      and(
-        sql`${carers.userId} = ANY (${sql.placeholder('carerIds')})`,
-        sql`${carers.status} = 'verified'`,
-      ),
-    )
+    .where(and(buildAnyCondition(carers.userId, 'carerIds'), sql`${carers.status} = 'verified'`))
     .prepare('list_carer_profiles'),
 );
 
