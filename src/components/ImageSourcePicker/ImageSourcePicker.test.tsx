@@ -1,10 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { ImageSourcePicker } from '.';
-import { renderComponent, services } from '../../../dev/testing';
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
+import { pressButton, renderComponent, services } from '../../../dev/testing';
 
 async function renderPicker() {
   const onPick = jest.fn();
@@ -18,34 +16,43 @@ async function openCamera() {
   return onPick;
 }
 
+async function pressShutter() {
+  fireEvent.press(await screen.findByRole('button', { name: 'Take the photo', busy: false }));
+}
+
 it('asks for no permission to open the gallery', async () => {
   const onPick = await renderPicker();
 
   await pressButton('Choose from photos');
 
-  expect(onPick).toHaveBeenCalledWith(expect.objectContaining({ uri: 'file:///picked.jpg' }));
+  await waitFor(() =>
+    expect(onPick).toHaveBeenCalledWith(expect.objectContaining({ uri: 'file:///picked.jpg' })),
+  );
   expect(services.camera.requestPermission).not.toHaveBeenCalled();
 });
 
 it('passes on the compressed photo once it is confirmed', async () => {
   const onPick = await openCamera();
-  await pressButton('Take the photo');
+  await pressShutter();
 
   await pressButton('Use photo');
 
   expect(services.images.compressImage).toHaveBeenCalledWith('file:///camera.jpg');
-  expect(onPick).toHaveBeenCalledWith(expect.objectContaining({ uri: 'file:///compressed.jpg' }));
+  await waitFor(() =>
+    expect(onPick).toHaveBeenCalledWith(expect.objectContaining({ uri: 'file:///compressed.jpg' })),
+  );
 });
 
 it('uses the second photo after a retake', async () => {
   services.PhotoCamera.takePhoto.mockResolvedValueOnce('file:///blurred.jpg');
-  await openCamera();
-  await pressButton('Take the photo');
+  const onPick = await openCamera();
+  await pressShutter();
 
   await pressButton('Retake');
-  await pressButton('Take the photo');
+  await pressShutter();
   await pressButton('Use photo');
 
+  await waitFor(() => expect(onPick).toHaveBeenCalled());
   expect(services.images.compressImage.mock.calls).toEqual([['file:///camera.jpg']]);
 });
 
@@ -59,7 +66,8 @@ it('disables the shutter until the camera is ready', async () => {
 
 it("discards the photo on Android's back button", async () => {
   const onPick = await openCamera();
-  await pressButton('Take the photo');
+  await pressShutter();
+  await screen.findByRole('button', { name: 'Use photo' });
 
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
@@ -88,7 +96,7 @@ it('reports a failed capture', async () => {
   services.PhotoCamera.takePhoto.mockRejectedValue(new Error('Capture failed'));
   await openCamera();
 
-  await pressButton('Take the photo');
+  await pressShutter();
 
   expect(await screen.findByText(/The camera isn’t working/)).toBeOnTheScreen();
 });
@@ -96,7 +104,7 @@ it('reports a failed capture', async () => {
 it('reports a photo that cannot be compressed', async () => {
   services.images.compressImage.mockResolvedValue({ status: 'failed' });
   await openCamera();
-  await pressButton('Take the photo');
+  await pressShutter();
 
   await pressButton('Use photo');
 

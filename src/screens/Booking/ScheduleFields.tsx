@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { BookingOptions, Service, Slot, SlotOption } from '../../api/generated';
 import { Card, Grid, MonthCalendar, Notice, OptionCard, TimeField } from '../../components';
 import type { IconName } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { spacing } from '../../theme';
 
 export interface ScheduleChoice {
   date?: string;
@@ -68,7 +69,7 @@ export function ScheduleFields({
 
   return (
     <>
-      <Card>
+      <Card style={styles.calendar}>
         <MonthCalendar
           value={value.date}
           minDate={options.minDate}
@@ -107,3 +108,7 @@ export function ScheduleFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  calendar: { paddingHorizontal: spacing.xs },
+});

@@ -71,10 +71,10 @@ export function ScheduleStep({ navigation }: StepProps<'Schedule'>): ReactElemen
     }
   }
 
-  const footer = (
+  const footer = options && (
     <>
       <RefusalNotice error={refusal} action={getApiError(refusal) ? undefined : retryAction} />
-      {job && options && !refusal && (
+      {job && !refusal && (
         <FooterSummary
           label={formatSchedule(job)}
           price={t('booking.price.from', {

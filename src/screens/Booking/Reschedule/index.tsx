@@ -67,16 +67,18 @@ function RescheduleForm({ booking, onDone }: RescheduleFormProps): ReactElement 
       title={t('booking.reschedule.title')}
       subtitle={t('booking.reschedule.current', { schedule: formatSchedule(booking) })}
       footer={
-        <>
-          <RefusalNotice error={request.error} />
-          <Button
-            label={t('booking.reschedule.submit')}
-            requiresConnection
-            isLoading={request.isLoading}
-            disabledReason={date ? undefined : t('booking.wizard.schedule.dateRequired')}
-            onPress={submitChoice}
-          />
-        </>
+        optionsQuery.currentData && (
+          <>
+            <RefusalNotice error={request.error} />
+            <Button
+              label={t('booking.reschedule.submit')}
+              requiresConnection
+              isLoading={request.isLoading}
+              disabledReason={date ? undefined : t('booking.wizard.schedule.dateRequired')}
+              onPress={submitChoice}
+            />
+          </>
+        )
       }
     >
       <Notice

@@ -1,4 +1,4 @@
-import { screen, waitFor, userEvent } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg from 'react-native-svg';
 
@@ -10,13 +10,12 @@ import {
   createRefund,
   createSlip,
 } from '../../../../dev/fake-api/handlers/payment';
-import { fakeApi, renderScreen, services } from '../../../../dev/testing';
+import { fakeApi, pressButton, renderScreen, services } from '../../../../dev/testing';
 
 const ENDPOINT = 'GET /bookings/booking-1/payments';
 const UNDER_REVIEW = createPayment({ status: 'slip_uploaded', slips: [createSlip()] });
 
 const respondWith = overrides => fakeApi.respond(ENDPOINT, createBookingPayments(overrides));
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderPayment(overrides = {}, options = {}) {
   respondWith(overrides);

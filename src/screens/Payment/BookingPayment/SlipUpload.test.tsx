@@ -1,13 +1,12 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   createBookingPayments,
   createPayment,
   createSlip,
 } from '../../../../dev/fake-api/handlers/payment';
-import { fakeApi, renderScreen, services } from '../../../../dev/testing';
+import { fakeApi, pressButton, renderScreen, services } from '../../../../dev/testing';
 
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 const listUploads = () => services.uploads.uploadFile.mock.calls.map(([request]) => request);
 
 function respondWith(payment) {
@@ -41,6 +40,7 @@ it('previews a picture from the gallery before sending it', async () => {
 it('sends a slip that was photographed in the app', async () => {
   await openSheet();
   await pressButton(/Take a photo/);
+  await screen.findByRole('button', { name: 'Take the photo', busy: false });
   await pressButton('Take the photo');
   await pressButton('Use photo');
 
