@@ -140,7 +140,8 @@ export async function renderStaffScreen(name: StaffScreenName, options: ScreenOp
   );
 }
 
-/** Presses a button once it is shown. Awaiting its handler too would update state outside act(). */
+/** Presses a button once it is shown. Its handler's mocked services settle inside act(). */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
 }

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   createAccount,
+  createFamily,
   failRequests,
   getThaiDate,
   holdRequests,
@@ -184,10 +185,12 @@ defineScenes('booking-wizard', {
     await setOffline(page, true);
     return waitForText(page, tools.t('common.needsConnection'));
   },
-  async 'summary-sending'(tools) {
-    const page = await openSummary(tools);
+  async 'summary-sending'({ openApp, t }) {
+    // The held request is sent when the page closes, so it must not book for the seeded family.
+    const { account } = await createFamily();
+    const page = await openSummary({ t, openApp: (_, options) => openApp(account, options) });
     await holdRequests(page, /^\/bookings$/);
-    await pressLastButton(page, tools.t('booking.wizard.summary.submit'));
+    await pressLastButton(page, t('booking.wizard.summary.submit'));
     return page;
   },
   async 'summary-error'(tools) {

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { spacing } from '../theme';
+import { colors, spacing } from '../theme';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { FormScrollView } from './FormScrollView';
@@ -116,6 +116,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.lg,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
   },
 });

@@ -59,7 +59,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { touchTarget } = useTheme();
+  const { touchTarget, hasIconColumn } = useTheme();
   const { isOnline } = useConnection();
 
   const reason = requiresConnection && !isOnline ? t('common.needsConnection') : disabledReason;
@@ -89,14 +89,14 @@ export function Button({
         ]}
       >
         {isLoading && <ActivityIndicator aria-hidden color={foreground} />}
-        {!isLoading && icon && <Icon name={icon} color={foreground} />}
+        {!isLoading && hasIconColumn && icon && <Icon name={icon} color={foreground} />}
         <Text weight="semibold" align="center" style={[styles.label, { color: foreground }]}>
           {label}
         </Text>
         {trailing}
       </Touchable>
       {reason ? (
-        <Text variant="caption" color="secondary" align="center">
+        <Text variant="caption" color="secondary" align="center" maxScale={1.5}>
           {reason}
         </Text>
       ) : null}

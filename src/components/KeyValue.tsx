@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { spacing, useTheme } from '../theme';
 import { Text } from './Text';
 
 interface KeyValueProps {
@@ -25,12 +25,16 @@ export function KeyValue({ label, value }: KeyValueProps): ReactElement {
   );
 }
 
-/** A label on the left and its value on the right, as on a receipt. */
+/** A label on the left and its value on the right, as on a receipt. Large text stacks them. */
 export function KeyValueRow({
   label,
   value,
   isEmphasized = false,
 }: KeyValueRowProps): ReactElement {
+  const { isStacked } = useTheme();
+  if (isStacked) {
+    return <KeyValue label={label} value={value} />;
+  }
   return (
     <View accessible style={styles.row}>
       <Text color={isEmphasized ? 'text' : 'secondary'} style={styles.label}>

@@ -63,7 +63,10 @@ export function SelectRow({
           </Text>
         ) : null}
       </View>
-      {isSelected && <Icon name="check" />}
+      <Icon
+        name={isSelected ? 'check-circle' : 'circle'}
+        color={isSelected ? colors.primary : colors.controlBorder}
+      />
     </Touchable>
   );
 }

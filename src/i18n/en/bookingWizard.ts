@@ -44,7 +44,7 @@ export const bookingWizard = {
       nursing_assistant: 'Daily care, vital signs and bedridden care',
       nurse: 'Wounds, tubes and complex conditions',
     },
-    traits: 'Must have',
+    traits: 'Requirements',
     languages: 'Speaks at least one of',
     languageRequired: 'Choose at least one language',
   },
@@ -86,6 +86,6 @@ export const bookingWizard = {
     priceChangedMessage:
       'It is now {{price}}, with a {{deposit}} deposit. Nothing has been booked yet.',
     acceptPrice: 'Book for {{price}}',
-    editHealth: 'Update the health profile',
+    editHealth: 'Edit health details',
   },
 };

@@ -39,7 +39,7 @@ export const bookingWizard: typeof en = {
     emptyMessage: 'ลองพิมพ์เพียงบางส่วนของชื่อ',
   },
   requirements: {
-    title: 'ต้องการผู้ดูแลแบบไหน',
+    title: 'เลือกประเภทผู้ดูแล',
     kind: 'ประเภทผู้ดูแล',
     kinds: {
       carer: 'ดูแลเรื่องอาหาร อาบน้ำ พยุงเดิน และอยู่เป็นเพื่อน',
@@ -57,7 +57,7 @@ export const bookingWizard: typeof en = {
     filters: 'ปรับเงื่อนไข',
     bestMatch: 'เหมาะที่สุด',
     visitedBefore: 'เคยมาดูแล',
-    continueBestMatch: 'ให้เราเลือกคนที่เหมาะที่สุด',
+    continueBestMatch: 'เลือกคนที่เหมาะที่สุด',
     continueWith: 'เลือกคุณ{{name}}',
     continueAnyway: 'จองไว้ก่อน แล้วให้เราหาต่อ',
     preferredUnavailable: 'ผู้ดูแลที่คุณต้องการไม่ว่างสำหรับการจองนี้',
@@ -75,7 +75,7 @@ export const bookingWizard: typeof en = {
     cappedCarerCount: 'กว่า {{count}} คน',
   },
   summary: {
-    title: 'ตรวจสอบและส่งคำขอ',
+    title: 'ตรวจสอบการจอง',
     bestMatchHint: 'เราจะส่งคำขอถึงผู้ดูแลที่คะแนนสูงสุดก่อน แล้วจึงส่งถึงคนถัดไป',
     health: 'ข้อมูลสุขภาพที่ผู้ดูแลจะเห็น',
     healthHint: 'ผู้ดูแลจะเห็นข้อมูลนี้ตั้งแต่รับงานจนจบงานเท่านั้น',

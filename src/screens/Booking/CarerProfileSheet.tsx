@@ -1,9 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { api, useGetCarerProfileQuery } from '../../api/generated';
-import { BottomSheet, PagedList, QueryView, SectionHeader, Skeleton, Text } from '../../components';
+import {
+  BottomSheet,
+  PagedList,
+  QueryError,
+  SectionHeader,
+  Skeleton,
+  Text,
+} from '../../components';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { spacing } from '../../theme';
 import { CarerProfileSummary } from './CarerProfileSummary';
@@ -24,6 +31,7 @@ export function CarerProfileSheet({
   const { t } = useTranslation();
   const profileQuery = useGetCarerProfileQuery({ carerId });
   const reviewsQuery = usePagedQuery(api.endpoints.listCarerReviews, { carerId });
+  const carer = profileQuery.currentData;
 
   return (
     <BottomSheet
@@ -33,29 +41,28 @@ export function CarerProfileSheet({
       footer={footer}
       onClose={onClose}
     >
-      <View style={profileQuery.currentData ? styles.loaded : styles.pending}>
-        <QueryView query={profileQuery} skeleton={<Skeleton heroHeight={120} />}>
-          {carer => (
-            <PagedList
-              query={reviewsQuery}
-              header={
-                <>
-                  <CarerProfileSummary carer={carer} />
-                  <SectionHeader title={t('booking.carer.reviews')} />
-                </>
-              }
-              getKey={review => review.id}
-              renderItem={review => <ReviewCard review={review} />}
-              empty={<Text color="secondary">{t('booking.carer.noReviews')}</Text>}
-            />
-          )}
-        </QueryView>
-      </View>
+      {carer ? (
+        <PagedList
+          query={reviewsQuery}
+          header={
+            <>
+              <CarerProfileSummary carer={carer} />
+              <SectionHeader title={t('booking.carer.reviews')} />
+            </>
+          }
+          getKey={review => review.id}
+          renderItem={review => <ReviewCard review={review} />}
+          empty={<Text color="secondary">{t('booking.carer.noReviews')}</Text>}
+        />
+      ) : (
+        <ScrollView contentContainerStyle={styles.pending}>
+          {profileQuery.error ? <QueryError query={profileQuery} /> : <Skeleton heroHeight={120} />}
+        </ScrollView>
+      )}
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  loaded: { flex: 1 },
-  pending: { flex: 1, padding: spacing.screen, overflow: 'hidden' },
+  pending: { padding: spacing.screen, paddingTop: spacing.xs },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CarerProfile } from '../../api/generated';
 import { Avatar, Pill, Row, Stack, Text } from '../../components';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, spacing, useTheme } from '../../theme';
 import { CarerRating } from './CarerRating';
 
 interface CarerProfileSummaryProps {
@@ -14,8 +14,9 @@ interface CarerProfileSummaryProps {
 }
 
 function Statistic({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  const { isStacked } = useTheme();
   return (
-    <View accessible style={styles.statistic}>
+    <View accessible style={isStacked ? styles.statisticRow : styles.statistic}>
       {children}
       <Text variant="caption" color="secondary" align="center">
         {label}
@@ -84,4 +85,10 @@ const styles = StyleSheet.create({
   identity: { flexShrink: 1, gap: 2 },
   statistics: { padding: spacing.md, borderRadius: radii.card, backgroundColor: colors.muted },
   statistic: { flexGrow: 1, alignItems: 'center' },
+  statisticRow: {
+    width: '100%',
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

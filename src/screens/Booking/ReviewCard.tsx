@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Review } from '../../api/generated';
 import { Card, Pill, Row, StarRating, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { joinDetails } from '../../utils/text';
 
 interface ReviewCardProps {
@@ -41,6 +41,7 @@ export function ReviewCard({ title, review }: ReviewCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  // The border separates the card from a white sheet.
+  card: { gap: spacing.sm, borderWidth: 1, borderColor: colors.divider },
   header: { justifyContent: 'space-between' },
 });

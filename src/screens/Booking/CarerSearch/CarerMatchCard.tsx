@@ -26,15 +26,23 @@ export function CarerMatchCard({
   onPress,
 }: CarerMatchCardProps): ReactElement {
   const { t } = useTranslation();
-  const { isStacked, isElder } = useTheme();
-  const isRatingBelow = isStacked || isElder;
+  const { isNarrow, isStacked } = useTheme();
   const tags = [
     ...carer.specialties.slice(0, MAX_SPECIALTY_COUNT).map(code => t(`codes.specialty.${code}`)),
     ...carer.traits
       .filter(trait => requiredTraits.includes(trait))
       .map(code => t(`codes.trait.${code}`)),
-    carer.languages.map(code => t(`codes.spokenLanguage.${code}`)).join(', '),
   ];
+  const details = (
+    <Text variant="caption" color="secondary">
+      {joinDetails(
+        t(`codes.carerKind.${carer.kind}`),
+        t('booking.carer.years', { count: carer.yearsExperience }),
+        carer.distanceKm !== null &&
+          t('booking.carer.distance', { distance: carer.distanceKm.toFixed(1) }),
+      )}
+    </Text>
+  );
 
   return (
     <Card onPress={onPress} style={[styles.card, isHighlighted && styles.highlighted]}>
@@ -61,23 +69,25 @@ export function CarerMatchCard({
               </Text>
               <Icon name="shield" size={16} color={colors.success} />
             </Row>
-            {!isRatingBelow && <CarerRating carer={carer} />}
+            {!isNarrow && <CarerRating carer={carer} />}
           </Row>
-          <Text variant="caption" color="secondary">
-            {joinDetails(
-              t(`codes.carerKind.${carer.kind}`),
-              t('booking.carer.years', { count: carer.yearsExperience }),
-              carer.distanceKm !== null &&
-                t('booking.carer.distance', { distance: carer.distanceKm.toFixed(1) }),
-            )}
-          </Text>
-          {isRatingBelow && <CarerRating carer={carer} />}
+          {!isStacked && details}
+          {isNarrow && <CarerRating carer={carer} />}
         </View>
       </Row>
-      <Row isWrapping style={styles.tags}>
-        {tags.map(tag => (
-          <Pill key={tag} label={tag} />
-        ))}
+      {isStacked && details}
+      {tags.length > 0 && (
+        <Row isWrapping style={styles.tags}>
+          {tags.map(tag => (
+            <Pill key={tag} label={tag} />
+          ))}
+        </Row>
+      )}
+      <Row gap="sm">
+        <Icon name="globe" size={16} color={colors.textSecondary} />
+        <Text variant="caption" color="secondary" style={styles.fill}>
+          {carer.languages.map(code => t(`codes.spokenLanguage.${code}`)).join(', ')}
+        </Text>
       </Row>
     </Card>
   );

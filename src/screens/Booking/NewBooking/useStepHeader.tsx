@@ -16,17 +16,18 @@ interface StepHeader {
 /** Returns the `Screen` props that show a step's position. `detail` defaults to the service and the elder. */
 export function useStepHeader(step: WizardStep, detail?: string): StepHeader {
   const { t } = useTranslation();
-  const { isElder } = useTheme();
+  const { isElder, isNarrow } = useTheme();
   const { elder, draft } = useWizard();
   const position = { current: WIZARD_STEPS.indexOf(step) + 1, total: WIZARD_STEPS.length };
   const service = t(`codes.service.${draft.service}`);
-  const defaultDetail = t('booking.wizard.serviceFor', {
-    service,
-    name: getShortName(elder.name, []),
-  });
+  const name = getShortName(elder.name, []);
+  const fullDetail = detail ?? t('booking.wizard.serviceFor', { service, name });
 
   return {
-    subtitle: joinDetails(t('common.progress', position), !isElder && (detail ?? defaultDetail)),
+    subtitle: joinDetails(
+      t('common.progress', position),
+      !isElder && (isNarrow ? name : fullDetail),
+    ),
     header: <SegmentedProgress {...position} />,
   };
 }

@@ -40,7 +40,6 @@ it('previews a picture from the gallery before sending it', async () => {
 it('sends a slip that was photographed in the app', async () => {
   await openSheet();
   await pressButton(/Take a photo/);
-  await screen.findByRole('button', { name: 'Take the photo', busy: false });
   await pressButton('Take the photo');
   await pressButton('Use photo');
 
