@@ -24,22 +24,24 @@ function selectOpenIncidents(): SQL {
     FROM incidents WHERE resolved_at IS NULL`;
 }
 
+// A job is listed once, under the first kind that applies. Each kind has its own index.
 function selectRunningJobs({ config: { rules } }: Context, now: Date): SQL {
+  const isActive = sql`bookings.status IN ('confirmed', 'in_progress')`;
+  // An array of these few carers is an index condition, where a join would read every carer.
+  const isUnverified = sql`carer_id = ANY (ARRAY(SELECT user_id FROM carers WHERE carers.status IN ${UNVERIFIED_STATUSES}))`;
   const isLate = sql`(current_step IS NULL OR current_step = 'departed')
     AND starts_at <= ${addMinutes(now, -rules.lateArrivalMinutes)}`;
-  const isOverrun = sql`ends_at < ${now}`;
-  // Listing the statuses lets the index find these few carers, where a join would read them all.
-  const isUnverified = sql`carer_id IN (SELECT user_id FROM carers WHERE carers.status IN ${UNVERIFIED_STATUSES})`;
   return sql`
-    SELECT
-      CASE WHEN ${isUnverified} THEN 'carer_unverified' WHEN ${isLate} THEN 'late_arrival' ELSE 'overrun' END,
-      bookings.id, ${RANKS.runningJob}::int,
-      CASE WHEN ${isUnverified} OR ${isLate} THEN starts_at ELSE ends_at END,
-      bookings.id, carer_id, NULL::int
+    SELECT 'carer_unverified', id, ${RANKS.runningJob}::int, starts_at, id, carer_id, NULL::int
     FROM bookings
-    WHERE bookings.status IN ('confirmed', 'in_progress')
-      AND starts_at <= ${addHours(now, rules.departureWindowHours)}
-      AND (${isUnverified} OR ${isLate} OR ${isOverrun})`;
+    WHERE ${isActive} AND ${isUnverified} AND starts_at <= ${addHours(now, rules.departureWindowHours)}
+    UNION ALL
+    SELECT 'late_arrival', id, ${RANKS.runningJob}::int, starts_at, id, carer_id, NULL::int
+    FROM bookings WHERE ${isActive} AND ${isLate} AND NOT (${isUnverified})
+    UNION ALL
+    SELECT 'overrun', id, ${RANKS.runningJob}::int, ends_at, id, carer_id, NULL::int
+    FROM bookings
+    WHERE status = 'in_progress' AND ends_at < ${now} AND NOT (${isUnverified} OR ${isLate})`;
 }
 
 function selectUnmatchedBookings(soonLimit: Date): SQL {

@@ -79,6 +79,14 @@ export const bookings = pgTable(
     index('bookings_hospital_index')
       .on(table.hospitalId, table.status)
       .where(sql`${table.hospitalId} IS NOT NULL`),
+    index('bookings_unarrived_index')
+      .on(table.startsAt)
+      .where(
+        sql`${table.status} IN ('awaiting_deposit', 'confirmed', 'in_progress') AND (${table.currentStep} IS NULL OR ${table.currentStep} = 'departed')`,
+      ),
+    index('bookings_running_index')
+      .on(table.endsAt)
+      .where(sql`${table.status} = 'in_progress'`),
     index('bookings_next_offer_index')
       .on(table.nextOfferAt)
       .where(sql`${table.status} = 'pending_match'`),

@@ -1,0 +1,2 @@
+CREATE INDEX "bookings_unarrived_index" ON "bookings" USING btree ("starts_at") WHERE "bookings"."status" IN ('awaiting_deposit', 'confirmed', 'in_progress') AND ("bookings"."current_step" IS NULL OR "bookings"."current_step" = 'departed');--> statement-breakpoint
+CREATE INDEX "bookings_running_index" ON "bookings" USING btree ("ends_at") WHERE "bookings"."status" = 'in_progress';
