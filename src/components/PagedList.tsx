@@ -11,6 +11,9 @@ import type { QueryStatus } from './QueryView';
 import { ScreenBottomInsetContext } from './Screen';
 import { Skeleton } from './Skeleton';
 
+/** The rendered height, in viewports. FlatList's default of 21 also loads pages far ahead. */
+const WINDOW_SIZE = 5;
+
 interface PagedQuery<Item> extends QueryStatus {
   currentData?: unknown;
   items: readonly Item[];
@@ -21,6 +24,7 @@ interface PagedQuery<Item> extends QueryStatus {
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   getKey: (item: Item) => string;
+  /** Runs for each rendered row on every refetch, so a long list's row component uses `memo`. */
   renderItem: (item: Item, index: number) => ReactElement;
   empty: ReactElement;
   /** Scrolls with the items. */
@@ -52,6 +56,7 @@ export function PagedList<Item>({
       onScrollToIndexFailed={() => undefined}
       data={query.items}
       keyExtractor={getKey}
+      windowSize={WINDOW_SIZE}
       renderItem={({ item, index }) => renderItem(item, index)}
       ListHeaderComponent={
         hasHeader ? (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { formatBaht, joinDetails } from '../../utils/text';
 import { SERVICE_ICONS } from '../Booking/useBookingText';
 import { useJobText } from './useJobText';
 
-export function JobCard({ job }: { job: Job }): ReactElement {
+export const JobCard = memo(function JobCard({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatJobTime, getJobBadge } = useJobText();
@@ -31,7 +31,7 @@ export function JobCard({ job }: { job: Job }): ReactElement {
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { flex: 1 },

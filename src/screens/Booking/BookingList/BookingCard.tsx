@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,7 @@ interface BookingCardProps {
   booking: BookingSummary;
 }
 
-export function BookingCard({ booking }: BookingCardProps): ReactElement {
+export const BookingCard = memo(function BookingCard({ booking }: BookingCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isElder, isStacked } = useTheme();
@@ -77,7 +77,7 @@ export function BookingCard({ booking }: BookingCardProps): ReactElement {
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm + 2 },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +25,7 @@ import { SERVICE_ICONS } from '../../Booking/useBookingText';
 import { DetailLine } from '../DetailLine';
 import { useJobText } from '../useJobText';
 
-export function OfferCard({ offer }: { offer: Offer }): ReactElement {
+export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation();
   const { formatJobTime, formatAppointment } = useJobText();
   const { showSuccess, showError } = useToast();
@@ -106,7 +106,7 @@ export function OfferCard({ offer }: { offer: Offer }): ReactElement {
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { flex: 1 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,10 +10,10 @@ import { CATEGORY_STYLES } from '../categoryStyles';
 interface NotificationCardProps {
   notification: Notification;
   time: string;
-  onPress: () => void;
+  onPress: (notification: Notification) => void;
 }
 
-export function NotificationCard({
+export const NotificationCard = memo(function NotificationCard({
   notification,
   time,
   onPress,
@@ -29,7 +29,11 @@ export function NotificationCard({
     .join(', ');
 
   return (
-    <Card accessibilityLabel={label} onPress={onPress} style={!isRead && styles.unreadCard}>
+    <Card
+      accessibilityLabel={label}
+      onPress={() => onPress(notification)}
+      style={!isRead && styles.unreadCard}
+    >
       <Row style={styles.row}>
         {!isStacked && <IconTile icon={icon} tone={tileTone} />}
         <View style={styles.text}>
@@ -47,7 +51,7 @@ export function NotificationCard({
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   unreadCard: { borderWidth: 1, borderColor: colors.washBlue, backgroundColor: colors.primaryTint },

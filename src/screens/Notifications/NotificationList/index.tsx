@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -42,14 +42,17 @@ export function NotificationListScreen(): ReactElement {
   const [markRead] = useMarkNotificationReadMutation();
   const [markAllRead, { isLoading: isMarkingAll }] = useMarkAllNotificationsReadMutation();
 
-  function openNotification({ id, isRead, target }: Notification): void {
-    if (!isRead) {
-      void markRead({ notificationId: id });
-    }
-    if (target.screen !== 'notifications') {
-      openTarget(target);
-    }
-  }
+  const openNotification = useCallback(
+    ({ id, isRead, target }: Notification): void => {
+      if (!isRead) {
+        void markRead({ notificationId: id });
+      }
+      if (target.screen !== 'notifications') {
+        openTarget(target);
+      }
+    },
+    [markRead, openTarget],
+  );
 
   async function markAllAsRead(): Promise<void> {
     const { error } = await markAllRead();
@@ -69,7 +72,7 @@ export function NotificationListScreen(): ReactElement {
         <NotificationCard
           notification={notification}
           time={formatTime(notification.createdAt)}
-          onPress={() => openNotification(notification)}
+          onPress={openNotification}
         />
       </Stack>
     );
