@@ -4,6 +4,9 @@ import { randomUUID } from 'node:crypto';
 import type { Elder, LinkCodeKind, NewElder } from '../../src/api/generated';
 import { createAccount, type Account } from './api';
 
+export const LONG_ELDER_NAME = 'Phatcharaphon-Sirinapha Wongsawatkulchai na Ayutthaya';
+export const LONG_DISPLAY_NAME = 'พิมพ์ณัฏฐ์ชญาน์ ศรีสวัสดิ์วงศ์ตระกูลไพศาล';
+
 /** Adds Malee Wongsa, who lives in Silom and is allergic to penicillin. */
 export function addElder(account: Account, overrides: Partial<NewElder> = {}): Promise<Elder> {
   return account.api.post('/elders', {

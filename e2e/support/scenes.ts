@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { i18n } from '../../src/i18n';
+import { signIn, TEST_PHONES } from './api';
 import { setOffline } from './device';
 import { test, type OpenApp, type OpenOptions } from './fixtures';
 
@@ -130,4 +131,13 @@ export function defineScenes(
       });
     }
   }
+}
+
+/** Opens `path` as one of the seeded logins. */
+export async function openSeeded(
+  openApp: OpenApp,
+  role: keyof typeof TEST_PHONES,
+  path: string,
+): Promise<Page> {
+  return openApp(await signIn(TEST_PHONES[role]), { path });
 }
