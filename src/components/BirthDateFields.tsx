@@ -22,7 +22,7 @@ export function BirthDateFields({
   ...fieldProps
 }: BirthDateFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { isStacked } = useTheme();
+  const { isNarrow, hasIconColumn } = useTheme();
   const { monthNames } = useFormat();
 
   return (
@@ -30,9 +30,9 @@ export function BirthDateFields({
       <View
         role="group"
         aria-label={fieldProps.label}
-        style={[styles.fields, !isStacked && styles.row]}
+        style={[styles.fields, hasIconColumn && styles.row]}
       >
-        <View style={!isStacked && styles.day}>
+        <View style={hasIconColumn && styles.day}>
           <TextField
             label={t('common.calendar.day')}
             isLabelHidden
@@ -43,7 +43,7 @@ export function BirthDateFields({
             onChangeText={day => onChange({ ...value, day })}
           />
         </View>
-        <View style={!isStacked && styles.month}>
+        <View style={hasIconColumn && styles.month}>
           <SelectField
             label={t('common.calendar.month')}
             isLabelHidden
@@ -53,7 +53,7 @@ export function BirthDateFields({
             onChange={month => onChange({ ...value, month })}
           />
         </View>
-        <View style={!isStacked && styles.year}>
+        <View style={hasIconColumn && (isNarrow ? styles.wrappedYear : styles.year)}>
           <TextField
             label={t('common.calendar.year')}
             isLabelHidden
@@ -71,8 +71,9 @@ export function BirthDateFields({
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.sm },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   day: { flex: 4 },
   month: { flex: 9 },
   year: { flex: 5 },
+  wrappedYear: { width: '100%' },
 });

@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     gap: 6,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderWidth: 1.5,
     borderColor: colors.border,
     borderRadius: radii.hero,

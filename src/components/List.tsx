@@ -124,7 +124,7 @@ export function SwitchRow({
   isDisabled = false,
   ...contentProps
 }: SwitchRowProps): ReactElement {
-  const { touchTarget } = useTheme();
+  const { touchTarget, isStacked } = useTheme();
   return (
     <Touchable
       role="switch"
@@ -135,7 +135,7 @@ export function SwitchRow({
       onPress={() => onChange(!value)}
       style={[styles.row, { minHeight: touchTarget + spacing.sm }]}
     >
-      <RowContent {...contentProps} />
+      <RowContent {...contentProps} icon={isStacked ? undefined : contentProps.icon} />
       <View style={[styles.track, value && styles.trackOn, isDisabled && styles.disabled]}>
         <View style={styles.thumb}>{value && <Icon name="check" size={14} />}</View>
       </View>

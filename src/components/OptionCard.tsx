@@ -110,12 +110,13 @@ export function ActionTile({
   onPress,
   variant = 'card',
 }: ActionTileProps): ReactElement {
+  const { isStacked } = useTheme();
   const { foreground, background } = TILE_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: background }]}
+      style={[styles.tile, isStacked && styles.wideTile, { backgroundColor: background }]}
     >
       {variant === 'primary' && (
         <LinearGradient
@@ -126,7 +127,7 @@ export function ActionTile({
         />
       )}
       <Icon name={icon} size={30} color={foreground} />
-      <Text weight="semibold" style={{ color: foreground }}>
+      <Text weight="semibold" style={[styles.tileLabel, { color: foreground }]}>
         {label}
       </Text>
     </Touchable>
@@ -149,5 +150,13 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     borderRadius: radii.tile,
   },
+  wideTile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    minHeight: 72,
+    paddingTop: spacing.md,
+  },
+  tileLabel: { flexShrink: 1 },
   tileGradient: { position: 'absolute', inset: 0, borderRadius: radii.tile },
 });

@@ -24,8 +24,8 @@ export function ScreenHeader({
   isOnWash,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { isElder, isStacked } = useTheme();
-  const isTitleBelow = isStacked && onBack !== undefined;
+  const { isElder, isStacked, hasIconColumn } = useTheme();
+  const isTitleBelow = onBack !== undefined && (action ? isStacked : !hasIconColumn);
 
   const titles = (
     <>

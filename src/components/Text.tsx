@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
 
-import { MAX_TEXT_SCALE, colors, useTheme } from '../theme';
+import { MAX_TEXT_SCALE, colors, spacing, useTheme } from '../theme';
 import type { FontWeight, TextVariant } from '../theme';
 
 export type TextColor =
@@ -54,9 +54,15 @@ export function Text({
           color: color === 'secondary' ? theme.secondaryTextColor : colors[color],
           textAlign: align,
         },
+        nativeProps.numberOfLines !== undefined && styles.truncated,
         style,
       ]}
       {...nativeProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Truncation clips to the box, and a Thai tone mark above a vowel rises past the first line.
+  truncated: { marginTop: -spacing.xs, paddingTop: spacing.xs },
+});

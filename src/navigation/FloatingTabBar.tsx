@@ -14,6 +14,7 @@ import { TAB_ICONS, type TabName } from './tabs';
 
 /** The widths of each language's tab labels with their margins, in multiples of the font size. */
 const LABEL_WIDTHS_EM = { th: { average: 3.6, longest: 4.3 }, en: { average: 4.2, longest: 4.9 } };
+const MAX_LABEL_SCALE = 1.25;
 /** Below this window width, an elder's labels need most of the bar's side margins. */
 const NARROW_WINDOW_WIDTH = 360;
 
@@ -29,11 +30,15 @@ function TabButton({ name, averageWidth, isSelected, onPress }: TabButtonProps):
   const { fontScale } = useWindowDimensions();
   const label = t(`navigation.tabs.${name}`);
   const { isElder, touchTarget, secondaryTextColor, getFontStyle } = useTheme();
-  const preferredFont = getFontStyle(isElder ? 'caption' : 'micro', 'regular');
+  const variant = isElder ? 'caption' : 'micro';
+  const baseFont = getFontStyle(variant, 'regular', 1);
   const labelWidths = LABEL_WIDTHS_EM[i18n.language === 'th' ? 'th' : 'en'];
   // The labels follow the text size until they fill the bar, and never wrap.
-  const scale = Math.min(fontScale, averageWidth / labelWidths.average / preferredFont.fontSize);
-  const fontSize = preferredFont.fontSize * scale;
+  const fontSize = Math.min(
+    getFontStyle(variant, 'regular').fontSize * fontScale,
+    baseFont.fontSize * MAX_LABEL_SCALE,
+    averageWidth / labelWidths.average,
+  );
   // Tabs have equal widths if the longest label allows it, and otherwise follow their labels.
   const flexBasis = fontSize * labelWidths.longest <= averageWidth ? 0 : 'auto';
 
@@ -69,7 +74,7 @@ function TabButton({ name, averageWidth, isSelected, onPress }: TabButtonProps):
         allowFontScaling={false}
         style={{
           fontSize,
-          lineHeight: Math.ceil(preferredFont.lineHeight * scale),
+          lineHeight: Math.ceil((baseFont.lineHeight * fontSize) / baseFont.fontSize),
         }}
       >
         {label}
@@ -144,7 +149,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     ...shadows.floating,
   },
-  tab: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.sm },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   tile: {
     width: 42,
     height: 36,

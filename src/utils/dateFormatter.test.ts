@@ -42,15 +42,15 @@ describe('createDateFormatter', () => {
   });
 
   it.each([
-    [0, '0 s'],
-    [90_000, '1 min 30 s'],
-    [23 * HOUR_MS + 41 * MINUTE_MS + 5000, '23 h 41 min'],
-    [DAY_MS + MINUTE_MS, '1 day'],
+    [0, '0\u00a0s'],
+    [90_000, '1\u00a0min 30\u00a0s'],
+    [23 * HOUR_MS + 41 * MINUTE_MS + 5000, '23\u00a0h 41\u00a0min'],
+    [DAY_MS + MINUTE_MS, '1\u00a0day'],
   ])('formats a duration of %i ms as %s', (durationMs, expectedText) => {
     expect(createFormatter().formatDuration(durationMs)).toBe(expectedText);
   });
 
   it('formats elapsed time in its largest unit', () => {
-    expect(createFormatter().formatElapsed(2 * HOUR_MS + 5 * MINUTE_MS)).toBe('2 h ago');
+    expect(createFormatter().formatElapsed(2 * HOUR_MS + 5 * MINUTE_MS)).toBe('2\u00a0h ago');
   });
 });

@@ -12,3 +12,8 @@ export function getShortName(name: string, allNames: string[]): string {
   const isShared = allNames.filter(other => getGivenName(other) === givenName).length > 1;
   return isShared ? name : givenName;
 }
+
+/** Returns true for a name in Thai script that does not start with a title. */
+export function needsThaiTitle(name: string): boolean {
+  return /^[ก-ไ]/.test(name) && !/^(คุณ|นาย|นาง)|\./.test(name);
+}

@@ -2,7 +2,7 @@ export const family = {
   deletedAccount: 'Deleted account',
   noElder: {
     title: 'No profile yet',
-    message: 'Add a profile first, and it will appear here.',
+    message: 'Add a profile, or link to one that your family has made.',
   },
   sections: {
     about: 'Personal details',
@@ -40,7 +40,7 @@ export const family = {
       'A pin helps us find the nearest carers. If you’re not at the home, paste its coordinates or a map link.',
     pinLabel: 'Coordinates or map link',
     pinSet: 'Pinned at {{coordinates}}',
-    useLocation: 'Use where I am now',
+    useLocation: 'Use my current location',
     location: {
       denied:
         'Location is turned off for Klaijai. Allow it in your phone’s settings, or paste the coordinates.',
@@ -120,6 +120,7 @@ export const family = {
     linkedOn: 'Linked {{date}}',
     intro: 'Everyone here can see the profile, book care, pay and follow visits.',
     askManager: 'To add someone, ask {{name}} to show their QR code.',
+    keep: 'Cancel',
     invite: {
       link: 'Invite a relative',
       claim: 'Connect the elder’s own phone',
@@ -176,6 +177,9 @@ export const family = {
     codeHint: 'It’s under the QR code.',
     askTitle: 'Use the camera to scan',
     askMessage: 'The camera only reads the QR code. No picture is saved.',
+    blockedMessage:
+      'The camera is turned off for Klaijai. Allow it in your phone’s settings, or type the code.',
+    notLinked: 'Not linked yet',
     allow: 'Allow camera',
     refused: 'The camera is turned off for Klaijai. Type the code instead.',
     openSettings: 'Open settings',
@@ -213,7 +217,7 @@ export const family = {
     elder_limit_reached: 'An account can have up to {{limit}} elders.',
     family_limit_reached: 'This profile already has {{limit}} linked accounts, which is the limit.',
     link_code_malformed: 'The code has 8 English letters and digits.',
-    link_code_incorrect: 'This code isn’t right. Tries left: {{remainingAttemptCount}}',
+    link_code_incorrect: 'This code isn’t right. Tries left:\u00a0{{remainingAttemptCount}}',
     link_code_expired: 'This code has expired. Ask for a new one.',
     link_code_for_elder:
       'This code is for the elder’s own phone. Ask for the “Invite a relative” code.',

@@ -5,6 +5,7 @@ export const home = {
     afternoon: 'Good afternoon',
     evening: 'Good evening',
   },
+  chooseElder: 'Choose an elder',
   addElder: 'Add an elder',
   scanQr: 'Scan elder’s QR',
   bookFor: 'Book care for {{name}}',
@@ -31,6 +32,7 @@ export const home = {
   },
   elder: {
     greeting: 'Hello, {{name}}',
+    titledGreeting: 'Hello, {{name}}',
     book: 'Book',
     myQr: 'My QR',
     assistant: 'Assistant',

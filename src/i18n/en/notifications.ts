@@ -5,6 +5,7 @@ export const notifications = {
   all: 'All',
   unread: 'Unread',
   markAllRead: 'Mark all as read',
+  markedAllRead: 'All marked as read',
   empty: {
     allTitle: 'No notifications yet',
     allMessage: 'Updates about bookings, visits and payments will appear here.',

@@ -18,8 +18,8 @@ export const privacy = {
     shortTitle: 'Who viewed',
     intro:
       'Each time a carer or our staff opens the health profile, it’s recorded here. Family isn’t listed.',
-    count_one: '{{count}} view',
-    count_other: '{{count}} views',
+    forVisit: 'For the visit on {{date}}',
+    lastViewed: 'Last viewed: {{time}}',
     emptyTitle: 'Only family so far',
   },
   withdraw: {
@@ -33,7 +33,7 @@ export const privacy = {
   notice: {
     title: 'Privacy notice',
     hint: 'What we keep, why, and your rights',
-    version: 'Version of January 2027',
+    version: 'January 2027 version',
     sections: {
       collected: {
         title: 'What we keep',
@@ -75,7 +75,7 @@ export const privacy = {
         body: 'Name, number, notifications, messages and review text.',
       },
       ownProfiles: {
-        title: 'Profiles that only you have are erased',
+        title: 'Profiles linked only to you are erased',
         body: 'With their health data, medicines and reports.',
       },
       sharedProfiles: {

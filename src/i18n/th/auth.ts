@@ -2,7 +2,7 @@ import type { auth as en } from '../en/auth';
 
 export const auth: typeof en = {
   language: { label: 'ภาษา', th: 'ไทย', en: 'English' },
-  sessionExpired: 'คุณออกจากระบบแล้ว กรุณาเข้าสู่ระบบอีกครั้ง',
+  sessionExpired: 'การเข้าสู่ระบบหมดอายุ กรุณาเข้าสู่ระบบใหม่',
   welcome: {
     tagline: 'อยู่ไกลแค่ไหน ก็ดูแลกันได้',
     description: 'จองผู้ดูแลที่ผ่านการตรวจสอบแล้ว\nดูแลที่บ้าน หรือพาไปโรงพยาบาล',
@@ -20,7 +20,7 @@ export const auth: typeof en = {
   },
   code: {
     title: 'กรอกรหัสยืนยัน',
-    description: 'เราส่งรหัส 6 หลักไปที่ {{phone}}',
+    description: 'เราส่งรหัส 6 หลักไปที่เบอร์\n{{phone}}',
     label: 'รหัส 6 หลัก',
     incomplete: 'กรุณากรอกรหัสให้ครบ 6 หลัก',
     expiresIn: 'รหัสนี้ใช้ได้อีก {{time}}',
@@ -39,7 +39,7 @@ export const auth: typeof en = {
     relative: 'ญาติ',
     relativeDescription: 'ฉันหาผู้ดูแลให้คนในครอบครัว',
     elder: 'ผู้สูงอายุ',
-    elderDescription: 'ฉันจองผู้ดูแลให้ตัวเอง',
+    elderDescription: 'ฉันจองผู้ดูแลให้ตัวเอง แอปจะใช้ตัวอักษรใหญ่ขึ้น',
     nameLabel: 'ให้เราเรียกคุณว่าอะไรดี',
     nameHint: 'ครอบครัวและผู้ดูแลจะเห็นชื่อนี้',
     carerNote: 'หากคุณเป็นผู้ดูแล เจ้าหน้าที่จะสร้างบัญชีให้หลังตรวจสอบเอกสารแล้ว',
@@ -56,7 +56,7 @@ export const auth: typeof en = {
     phone_invalid: 'กรุณากรอกเบอร์มือถือ 10 หลัก เช่น 081 234 5678',
     phone_not_mobile: 'เบอร์นี้ไม่ใช่เบอร์มือถือ กรุณาใช้เบอร์ที่ขึ้นต้นด้วย 06, 08 หรือ 09',
     phone_not_thai: 'ใช้ได้เฉพาะเบอร์มือถือของประเทศไทย',
-    code_incorrect: 'รหัสไม่ถูกต้อง ลองได้อีก {{remainingAttemptCount}} ครั้ง',
+    code_incorrect: 'รหัสไม่ถูกต้อง ลองได้อีก {{remainingAttemptCount}}\u00a0ครั้ง',
     code_expired: 'รหัสนี้หมดอายุแล้ว กรุณาขอรหัสใหม่',
     code_resend_too_soon: 'เราเพิ่งส่งรหัสให้ กรุณารอสักครู่ก่อนขอใหม่',
     phone_locked: 'กรอกรหัสผิดหลายครั้ง ลองใหม่ได้เวลา {{retryAt}}',

@@ -7,6 +7,7 @@ export const home: typeof en = {
     afternoon: 'สวัสดีตอนบ่าย',
     evening: 'สวัสดีตอนเย็น',
   },
+  chooseElder: 'เลือกผู้สูงอายุ',
   addElder: 'เพิ่มผู้สูงอายุ',
   scanQr: 'สแกน QR ของผู้สูงอายุ',
   bookFor: 'จองผู้ดูแลให้ {{name}}',
@@ -32,6 +33,7 @@ export const home: typeof en = {
   },
   elder: {
     greeting: 'สวัสดี {{name}}',
+    titledGreeting: 'สวัสดี คุณ{{name}}',
     book: 'จองผู้ดูแล',
     myQr: 'QR ของฉัน',
     assistant: 'ผู้ช่วย',

@@ -6,12 +6,13 @@ export const notifications: typeof en = {
   filterLabel: 'แสดง',
   all: 'ทั้งหมด',
   unread: 'ยังไม่อ่าน',
-  markAllRead: 'ทำเครื่องหมายว่าอ่านแล้ว',
+  markAllRead: 'อ่านทั้งหมด',
+  markedAllRead: 'ทำเครื่องหมายว่าอ่านแล้วทั้งหมด',
   empty: {
     allTitle: 'ยังไม่มีการแจ้งเตือน',
     allMessage: 'ความคืบหน้าของการจอง การดูแล และการชำระเงินจะแสดงที่นี่',
     unreadTitle: 'อ่านครบแล้ว',
-    unreadMessage: 'ไม่มีการแจ้งเตือนที่ยังไม่ได้อ่าน',
+    unreadMessage: 'คุณอ่านการแจ้งเตือนครบทุกรายการแล้ว',
   },
   permission: {
     askTitle: 'ไม่พลาดเรื่องสำคัญ',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, IconTile, Screen, Stack, Text, type IconName } from '../../components';
 import { useAppSelector } from '../../store/hooks';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { LanguageToggle } from './LanguageToggle';
 
 interface AuthLayoutProps {
@@ -23,11 +23,14 @@ export function AuthLayout({
   children,
 }: AuthLayoutProps): ReactElement {
   const isConsole = useAppSelector(state => state.config.appName === 'console');
+  const { isShort } = useTheme();
   const heading = (
     <Stack gap="xs">
-      <View style={styles.icon}>
-        <IconTile icon={icon} tone="solid" size={56} />
-      </View>
+      {!isShort && (
+        <View style={styles.icon}>
+          <IconTile icon={icon} tone="solid" size={56} />
+        </View>
+      )}
       <Text role="heading" variant="title" color="primary">
         {title}
       </Text>

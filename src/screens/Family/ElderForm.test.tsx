@@ -156,7 +156,7 @@ describe('editing an elder', () => {
   it('sets the pin from one position read', async () => {
     await openEditor('address');
 
-    await press('Use where I am now');
+    await press('Use my current location');
 
     expect(await screen.findByText('Pinned at 13.7246, 100.5293')).toBeOnTheScreen();
   });
@@ -165,7 +165,7 @@ describe('editing an elder', () => {
     services.location.getCurrentPosition.mockResolvedValue({ status: 'denied' });
     await openEditor('address');
 
-    await press('Use where I am now');
+    await press('Use my current location');
 
     expect(await screen.findByText(/Location is turned off/)).toBeOnTheScreen();
   });
@@ -174,7 +174,7 @@ describe('editing an elder', () => {
     services.location.getCurrentPosition.mockResolvedValue({ status: 'imprecise' });
     await openEditor('address');
 
-    await press('Use where I am now');
+    await press('Use my current location');
 
     expect(await screen.findByText(/Allow precise location/)).toBeOnTheScreen();
   });

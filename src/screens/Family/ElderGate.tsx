@@ -28,6 +28,11 @@ export function NoElderState(): ReactElement {
         icon="user-plus"
         onPress={() => navigation.navigate('AddElder')}
       />
+      <Button
+        label={t(role === 'elder' ? 'home.onboarding.claim' : 'home.scanQr')}
+        variant="secondary"
+        onPress={() => navigation.navigate('ScanLink')}
+      />
     </EmptyState>
   );
 }

@@ -3,7 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Avatar, IconButton, Text, Touchable } from '../../components';
+import { Avatar, IconButton, Row, Text, Touchable } from '../../components';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSelectedElder } from '../../hooks/useSelectedElder';
 import { useServices } from '../../services';
@@ -38,33 +38,39 @@ export function ElderSwitcher({ hasAddButton = false }: ElderSwitcherProps): Rea
       style={styles.scroll}
       contentContainerStyle={styles.content}
     >
-      {elders.map(({ id, name }) => {
-        const isSelected = id === selectedElder?.id;
-        return (
-          <Touchable
-            key={id}
-            role="radio"
-            aria-label={name}
-            aria-checked={isSelected}
-            onLayout={({ nativeEvent: { layout } }) => {
-              if (isSelected) {
-                const x = Math.max(0, layout.x - MAX_CHIP_WIDTH / 2 - spacing.screen);
-                scrollRef.current?.scrollTo({ x, animated: false });
-              }
-            }}
-            onPress={() => {
-              haptics.notifySelection();
-              selectElder(id);
-            }}
-            style={[styles.chip, isSelected && styles.selectedChip]}
-          >
-            <Avatar name={name} size={34} tone={isSelected ? 'solid' : undefined} />
-            <Text weight={isSelected ? 'semibold' : 'medium'} numberOfLines={1} style={styles.name}>
-              {getShortName(name, names)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      <Row gap="sm" role="radiogroup" aria-label={t('home.chooseElder')}>
+        {elders.map(({ id, name }) => {
+          const isSelected = id === selectedElder?.id;
+          return (
+            <Touchable
+              key={id}
+              role="radio"
+              aria-label={name}
+              aria-checked={isSelected}
+              onLayout={({ nativeEvent: { layout } }) => {
+                if (isSelected) {
+                  const x = Math.max(0, layout.x - MAX_CHIP_WIDTH / 2);
+                  scrollRef.current?.scrollTo({ x, animated: false });
+                }
+              }}
+              onPress={() => {
+                haptics.notifySelection();
+                selectElder(id);
+              }}
+              style={[styles.chip, isSelected && styles.selectedChip]}
+            >
+              <Avatar name={name} size={34} tone={isSelected ? 'solid' : undefined} />
+              <Text
+                weight={isSelected ? 'semibold' : 'medium'}
+                numberOfLines={1}
+                style={styles.name}
+              >
+                {getShortName(name, names)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
       {hasAddButton && (
         <IconButton
           icon="plus"

@@ -32,9 +32,9 @@ export function HealthSummary({ health }: HealthSummaryProps): ReactElement {
           <KeyValue label={t('family.fields.drugAllergies')} value={text.drugAllergies} />
         )}
         <KeyValue label={t('family.fields.bloodGroup')} value={text.bloodGroup} />
-        <KeyValue label={t('family.fields.selfCareLevel')} value={text.selfCareLevel} />
-        <KeyValue label={t('family.fields.devices')} value={text.devices} />
       </Grid>
+      <KeyValue label={t('family.fields.selfCareLevel')} value={text.selfCareLevel} />
+      <KeyValue label={t('family.fields.devices')} value={text.devices} />
     </Stack>
   );
 }

@@ -15,14 +15,20 @@ interface HomeWelcomeProps {
 /** The content of a home screen whose account has no elder yet. */
 export function HomeWelcome({ title, message, children }: HomeWelcomeProps): ReactElement {
   const { height } = useWindowDimensions();
-  const { isElder } = useTheme();
+  const { isElder, isShort, isStacked } = useTheme();
+  // The actions matter more than the illustration when both do not fit.
+  const hasIllustration = !(isShort && isStacked);
 
   return (
-    <Stack gap="xl" style={styles.container}>
+    <Stack gap={isShort ? 'md' : 'xl'} style={styles.container}>
       <Stack gap="xs">
-        <View style={styles.illustration}>
-          <WelcomeIllustration width={Math.min(height * (isElder ? 0.24 : 0.32), 280)} />
-        </View>
+        {hasIllustration && (
+          <View style={styles.illustration}>
+            <WelcomeIllustration
+              width={Math.min(height * (isElder || isShort ? 0.22 : 0.32), 280)}
+            />
+          </View>
+        )}
         <Text variant="title" role="heading" color={isElder ? 'text' : 'primary'} align="center">
           {title}
         </Text>

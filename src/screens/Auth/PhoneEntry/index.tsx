@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getApiError } from '../../../api/errors';
 import { useRequestSignInCodeMutation } from '../../../api/generated';
-import { Button, Notice, TextField } from '../../../components';
+import { Button, TextField } from '../../../components';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import type { AuthScreenProps } from '../../../navigation/types';
 import { useAppSelector } from '../../../store/hooks';
@@ -17,34 +17,33 @@ export function PhoneEntryScreen({ navigation }: AuthScreenProps<'PhoneEntry'>):
   const isConsole = useAppSelector(state => state.config.appName === 'console');
   const [phone, setPhone] = useState('');
   const [fieldError, setFieldError] = useState<string>();
-  const [requestCode, { error, isLoading, reset }] = useRequestSignInCodeMutation();
+  const [requestCode, { isLoading }] = useRequestSignInCodeMutation();
 
   async function submitPhone(): Promise<void> {
     if (!phone.trim()) {
       setFieldError('phone_invalid');
       return;
     }
+    setFieldError(undefined);
     const result = await requestCode({ body: { phone } });
     const { code, fields, details } = getApiError(result.error) ?? {};
     if (result.data) {
       navigation.navigate('CodeEntry', result.data);
     } else if (code === 'code_resend_too_soon') {
       // The code that was just sent is still valid.
-      reset();
       navigation.navigate('CodeEntry', {
         phone,
         expiresAt: String(details?.expiresAt),
         resendAt: String(details?.retryAt),
       });
     } else {
-      setFieldError(fields?.phone);
+      setFieldError(fields?.phone ?? getErrorMessage(result.error));
     }
   }
 
   function changePhone(text: string): void {
     setPhone(text);
     setFieldError(undefined);
-    reset();
   }
 
   return (
@@ -75,9 +74,6 @@ export function PhoneEntryScreen({ navigation }: AuthScreenProps<'PhoneEntry'>):
         textContentType="telephoneNumber"
         autoFocus
       />
-      {error && !getApiError(error)?.fields?.phone && (
-        <Notice isAlert tone="danger" message={getErrorMessage(error)} />
-      )}
       {!isConsole && <PrivacyNoticeLink />}
     </AuthLayout>
   );

@@ -16,7 +16,7 @@ const MIN_ILLUSTRATION_WIDTH = 160;
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const { isStacked } = useTheme();
+  const { isStacked, isNarrow } = useTheme();
   const availableSize = Math.min(width - 2 * spacing.screen, height - TEXT_AND_CONTROLS_HEIGHT);
   const illustrationWidth = Math.max(isStacked ? 0 : availableSize, MIN_ILLUSTRATION_WIDTH);
 
@@ -32,7 +32,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
         <>
           <Button
             label={t('auth.welcome.start')}
-            trailing={<Icon name="arrow-right" color={colors.inverse} />}
+            trailing={!isNarrow && <Icon name="arrow-right" color={colors.inverse} />}
             onPress={() => navigation.navigate('PhoneEntry')}
           />
           <Text variant="caption" color="secondary" align="center">
@@ -47,7 +47,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
         <Text role="heading" variant="display" color="primary" align="center">
           {t('common.appName')}
         </Text>
-        <Text variant="section" weight="medium" align="center">
+        <Text variant="section" weight="medium" align="center" maxScale={1.6}>
           {t('auth.welcome.tagline')}
         </Text>
         <Text color="secondary" align="center" style={styles.description}>

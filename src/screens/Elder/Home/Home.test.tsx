@@ -35,3 +35,22 @@ it('opens the assistant from its tile', async () => {
 
   expect(await screen.findByText(en.assistant.welcomeTitle)).toBeOnTheScreen();
 });
+
+it.each([
+  ['มาลี วงศ์สา', 'สวัสดี คุณมาลี'],
+  ['คุณยายมาลี', 'สวัสดี คุณยายมาลี'],
+  ['Malee', 'สวัสดี Malee'],
+])('greets %s politely in Thai', async (displayName, expectedGreeting) => {
+  await renderScreen('Home', { role: 'elder', language: 'th', user: { displayName } });
+
+  expect(await screen.findByRole('heading', { name: expectedGreeting })).toBeOnTheScreen();
+});
+
+it('offers to call an ambulance when home cannot be loaded', async () => {
+  fakeApi.disconnect('GET /home');
+
+  await renderScreen('Home', { role: 'elder' });
+
+  await screen.findByRole('button', { name: 'Try again' });
+  expect(screen.getByRole('button', { name: en.emergency.call })).toBeOnTheScreen();
+});

@@ -17,7 +17,9 @@ import {
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormat } from '../../../hooks/useFormat';
 import { useHomeQuery } from '../../../hooks/useSelectedElder';
-import { getShortName } from '../../../utils/shortName';
+import { useTheme } from '../../../theme';
+import { getShortName, needsThaiTitle } from '../../../utils/shortName';
+import { AmbulanceButton } from '../../Emergency/AmbulanceButton';
 import { HomeWelcome } from '../../Family/HomeWelcome';
 import { NextBooking } from '../../Family/NextBooking';
 import { ElderDoseCard } from '../../Medication/components';
@@ -107,20 +109,25 @@ function OwnDay({ elder: { id: elderId }, nextBooking, dayDoses }: ElderDay): Re
 export function ElderHomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { displayName } = useCurrentUser();
-  const { today, formatFullDate } = useFormat();
+  const { today, formatDay, formatFullDate } = useFormat();
+  const { isStacked } = useTheme();
   const query = useHomeQuery(true);
+  const name = getShortName(displayName, []);
 
   return (
     <Screen
       hasWash
       query={query}
-      title={t('home.elder.greeting', { name: getShortName(displayName, []) })}
-      subtitle={formatFullDate(today)}
+      title={t(needsThaiTitle(name) ? 'home.elder.titledGreeting' : 'home.elder.greeting', {
+        name,
+      })}
+      subtitle={isStacked ? formatDay(today) : formatFullDate(today)}
       action={<NotificationBell unreadCount={query.currentData?.unreadCount ?? 0} />}
     >
       <QueryView query={query} skeleton={<Skeleton heroHeight={110} cardCount={3} />}>
         {({ selected }) => (selected ? <OwnDay {...selected} /> : <Onboarding />)}
       </QueryView>
+      {!query.currentData && <AmbulanceButton variant="dangerTinted" />}
     </Screen>
   );
 }

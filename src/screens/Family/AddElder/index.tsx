@@ -11,11 +11,12 @@ import {
   SegmentedProgress,
   useToast,
 } from '../../../components';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useSelectedElder } from '../../../hooks/useSelectedElder';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '../../../navigation/types';
-import { HealthErrorSummary, SectionFields } from '../ElderForm';
+import { ErrorSummary, SectionFields } from '../ElderForm';
 import { EMPTY_VALUES, SECTIONS, toElderFields, type Section } from '../ElderForm/formValues';
 import { setServerErrors, useElderForm } from '../ElderForm/useElderForm';
 import { useCreateElder } from './useCreateElder';
@@ -34,6 +35,12 @@ export function AddElderScreen({ navigation }: ScreenProps<'AddElder'>): ReactEl
   const stepIndex = SECTIONS.indexOf(section);
   const previousSection = SECTIONS[stepIndex - 1];
   const nextSection = SECTIONS[stepIndex + 1];
+  const stepLabel = t('family.form.step', {
+    current: stepIndex + 1,
+    total: SECTIONS.length,
+    section: t(`family.sections.${section}`),
+  });
+  useAnnouncement(stepLabel);
   const openPreviousSection = previousSection && (() => openSection(previousSection));
   const { dialog, allowLeaving } = useUnsavedChangesGuard(
     form.formState.isDirty,
@@ -63,24 +70,20 @@ export function AddElderScreen({ navigation }: ScreenProps<'AddElder'>): ReactEl
   function submitSection(): Promise<void> {
     return form.handleSubmit(
       () => (nextSection ? openSection(nextSection) : saveElder(true)),
-      () => section === 'health' && scrollRef.current?.scrollToEnd(),
+      () => section === 'health' && scrollRef.current?.scrollToEnd({ animated: false }),
     )();
   }
 
   return (
     <Screen
       title={t(role === 'elder' ? 'home.onboarding.create' : 'home.addElder')}
-      subtitle={t('family.form.step', {
-        current: stepIndex + 1,
-        total: SECTIONS.length,
-        section: t(`family.sections.${section}`),
-      })}
+      subtitle={stepLabel}
       onBack={openPreviousSection}
       header={<SegmentedProgress total={SECTIONS.length} current={stepIndex + 1} />}
       scrollRef={scrollRef}
       footer={
         <>
-          <HealthErrorSummary control={form.control} />
+          <ErrorSummary control={form.control} section={section} />
           {!getApiError(error)?.fields && <ErrorNotice error={error} />}
           <Button
             label={t(nextSection ? 'common.continue' : 'family.form.saveProfile')}

@@ -5,10 +5,10 @@ import type { ScrollView } from 'react-native';
 
 import { getErrorCode } from '../../../api/errors';
 import { api, useGetElderQuery, useUpdateElderMutation, type Elder } from '../../../api/generated';
-import { Button, ErrorNotice, Notice, QueryView, Screen, useToast } from '../../../components';
+import { Button, ErrorNotice, QueryView, Screen, Text, useToast } from '../../../components';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '../../../navigation/types';
-import { HealthErrorSummary, SectionFields } from '../ElderForm';
+import { ErrorSummary, SectionFields } from '../ElderForm';
 import { SECTION_FIELDS, toElderFields, toFormValues } from '../ElderForm/formValues';
 import type { ElderFormValues, FieldName, Section } from '../ElderForm/formValues';
 import { setServerErrors, useElderForm } from '../ElderForm/useElderForm';
@@ -70,14 +70,14 @@ function SectionEditor({ initialElder, section }: SectionEditorProps): ReactElem
     setBaseElder(latest);
     setChangedFields(changes);
     form.reset(mergedValues, { keepDefaultValues: true });
-    scrollRef.current?.scrollTo({ y: 0 });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   function submitEdit(): Promise<void> {
     setSaveError(undefined);
     return form.handleSubmit(
       values => saveEdit(baseElder, values),
-      () => section === 'health' && scrollRef.current?.scrollToEnd(),
+      () => section === 'health' && scrollRef.current?.scrollToEnd({ animated: false }),
     )();
   }
 
@@ -88,10 +88,12 @@ function SectionEditor({ initialElder, section }: SectionEditorProps): ReactElem
       scrollRef={scrollRef}
       footer={
         <>
-          <HealthErrorSummary control={form.control} />
+          <ErrorSummary control={form.control} section={section} />
           <ErrorNotice error={saveError} />
           {changedFields.length > 0 && (
-            <Notice tone="warning" message={t('family.form.conflict.notSaved')} />
+            <Text variant="caption" weight="medium" color="warning" align="center" maxScale={1.3}>
+              {t('family.form.conflict.notSaved')}
+            </Text>
           )}
           <Button
             label={t('common.save')}

@@ -62,8 +62,11 @@ function PinCard({ control }: ElderFieldsProps): ReactElement {
 }
 
 export function AddressFields({ control }: ElderFieldsProps): ReactElement {
-  const { t } = useTranslation();
-  const provinceOptions = useCodeOptions('province');
+  const { t, i18n } = useTranslation();
+  const collator = new Intl.Collator(i18n.language);
+  const provinceOptions = [...useCodeOptions('province')].sort((left, right) =>
+    collator.compare(left.label, right.label),
+  );
 
   return (
     <>

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../components';
+import { Text } from '../../../components';
+import { useTheme } from '../../../theme';
 import { AboutFields } from './AboutFields';
 import { AddressFields } from './AddressFields';
 import { SECTION_FIELDS, type Section } from './formValues';
@@ -29,15 +30,21 @@ export function SectionFields({
   }
 }
 
-/** Names the invalid health fields beside the save button, because they may be off screen. */
-export function HealthErrorSummary({ control }: ElderFieldsProps): ReactElement | null {
+/** Names the invalid fields beside the submit button when they may be off screen. */
+export function ErrorSummary({
+  control,
+  section,
+}: Omit<SectionFieldsProps, 'needsConsent'>): ReactElement | null {
   const { t } = useTranslation();
   const { errors } = useFormState({ control });
-  const labels = SECTION_FIELDS.health
+  const { isShort } = useTheme();
+  const labels = SECTION_FIELDS[section]
     .filter(name => errors[name])
     .map(name => t(`family.fields.${name}`));
 
-  return labels.length > 0 ? (
-    <Notice tone="danger" message={t('family.form.checkFields', { fields: labels.join(', ') })} />
+  return labels.length > 0 && (section === 'health' || isShort) ? (
+    <Text variant="caption" weight="medium" color="danger" align="center" maxScale={1.3}>
+      {t('family.form.checkFields', { fields: labels.join(', ') })}
+    </Text>
   ) : null;
 }

@@ -61,17 +61,18 @@ function SectionTitle({ elderId, section }: SectionProps): ReactElement {
 function ProfileDetails({ elder }: { elder: Elder }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isStacked } = useTheme();
+  const { isNarrow, hasIconColumn } = useTheme();
   const { today, formatDate } = useFormat();
   const elderId = elder.id;
 
   return (
     <>
       <Card>
+        {!hasIconColumn && <SectionTitle elderId={elderId} section="about" />}
         <Row>
-          {!isStacked && <Avatar name={elder.name} size={60} />}
+          {!isNarrow && <Avatar name={elder.name} size={60} />}
           <View style={styles.fill}>
-            <Text variant="header" role="heading" color="primary">
+            <Text variant="header" role="heading" color="primary" maxScale={1.5}>
               {elder.name}
             </Text>
             <Text variant="caption" color="secondary">
@@ -84,7 +85,7 @@ function ProfileDetails({ elder }: { elder: Elder }): ReactElement {
               {t('family.profile.born', { date: formatDate(elder.birthDate) })}
             </Text>
           </View>
-          <EditButton elderId={elderId} section="about" />
+          {hasIconColumn && <EditButton elderId={elderId} section="about" />}
         </Row>
       </Card>
       <Card>

@@ -37,6 +37,7 @@ export function CodeCard({ linkCode: { code, expiresAt }, onExpire }: CodeCardPr
           until={expiresAt}
           variant="caption"
           color="primary"
+          maxScale={1.4}
           formatLabel={time => t('family.code.renewsIn', { time })}
           onExpire={onExpire}
           style={styles.countdown}
@@ -46,11 +47,11 @@ export function CodeCard({ linkCode: { code, expiresAt }, onExpire }: CodeCardPr
         <Text variant="caption" color="secondary" align="center">
           {t('family.code.orType')}
         </Text>
-        <Row gap="xs">
+        <Row gap="xs" isWrapping style={styles.codeRow}>
           <Text
             variant="title"
             color="primary"
-            maxScale={1.1}
+            maxScale={1.4}
             accessibilityLabel={[...code].join(' ')}
             style={styles.code}
           >
@@ -85,5 +86,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.primaryTint,
   },
+  codeRow: { justifyContent: 'center' },
   code: { letterSpacing: 2 },
 });

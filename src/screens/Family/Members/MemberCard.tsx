@@ -66,6 +66,7 @@ function UnlinkButton({ elderId, elderName, member, onLeave }: MemberCardProps):
         title={t(`family.members.${action}.title`, names)}
         message={t(`family.members.${action}.message`, names)}
         confirmLabel={t(`family.members.${action}.label`)}
+        cancelLabel={t('family.members.keep')}
         isDestructive
         isLoading={isLoading}
         requiresConnection
@@ -80,19 +81,19 @@ function UnlinkButton({ elderId, elderName, member, onLeave }: MemberCardProps):
 export function MemberCard(props: MemberCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { isStacked } = useTheme();
+  const { isNarrow } = useTheme();
   const { displayName: name, phone, role, isSelf, isManager, linkedAt, canUnlink } = props.member;
 
   return (
     <Card>
       <Row>
-        {!isStacked && <Avatar name={name} />}
+        {!isNarrow && <Avatar name={name} />}
         <View style={styles.details}>
           <Text weight="semibold">{isSelf ? t('family.members.self', { name }) : name}</Text>
           <Text variant="caption" color="secondary">
             {formatPhone(phone)}
           </Text>
-          <Text variant="caption" color="secondary">
+          <Text variant="caption" color="secondary" maxScale={1.5}>
             {t('family.members.linkedOn', { date: formatDate(linkedAt) })}
           </Text>
         </View>

@@ -66,13 +66,20 @@ export function ScanLinkScreen({ route }: ScreenProps<'ScanLink'>): ReactElement
     if (preview.error || isPaused) {
       return (
         <>
-          <StatusDisc icon="maximize" tone={preview.error ? 'danger' : 'primary'} />
+          <StatusDisc
+            icon="maximize"
+            tone={preview.error ? 'danger' : 'primary'}
+            title={t('family.scan.notLinked')}
+          />
           <ErrorNotice error={preview.error} />
           <Button label={t('family.scan.scanAgain')} onPress={() => selectMethod('camera')} />
         </>
       );
     }
-    if (!permission || !preview.isUninitialized) {
+    if (preview.isSuccess) {
+      return <StatusDisc icon="link" tone="primary" />;
+    }
+    if (!permission || preview.isLoading) {
       return <Skeleton heroHeight={320} cardCount={0} />;
     }
     if (permission === 'granted') {
@@ -82,7 +89,9 @@ export function ScanLinkScreen({ route }: ScreenProps<'ScanLink'>): ReactElement
       <EmptyState
         illustration="search"
         title={t('family.scan.askTitle')}
-        message={t('family.scan.askMessage')}
+        message={t(
+          permission === 'blocked' ? 'family.scan.blockedMessage' : 'family.scan.askMessage',
+        )}
       >
         {permission === 'blocked' ? (
           <Button label={t('family.scan.openSettings')} onPress={device.openSettings} />

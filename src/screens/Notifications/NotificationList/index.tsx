@@ -58,6 +58,8 @@ export function NotificationListScreen(): ReactElement {
     const { error } = await markAllRead();
     if (error) {
       toast.showError(getErrorMessage(error));
+    } else {
+      toast.showSuccess(t('notifications.markedAllRead'));
     }
   }
 
@@ -93,7 +95,7 @@ export function NotificationListScreen(): ReactElement {
               value={filter}
               onChange={setFilter}
             />
-            {hasUnread && (
+            {hasUnread && query.items.length > 0 && (
               <Button
                 label={t('notifications.markAllRead')}
                 icon="check"

@@ -5,7 +5,6 @@ import { useDeleteAccountMutation } from '../../../api/generated';
 import {
   Button,
   ConfirmDialog,
-  ErrorNotice,
   ListGroup,
   ListRow,
   Screen,
@@ -34,12 +33,17 @@ export function DeleteAccountScreen(): ReactElement {
   const toast = useToast();
   const { role } = useCurrentUser();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [deleteAccount, { isLoading, error }] = useDeleteAccountMutation();
+  const [deleteAccount, { isLoading, error, reset }] = useDeleteAccountMutation();
+
+  function closeDialog(): void {
+    setIsConfirming(false);
+    reset();
+  }
 
   async function confirmDeletion(): Promise<void> {
     const result = await deleteAccount();
-    setIsConfirming(false);
     if (!result.error) {
+      setIsConfirming(false);
       dispatch(signedOut());
       toast.showSuccess(t('privacy.deleteAccount.done'));
     }
@@ -49,15 +53,12 @@ export function DeleteAccountScreen(): ReactElement {
     <Screen
       title={t('privacy.deleteAccount.title')}
       footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            label={t('privacy.deleteAccount.submit')}
-            variant="danger"
-            requiresConnection
-            onPress={() => setIsConfirming(true)}
-          />
-        </>
+        <Button
+          label={t('privacy.deleteAccount.submit')}
+          variant="danger"
+          requiresConnection
+          onPress={() => setIsConfirming(true)}
+        />
       }
     >
       <Text>{t('privacy.deleteAccount.message')}</Text>
@@ -82,8 +83,9 @@ export function DeleteAccountScreen(): ReactElement {
         isDestructive
         isLoading={isLoading}
         requiresConnection
+        error={error}
         onConfirm={confirmDeletion}
-        onCancel={() => setIsConfirming(false)}
+        onCancel={closeDialog}
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, IconTile, Row, Screen, Text } from '../../../components';
+import { useTheme } from '../../../theme';
 
 const SECTIONS = [
   { key: 'collected', icon: 'archive' },
@@ -17,12 +18,13 @@ const SECTIONS = [
 /** Also shown before sign-up, so it needs no session. */
 export function PrivacyNoticeScreen(): ReactElement {
   const { t } = useTranslation();
+  const { hasIconColumn } = useTheme();
   return (
     <Screen title={t('privacy.notice.title')} subtitle={t('privacy.notice.version')}>
       {SECTIONS.map(({ key, icon }) => (
         <Card key={key}>
           <Row>
-            <IconTile icon={icon} />
+            {hasIconColumn && <IconTile icon={icon} />}
             <Text variant="section" role="heading" style={styles.title}>
               {t(`privacy.notice.sections.${key}.title`)}
             </Text>

@@ -8,7 +8,6 @@ import {
   ListGroup,
   ListRow,
   PagedList,
-  Pill,
   Screen,
   Text,
 } from '../../../components';
@@ -16,22 +15,24 @@ import { useFormat } from '../../../hooks/useFormat';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useSelectedElder } from '../../../hooks/useSelectedElder';
 import type { ScreenProps } from '../../../navigation/types';
-import { joinDetails } from '../../../utils/text';
+import { useTheme } from '../../../theme';
 
 function ViewCard({ view }: { view: ProfileView }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
+  const { isNarrow } = useTheme();
+  const { formatDay, formatDateTime } = useFormat();
   const name = view.viewerName || t('family.deletedAccount');
+  const details = [
+    t(`codes.role.${view.viewerRole}`),
+    view.visitDate && t('privacy.views.forVisit', { date: formatDay(view.visitDate) }),
+    t('privacy.views.lastViewed', { time: formatDateTime(view.lastViewedAt) }),
+  ];
   return (
     <ListGroup>
       <ListRow
-        leading={<Avatar name={name} size={44} />}
+        leading={!isNarrow && <Avatar name={name} size={44} />}
         title={name}
-        subtitle={joinDetails(
-          t(`codes.role.${view.viewerRole}`),
-          formatDateTime(view.lastViewedAt),
-        )}
-        trailing={<Pill label={t('privacy.views.count', { count: view.viewCount })} />}
+        subtitle={details.filter(Boolean).join('\n')}
       />
     </ListGroup>
   );

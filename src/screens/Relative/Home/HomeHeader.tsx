@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, IconButton, Row, Text } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useServerNow } from '../../../hooks/useServerNow';
-import { useTheme } from '../../../theme';
+import { spacing, useTheme } from '../../../theme';
+import { getShortName } from '../../../utils/shortName';
 import { toThaiTime } from '../../../utils/thaiTime';
 import { NotificationBell } from '../../Notifications/NotificationBell';
 
@@ -44,7 +45,7 @@ export function HomeHeader({ hasElders, unreadCount }: HomeHeaderProps): ReactEl
           maxScale={1.5}
           style={styles.name}
         >
-          {displayName}
+          {getShortName(displayName, [])}
         </Text>
       </View>
       {hasElders && (
@@ -61,5 +62,5 @@ export function HomeHeader({ hasElders, unreadCount }: HomeHeaderProps): ReactEl
 
 const styles = StyleSheet.create({
   greeting: { flex: 1 },
-  name: { marginTop: -4 },
+  name: { marginTop: -spacing.sm },
 });

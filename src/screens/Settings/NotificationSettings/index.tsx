@@ -53,27 +53,30 @@ export function NotificationSettingsScreen(): ReactElement {
       <NotificationPermissionBanner />
       <QueryView query={query}>
         {({ mutedCategories }) => (
-          <ListGroup>
-            {(isCarer ? CARER_CATEGORIES : FAMILY_CATEGORIES).map(category => {
-              const labelKey = isCarer && category === 'bookings' ? 'carerBookings' : category;
-              return (
-                <SwitchRow
-                  key={category}
-                  {...CATEGORY_STYLES[category]}
-                  title={t(`settings.notifications.${labelKey}`)}
-                  subtitle={t(`settings.notifications.${labelKey}Description`)}
-                  value={!mutedCategories.includes(category)}
-                  isDisabled={!isOnline}
-                  onChange={isEnabled => changeCategory(category, !isEnabled)}
-                />
-              );
-            })}
-          </ListGroup>
+          <>
+            {!isOnline && <Text color="secondary">{t('settings.notifications.offlineNote')}</Text>}
+            <ListGroup>
+              {(isCarer ? CARER_CATEGORIES : FAMILY_CATEGORIES).map(category => {
+                const labelKey = isCarer && category === 'bookings' ? 'carerBookings' : category;
+                return (
+                  <SwitchRow
+                    key={category}
+                    {...CATEGORY_STYLES[category]}
+                    title={t(`settings.notifications.${labelKey}`)}
+                    subtitle={t(`settings.notifications.${labelKey}Description`)}
+                    value={!mutedCategories.includes(category)}
+                    isDisabled={!isOnline}
+                    onChange={isEnabled => changeCategory(category, !isEnabled)}
+                  />
+                );
+              })}
+            </ListGroup>
+            <Text variant="caption" color="secondary">
+              {t('settings.notifications.urgentNote')}
+            </Text>
+          </>
         )}
       </QueryView>
-      <Text variant="caption" color="secondary">
-        {t(isOnline ? 'settings.notifications.urgentNote' : 'common.needsConnection')}
-      </Text>
     </Screen>
   );
 }
