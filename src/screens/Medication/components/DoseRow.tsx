@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,7 +35,7 @@ export function DoseNote({ note }: { note: string }): ReactElement {
   );
 }
 
-export function DoseRow({ dose, listDate }: DoseRowProps): ReactElement {
+export const DoseRow = memo(function DoseRow({ dose, listDate }: DoseRowProps): ReactElement {
   const { t } = useTranslation();
   const { describeAmount, describeDoseTime, getAuthorName } = useMedicationText();
   const { log, status } = dose;
@@ -74,7 +74,7 @@ export function DoseRow({ dose, listDate }: DoseRowProps): ReactElement {
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   note: {
