@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import {
   createAccount,
+  expect,
   failRequests,
   holdRequests,
   setOffline,
@@ -48,6 +49,12 @@ defineScenes('assistant', {
     openChat(openApp, t, await createAccount('relative'), ['แม่กินยาเกินขนาด']),
   'long-text': async ({ openApp, t }) =>
     openChat(openApp, t, await createAccount('relative'), [LONG_NOTE]),
+  async 'long-reply'({ openApp, t }) {
+    const page = await openChat(openApp, t, await createAccount('relative'));
+    await pressUntilText(page, t('assistant.starters.prices'), t('assistant.disclaimer'));
+    await expect(page.getByText(t('assistant.starters.prices'), { exact: true })).toBeInViewport();
+    return page;
+  },
   async typing({ openApp, t }) {
     const page = await openChat(openApp, t, await createAccount('relative'));
     await holdRequests(page, MESSAGES_PATTERN);

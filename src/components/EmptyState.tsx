@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { SpotIllustration } from '../assets/SpotIllustration';
 import type { SpotName } from '../assets/SpotIllustration';
-import { spacing } from '../theme';
+import { spacing, useTheme } from '../theme';
 import { Text } from './Text';
+
+/** Leaves the message and its button in view in a short window. */
+const SHORT_ILLUSTRATION_WIDTH = 112;
 
 interface EmptyStateProps {
   illustration: SpotName;
@@ -21,9 +24,13 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const { isShort } = useTheme();
   return (
-    <View style={styles.container}>
-      <SpotIllustration name={illustration} />
+    <View style={[styles.container, isShort && styles.shortContainer]}>
+      <SpotIllustration
+        name={illustration}
+        width={isShort ? SHORT_ILLUSTRATION_WIDTH : undefined}
+      />
       <Text variant="header" role="heading" color="primary" align="center">
         {title}
       </Text>
@@ -46,5 +53,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.xl,
   },
+  shortContainer: { paddingVertical: spacing.sm },
   actions: { alignSelf: 'stretch', gap: spacing.md, marginTop: spacing.lg },
 });

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorStatus } from '../api/errors';
 import { useConnection } from '../hooks/useConnection';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 import { Button } from './Button';
+import { Card } from './Card';
 import { EmptyState } from './EmptyState';
+import { StatusDisc } from './IconTile';
 import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
 
@@ -21,12 +24,26 @@ interface QueryViewProps<Data> {
   skeleton?: ReactNode;
   isEmpty?: (data: Data) => boolean;
   empty?: ReactNode;
+  /** For a `query` that fills only part of a screen: its failure is a notice with this title. */
+  errorTitle?: string;
   children: (data: Data) => ReactNode;
 }
 
 export function QueryError({ query }: { query: QueryStatus }): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  if (getErrorStatus(query.error) === 403) {
+    return (
+      <Card>
+        <StatusDisc
+          icon="lock"
+          tone="neutral"
+          title={t('common.loadFailed')}
+          message={getErrorMessage(query.error)}
+        />
+      </Card>
+    );
+  }
   return (
     <EmptyState
       illustration="offline"
@@ -41,6 +58,19 @@ export function QueryError({ query }: { query: QueryStatus }): ReactElement {
         onPress={() => query.refetch()}
       />
     </EmptyState>
+  );
+}
+
+function SectionError({ query, title }: { query: QueryStatus; title: string }): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  return (
+    <Notice
+      tone="warning"
+      title={title}
+      message={getErrorMessage(query.error)}
+      action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+    />
   );
 }
 
@@ -66,11 +96,19 @@ export function QueryView<Data>({
   skeleton = <Skeleton />,
   isEmpty,
   empty,
+  errorTitle,
   children,
 }: QueryViewProps<Data>): ReactNode {
   const data = query.currentData;
+  if (data === undefined && query.error) {
+    return errorTitle ? (
+      <SectionError query={query} title={errorTitle} />
+    ) : (
+      <QueryError query={query} />
+    );
+  }
   if (data === undefined) {
-    return query.error ? <QueryError query={query} /> : skeleton;
+    return skeleton;
   }
   return (
     <>

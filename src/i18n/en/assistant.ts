@@ -4,7 +4,7 @@ export const assistant = {
   title: 'Assistant',
   subtitle: 'Answers at any hour',
   welcomeTitle: 'How can I help?',
-  welcomeMessage: 'Ask about a booking, a payment or today’s medicines, in Thai or English.',
+  welcomeMessage: 'Ask about a booking, a payment or today’s medicines.',
   starters: {
     nextJob: 'When is the next visit?',
     doses: 'What are today’s doses?',

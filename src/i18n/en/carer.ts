@@ -41,6 +41,7 @@ export const carer = {
     reference: 'Booking reference',
     late: 'Late',
     lateMessage: 'The start time has passed. Please call the family to say when you’ll arrive.',
+    elderLoadFailed: 'We couldn’t load the elder’s profile',
     noAccessTitle: 'No access',
     noAccessMessage:
       'You can see an elder’s details only while you have an accepted job with them.',
@@ -108,6 +109,7 @@ export const carer = {
     day_off: 'Day off',
     time_off: 'Time off',
     availability: 'When I work',
+    availabilityLoadFailed: 'We couldn’t load your working days',
     weekdays: 'Working days',
     weekdaysHint: 'You get offers only for these days. Jobs you have accepted stay yours.',
     noWeekdays: 'With no working days, you get no offers.',
@@ -137,6 +139,7 @@ export const carer = {
     licenseExpiry: 'Licence valid until',
     changeHint: 'To change any of this, ask our staff.',
     months: 'Completed jobs',
+    monthsLoadFailed: 'We couldn’t load your completed jobs',
     noMonths: 'Your completed jobs will appear here, month by month.',
     allMonths: 'Show all months',
     reviews: 'Reviews',

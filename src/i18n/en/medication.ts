@@ -49,6 +49,7 @@ export const medication = {
     savedMissed: 'Recorded as missed. The family has been told.',
     alreadySaved: '{{name}} has already recorded this',
     undone: 'Undone',
+    loadFailed: 'We couldn’t load the doses',
     packPhoto: 'Photo of the pack',
   },
   today: {

@@ -4,6 +4,7 @@ export const emergency: typeof en = {
   title: 'บัตรฉุกเฉิน',
   description: 'โทร 1669 ดูยาที่แพ้ ยาที่ใช้ และเบอร์ญาติ',
   call: 'โทร 1669',
+  callIfUrgent: 'ฉุกเฉิน โทร 1669',
   callHint: 'รถพยาบาล โทรฟรี 24 ชม.',
   address: 'บอกที่อยู่นี้เมื่อโทร 1669',
   coordinates: 'พิกัด {{latitude}}, {{longitude}}',

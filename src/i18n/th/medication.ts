@@ -51,6 +51,7 @@ export const medication: typeof en = {
     savedMissed: 'บันทึกว่าไม่ได้กิน และแจ้งครอบครัวแล้ว',
     alreadySaved: '{{name}} บันทึกไว้ก่อนแล้ว',
     undone: 'ยกเลิกการบันทึกแล้ว',
+    loadFailed: 'โหลดรายการยาไม่สำเร็จ',
     packPhoto: 'รูปซองยา',
   },
   today: {

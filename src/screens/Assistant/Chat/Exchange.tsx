@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent } from 'react-native';
 
 import type { AssistantMessage } from '../../../api/generated';
 import { Button, Icon, Row, Stack, Text } from '../../../components';
@@ -14,10 +15,11 @@ interface ExchangeProps {
   message: AssistantMessage;
   /** Sends a suggestion. Without it, the suggestions are hidden. */
   onSend?: (text: string) => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 /** A question and its reply. */
-export function Exchange({ message, onSend }: ExchangeProps): ReactElement {
+export function Exchange({ message, onSend, onLayout }: ExchangeProps): ReactElement {
   const { t } = useTranslation();
   const dialPhone = useDialPhone();
   const openTarget = useOpenTarget();
@@ -25,7 +27,7 @@ export function Exchange({ message, onSend }: ExchangeProps): ReactElement {
   const isEmergency = message.kind === 'emergency';
 
   return (
-    <Stack>
+    <Stack onLayout={onLayout}>
       <QuestionBubble text={message.question} />
       <ReplyBubble isEmergency={isEmergency}>
         {isEmergency && (

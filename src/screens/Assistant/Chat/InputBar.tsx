@@ -20,14 +20,6 @@ export function InputBar({ draft, isSending, onChangeDraft, onSend }: InputBarPr
 
   return (
     <>
-      {!isOnline && (
-        <>
-          <Text variant="caption" color="secondary" align="center">
-            {t('assistant.offline')}
-          </Text>
-          <AmbulanceButton variant="dangerTinted" />
-        </>
-      )}
       {/* A lost signal must not take away the field while a question is being typed. */}
       {(isOnline || draft !== '') && (
         <Row gap="sm">
@@ -51,6 +43,14 @@ export function InputBar({ draft, isSending, onChangeDraft, onSend }: InputBarPr
             onPress={onSend}
           />
         </Row>
+      )}
+      {!isOnline && (
+        <>
+          <Text variant="caption" color="secondary" align="center">
+            {t('assistant.offline')}
+          </Text>
+          <AmbulanceButton variant="dangerTinted" />
+        </>
       )}
     </>
   );

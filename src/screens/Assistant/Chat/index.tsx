@@ -14,6 +14,7 @@ import { PendingExchange } from './PendingExchange';
 import { useThread, type PendingQuestion } from './useThread';
 
 const STARTER_KEYS = ['nextJob', 'doses', 'prices', 'cancel'] as const;
+const THREAD_PADDING = spacing.md;
 
 export function ChatScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,12 +23,24 @@ export function ChatScreen(): ReactElement {
   const { query, messages, pendingQuestions } = thread;
   const [draft, setDraft] = useState('');
   const listRef = useRef<FlatList<AssistantMessage>>(null);
+  const listHeight = useRef(0);
   const hasPendingQuestions = pendingQuestions.length > 0;
   const hasThread = messages.length > 0 || hasPendingQuestions;
 
   function sendText(text: string): void {
     void thread.sendQuestion(text);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  /**
+   * The inverted list rests on a reply's last line, so a long one is scrolled back to its start.
+   * An emergency reply is not, because its call buttons are at the end.
+   */
+  function revealReply({ id, kind }: AssistantMessage, exchangeHeight: number): void {
+    const offset = exchangeHeight + THREAD_PADDING - listHeight.current;
+    if (id === thread.reply?.id && kind !== 'emergency' && offset > 0) {
+      listRef.current?.scrollToOffset({ offset, animated: false });
+    }
   }
 
   function sendDraft(): void {
@@ -66,6 +79,7 @@ export function ChatScreen(): ReactElement {
             <Exchange
               message={item}
               onSend={index === 0 && !hasPendingQuestions && isOnline ? sendText : undefined}
+              onLayout={event => revealReply(item, event.nativeEvent.layout.height)}
             />
           )}
           ListHeaderComponent={
@@ -85,6 +99,9 @@ export function ChatScreen(): ReactElement {
               </Stack>
             ) : null
           }
+          onLayout={event => {
+            listHeight.current = event.nativeEvent.layout.height;
+          }}
           onEndReached={query.loadMore}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.thread}
@@ -116,5 +133,9 @@ export function ChatScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  thread: { gap: spacing.screen, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
+  thread: {
+    gap: spacing.screen,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: THREAD_PADDING,
+  },
 });

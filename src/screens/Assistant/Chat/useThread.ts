@@ -20,6 +20,8 @@ interface Thread {
   query: PagedQuery<{ items: AssistantMessage[]; nextCursor: string | null }>;
   /** Newest first. */
   messages: AssistantMessage[];
+  /** The answer to the last question that this screen sent. */
+  reply: AssistantMessage | undefined;
   /** Oldest first. A failed question stays until it is answered or removed. */
   pendingQuestions: PendingQuestion[];
   isSending: boolean;
@@ -59,6 +61,7 @@ export function useThread(): Thread {
   return {
     query,
     messages,
+    reply,
     pendingQuestions: questions.filter(({ id }) => !messages.some(message => message.id === id)),
     isSending: lastSend.isLoading,
     sendQuestion,

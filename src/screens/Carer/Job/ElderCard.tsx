@@ -26,7 +26,11 @@ export function ElderCard({ job, elderId }: ElderCardProps): ReactElement {
   }
 
   return (
-    <QueryView query={query} skeleton={<Skeleton cardCount={0} heroHeight={300} />}>
+    <QueryView
+      query={query}
+      errorTitle={t('carer.job.elderLoadFailed')}
+      skeleton={<Skeleton cardCount={0} heroHeight={300} />}
+    >
       {card => (
         <Card>
           <ElderIdentity

@@ -17,7 +17,11 @@ export function WorkMonths(): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
-    <QueryView query={query} skeleton={<Skeleton cardCount={1} />}>
+    <QueryView
+      query={query}
+      errorTitle={t('carer.profile.monthsLoadFailed')}
+      skeleton={<Skeleton cardCount={1} />}
+    >
       {({ items }) => (
         <ListGroup title={t('carer.profile.months')}>
           {items.length === 0 && (

@@ -68,7 +68,11 @@ export function WeekScreen(): ReactElement {
         <Button label={t('carer.week.today')} variant="text" onPress={() => setWeekOffset(0)} />
       )}
       {(availability.currentData || agenda.currentData) && (
-        <QueryView query={availability} skeleton={<Skeleton cardCount={1} />}>
+        <QueryView
+          query={availability}
+          errorTitle={t('carer.week.availabilityLoadFailed')}
+          skeleton={<Skeleton cardCount={1} />}
+        >
           {data => <AvailabilityGroup availability={data} />}
         </QueryView>
       )}

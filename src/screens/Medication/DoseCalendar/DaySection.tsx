@@ -42,6 +42,7 @@ export function DaySection({
       />
       <QueryView
         query={dayQuery}
+        errorTitle={t('medication.dose.loadFailed')}
         skeleton={<Skeleton cardCount={2} />}
         isEmpty={({ doses }) => doses.length === 0}
         empty={

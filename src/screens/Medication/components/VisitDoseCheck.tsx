@@ -42,7 +42,11 @@ export function VisitDoseCheck({ bookingId, elderId }: VisitDoseCheckProps): Rea
         title={t('medication.visit.title')}
         detail={count ? t('medication.visit.unresolved', { count }) : undefined}
       />
-      <QueryView query={query} skeleton={<Skeleton cardCount={1} />}>
+      <QueryView
+        query={query}
+        errorTitle={t('medication.dose.loadFailed')}
+        skeleton={<Skeleton cardCount={1} />}
+      >
         {({ doses, isCarerPresent }) => (
           <>
             <ListGroup>
