@@ -16,7 +16,7 @@ interface StoredImageProps {
   fileId: string | null;
   /** The accessible name. */
   label: string;
-  onLoad?: () => void;
+  onLoad?: (size: { width: number; height: number }) => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -52,9 +52,9 @@ export function StoredImage({ fileId, label, onLoad, style }: StoredImageProps):
         contentFit="contain"
         // Slips and cards hold personal data, so they stay out of the unencrypted disk cache.
         cachePolicy="memory"
-        onLoad={() => {
+        onLoad={event => {
           setStatus('loaded');
-          onLoad?.();
+          onLoad?.(event.source);
         }}
         onError={() => setStatus('failed')}
         style={StyleSheet.absoluteFill}

@@ -90,7 +90,7 @@ export const report: typeof en = {
     unusualCancel: 'ขอตรวจสอบก่อน',
   },
   followUp: {
-    book: 'จองผู้ดูแลพาไปตามนัด',
+    book: 'จองพาไปตามนัด',
     remind: 'เตือนเมื่อจองได้',
     cancelReminder: 'ยกเลิกการเตือน',
     viewBooking: 'ดูการจอง',

@@ -1,21 +1,22 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { StoredImage } from '../../components';
 
+const INITIAL_ASPECT_RATIO = 4 / 3;
+const MIN_ASPECT_RATIO = 9 / 16;
+
+/** The frame takes the photo's shape, so that a portrait card also fills the width and is legible. */
 export function AppointmentCardPhoto({ fileId }: { fileId: string }): ReactElement {
   const { t } = useTranslation();
+  const [aspectRatio, setAspectRatio] = useState(INITIAL_ASPECT_RATIO);
   return (
     <StoredImage
       key={fileId}
       fileId={fileId}
       label={t('report.appointmentCard')}
-      style={styles.photo}
+      onLoad={({ width, height }) => setAspectRatio(Math.max(width / height, MIN_ASPECT_RATIO))}
+      style={{ width: '100%', aspectRatio }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 4 / 3 },
-});

@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Readings } from '../../api/generated';
-import { Grid, Icon, Row, Text } from '../../components';
-import { radii, spacing, tones } from '../../theme';
+import { Grid, Icon, Row, Stack, Text } from '../../components';
+import { radii, spacing, tones, useTheme } from '../../theme';
 import { formatValues, listTakenMeasures } from './measures';
 
 /** A tile's colour identifies its measure and says nothing about the value. */
 export function ReadingTiles({ readings }: { readings: Readings }): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useTheme();
+  const Layout = isNarrow ? Stack : Grid;
   return (
-    <Grid>
+    <Layout>
       {listTakenMeasures(readings).map(measure => {
         const { foreground, background } = tones[measure.tone];
         const textStyle = { color: foreground };
@@ -19,7 +21,7 @@ export function ReadingTiles({ readings }: { readings: Readings }): ReactElement
           <View
             accessible
             key={measure.name}
-            style={[styles.tile, { backgroundColor: background }]}
+            style={[styles.tile, isNarrow && styles.wideTile, { backgroundColor: background }]}
           >
             <Row gap="xs">
               <Icon name={measure.icon} size={16} color={foreground} />
@@ -38,12 +40,20 @@ export function ReadingTiles({ readings }: { readings: Readings }): ReactElement
           </View>
         );
       })}
-    </Grid>
+    </Layout>
   );
 }
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: spacing.md, borderRadius: radii.field },
+  wideTile: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   label: { flexShrink: 1 },
   value: { alignItems: 'baseline', rowGap: 0 },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ReportSummary } from '../../api/generated';
 import { Card, Divider, IconTile, KeyValue, Pill, Row, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, spacing, useTheme } from '../../theme';
 import { AppointmentCardPhoto } from './AppointmentCardPhoto';
 import { listTakenMeasures } from './measures';
 import { MoodFace } from './MoodFace';
@@ -32,6 +32,12 @@ function Section({ title, children }: { title: string; children: ReactNode }): R
 function VisitCard({ report }: ReportDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { formatByline } = useReportText();
+  const { isNarrow } = useTheme();
+  const byline = (
+    <Text variant="caption" color="secondary">
+      {formatByline(report)}
+    </Text>
+  );
   const { mood, meals, help, note } = report.content;
 
   return (
@@ -42,11 +48,10 @@ function VisitCard({ report }: ReportDetailsProps): ReactElement {
           <Text variant="header" aria-label={`${t('report.mood')}: ${t(`report.moods.${mood}`)}`}>
             {t(`report.moods.${mood}`)}
           </Text>
-          <Text variant="caption" color="secondary">
-            {formatByline(report)}
-          </Text>
+          {!isNarrow && byline}
         </View>
       </Row>
+      {isNarrow && byline}
       {note ? (
         <View style={styles.note}>
           <Text aria-label={`${t('report.note')}: ${note}`}>{`“${note}”`}</Text>
@@ -68,6 +73,7 @@ function VisitCard({ report }: ReportDetailsProps): ReactElement {
 
 function HospitalCard({ report, followUp }: ReportDetailsProps): ReactElement | null {
   const { t } = useTranslation();
+  const { hasIconColumn } = useTheme();
   const { formatFullDate } = useFormat();
   const { formatAppointmentDetails } = useReportText();
   const { doctorInstructions, nextAppointment } = report.content;
@@ -88,7 +94,7 @@ function HospitalCard({ report, followUp }: ReportDetailsProps): ReactElement | 
       {nextAppointment && (
         <Section title={t('report.nextAppointment')}>
           <Row>
-            <IconTile icon="calendar" />
+            {hasIconColumn && <IconTile icon="calendar" />}
             <View style={styles.fill}>
               <Text weight="semibold">{formatFullDate(nextAppointment.date)}</Text>
               {details ? (

@@ -39,9 +39,9 @@ export const DoseRow = memo(function DoseRow({ dose, listDate }: DoseRowProps): 
   const { t } = useTranslation();
   const { describeAmount, describeDoseTime, getAuthorName } = useMedicationText();
   const { log, status } = dose;
-  const { isElder, isStacked } = useTheme();
-  // An elder's larger text needs the whole row, and a stacked row moves the pill down by itself.
-  const isPillBelow = isElder && !isStacked;
+  const { isNarrow, isStacked, hasIconColumn } = useTheme();
+  // A stacked row moves the pill down by itself.
+  const isPillBelow = isNarrow && !isStacked;
 
   function describeLog(doseLog: DoseLog): string {
     const key = status === 'missed' ? 'recordedBy' : 'confirmedBy';
@@ -54,7 +54,11 @@ export const DoseRow = memo(function DoseRow({ dose, listDate }: DoseRowProps): 
     <View>
       <ListRow
         {...STATUS_STYLES[status]}
-        leading={status === 'pending' ? <PackThumbnail fileId={dose.photoFileId} /> : undefined}
+        leading={
+          status === 'pending' && hasIconColumn ? (
+            <PackThumbnail fileId={dose.photoFileId} />
+          ) : undefined
+        }
         title={dose.name}
         subtitle={joinDetails(
           describeDoseTime(dose, listDate),
@@ -63,12 +67,12 @@ export const DoseRow = memo(function DoseRow({ dose, listDate }: DoseRowProps): 
         trailing={!isPillBelow && <DoseStatusPill dose={dose} />}
       />
       {isPillBelow && (
-        <View style={[styles.indented, styles.pill]}>
+        <View style={[styles.detail, styles.indented, styles.pill]}>
           <DoseStatusPill dose={dose} />
         </View>
       )}
       {log?.note ? (
-        <View style={styles.indented}>
+        <View style={[styles.detail, hasIconColumn && styles.indented]}>
           <DoseNote note={log.note} />
         </View>
       ) : null}
@@ -84,5 +88,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.muted,
   },
   pill: { marginTop: -spacing.sm },
-  indented: { marginLeft: 44 + spacing.md, marginBottom: spacing.md },
+  detail: { marginBottom: spacing.md },
+  indented: { marginLeft: 44 + spacing.md },
 });

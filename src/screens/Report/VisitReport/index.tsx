@@ -10,6 +10,7 @@ import {
   QueryView,
   Screen,
   SectionHeader,
+  Skeleton,
   Stack,
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
@@ -42,7 +43,7 @@ export function VisitReportScreen({ route, navigation }: ScreenProps<'VisitRepor
           message={t('report.notReadyMessage')}
         />
       ) : (
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<Skeleton heroHeight={260} cardCount={2} />}>
           {report => (
             <>
               <ReportDetails
