@@ -112,7 +112,7 @@ export const report = {
     adherence: 'Medicines taken',
     thisWeek: 'This week',
     weekOf: 'Week of {{date}}',
-    noDoses: 'No doses',
+    noDoses: 'None due',
     showValues: 'Show all values',
     hideValues: 'Hide values',
     disclaimer: 'These are records, not a diagnosis. Ask a doctor what they mean.',

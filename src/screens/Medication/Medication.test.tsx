@@ -141,6 +141,15 @@ describe('the calendar on returning to the foreground', () => {
 });
 
 describe('the medicine list', () => {
+  it('offers no retry when access is refused', async () => {
+    fakeApi.fail('GET /elders/elder-1/medications', 403, { code: 'forbidden' });
+
+    await renderScreen('MedicationList', { params });
+
+    await screen.findByText('You have no access to this.');
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
+
   it('shows chosen weekdays and a finished course', async () => {
     fakeApi.tables.medications = [
       createMedication({ weekdays: [1, 5] }),

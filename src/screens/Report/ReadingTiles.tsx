@@ -21,7 +21,7 @@ export function ReadingTiles({ readings }: { readings: Readings }): ReactElement
           <View
             accessible
             key={measure.name}
-            style={[styles.tile, isNarrow && styles.wideTile, { backgroundColor: background }]}
+            style={[styles.tile, { backgroundColor: background }]}
           >
             <Row gap="xs">
               <Icon name={measure.icon} size={16} color={foreground} />
@@ -46,14 +46,6 @@ export function ReadingTiles({ readings }: { readings: Readings }): ReactElement
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: spacing.md, borderRadius: radii.field },
-  wideTile: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
   label: { flexShrink: 1 },
   value: { alignItems: 'baseline', rowGap: 0 },
 });

@@ -126,3 +126,13 @@ it('keeps the reason to withdraw when its dialog is closed', async () => {
 
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Fever');
 });
+
+it('keeps the next step available when the doses cannot load', async () => {
+  fakeApi.tables.jobs = [createJob()];
+  fakeApi.disconnect('GET /bookings/:bookingId/doses');
+
+  await renderScreen('Job', { role: 'carer', params: { bookingId: 'booking-1' } });
+
+  await screen.findByText('We couldn’t load the doses');
+  expect(screen.getByRole('button', { name: /^Next status/ })).toBeEnabled();
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { EmergencyCard } from '../../../api/generated';
 import { Avatar, CallButton, Card, ListGroup, ListRow, Stack, Text } from '../../../components';
+import { useTheme } from '../../../theme';
 import { formatPhone } from '../../../utils/text';
 import { HealthSummary } from '../../Family/HealthSummary';
 import { useMedicationText } from '../../Medication/components';
@@ -14,6 +15,7 @@ const COORDINATE_DIGITS = 5;
 export function CardContent({ card }: { card: EmergencyCard }): ReactElement {
   const { t } = useTranslation();
   const { describeMedication } = useMedicationText();
+  const { isStacked } = useTheme();
   const { pin, medications, contacts } = card;
 
   return (
@@ -60,10 +62,12 @@ export function CardContent({ card }: { card: EmergencyCard }): ReactElement {
         {contacts.map(({ userId, name, phone }) => (
           <ListRow
             key={userId}
-            leading={<Avatar name={name} size={44} />}
+            leading={!isStacked && <Avatar name={name} size={44} />}
             title={name}
             subtitle={formatPhone(phone)}
-            trailing={<CallButton name={name} phone={phone} />}
+            trailing={
+              <CallButton name={name} phone={phone} variant={isStacked ? 'labelled' : 'tinted'} />
+            }
           />
         ))}
       </ListGroup>

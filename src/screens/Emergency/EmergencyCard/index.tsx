@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetEmergencyCardQuery } from '../../../api/generated';
-import { QueryView, Screen, Text } from '../../../components';
+import { QueryView, Screen, Skeleton, Text } from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useSelectedElder } from '../../../hooks/useSelectedElder';
 import type { ScreenProps } from '../../../navigation/types';
@@ -31,7 +31,11 @@ function EmergencyCardView({ elderId, fallback }: EmergencyCardViewProps): React
     if (role === 'carer' && isForbidden(query)) {
       return <NoAccessState />;
     }
-    return <QueryView query={query}>{card => <CardContent card={card} />}</QueryView>;
+    return (
+      <QueryView query={query} skeleton={<Skeleton heroHeight={160} />}>
+        {card => <CardContent card={card} />}
+      </QueryView>
+    );
   }
 
   return (

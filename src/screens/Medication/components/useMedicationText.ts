@@ -10,7 +10,7 @@ interface MedicationText {
   describeAmount: (medication: Pick<Medication, 'dose' | 'mealTiming'>) => string;
   /** "Every day · 08:00, 18:00" */
   describeSchedule: (medication: Pick<Medication, 'times' | 'weekdays'>) => string;
-  /** The amount, then the schedule. */
+  /** The amount, and the schedule on a second line. */
   describeMedication: (medication: Medication) => string;
   /** "Since 4 Jan 2027 · Until 18 Jan 2027" */
   describeDates: (medication: Medication) => string;
@@ -39,7 +39,7 @@ export function useMedicationText(): MedicationText {
     describeAmount,
     describeSchedule,
     describeMedication: medication =>
-      joinDetails(describeAmount(medication), describeSchedule(medication)),
+      `${describeAmount(medication)}\n${describeSchedule(medication)}`,
     describeDates: ({ status, startDate, endDate }) =>
       joinDetails(
         status !== 'ended' &&

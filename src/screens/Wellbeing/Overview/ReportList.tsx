@@ -4,19 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { api, type ReportSummary } from '../../../api/generated';
-import { Button, Card, EmptyState, Icon, PagedList, Pill, Row, Text } from '../../../components';
+import { Card, EmptyState, Icon, PagedList, Pill, Row, Text } from '../../../components';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
-import { colors } from '../../../theme';
+import { colors, useTheme } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { listTakenMeasures } from '../../Report/measures';
 import { MoodFace } from '../../Report/MoodFace';
 import { useReportText } from '../../Report/useReportText';
+import { BookCareButton } from './BookCareButton';
 
 function ReportCard({ report }: { report: ReportSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatByline, formatMeasure } = useReportText();
   const { mood, note, readings } = report.content;
+  const { isNarrow } = useTheme();
+  const service = t(`codes.service.${report.service}`);
   const measures = listTakenMeasures(readings);
 
   return (
@@ -25,14 +28,19 @@ function ReportCard({ report }: { report: ReportSummary }): ReactElement {
         <MoodFace mood={mood} />
         <View style={styles.heading}>
           <Text weight="semibold">
-            {joinDetails(t(`report.moods.${mood}`), t(`codes.service.${report.service}`))}
+            {joinDetails(t(`report.moods.${mood}`), !isNarrow && service)}
           </Text>
           <Text variant="caption" color="secondary">
-            {formatByline(report)}
+            {isNarrow ? service : formatByline(report)}
           </Text>
         </View>
         <Icon name="chevron-right" color={colors.controlBorder} />
       </Row>
+      {isNarrow && (
+        <Text variant="caption" color="secondary">
+          {formatByline(report)}
+        </Text>
+      )}
       {note ? <Text numberOfLines={2}>{note}</Text> : null}
       {measures.length > 0 && (
         <Row gap="sm" isWrapping>
@@ -52,7 +60,6 @@ function ReportCard({ report }: { report: ReportSummary }): ReactElement {
 
 export function ReportList({ elderId }: { elderId: string }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const query = usePagedQuery(api.endpoints.listReports, { elderId });
 
   return (
@@ -66,11 +73,7 @@ export function ReportList({ elderId }: { elderId: string }): ReactElement {
           title={t('report.wellbeing.noReportsTitle')}
           message={t('report.wellbeing.noReportsMessage')}
         >
-          <Button
-            label={t('report.wellbeing.book')}
-            icon="plus"
-            onPress={() => navigation.navigate('NewBooking', { elderId })}
-          />
+          <BookCareButton elderId={elderId} />
         </EmptyState>
       }
     />

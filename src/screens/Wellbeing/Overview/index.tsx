@@ -14,6 +14,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { ElderGate } from '../../Family/ElderGate';
 import { MEASURES } from '../../Report/measures';
 import { AdherenceTrend } from './AdherenceTrend';
+import { BookCareButton } from './BookCareButton';
 import { MeasureTrend } from './MeasureTrend';
 import { ReportList } from './ReportList';
 
@@ -55,7 +56,9 @@ function ElderWellbeing({ elderId }: { elderId: string }): ReactElement {
               illustration="document"
               title={t('report.wellbeing.noTrendsTitle')}
               message={t('report.wellbeing.noTrendsMessage')}
-            />
+            >
+              <BookCareButton elderId={elderId} />
+            </EmptyState>
           }
         >
           {({ measurements, weeks }) => (
