@@ -22,6 +22,7 @@ export * from './List';
 export * from './MonthCalendar';
 export * from './Notice';
 export * from './OfflineBanner';
+export * from './OfflineHint';
 export * from './OptionCard';
 export * from './PagedList';
 export * from './PickerField';

@@ -18,12 +18,15 @@ export interface DateFormatter {
   monthNames: string[];
   /** Starts with Sunday. */
   weekdayNames: string[];
+  shortWeekdayNames: string[];
   narrowWeekdayNames: string[];
   /** "15 May 2023" */
   formatDate: (date: DateInput) => string;
   /** "Monday 15 May 2023" */
   formatFullDate: (date: DateInput) => string;
-  /** "Mon 15 May", with the year if it is not the current one. */
+  /** "15 May", with the year if it is not the current one. */
+  formatShortDate: (date: DateInput) => string;
+  /** "Mon 15 May": the weekday, then `formatShortDate`. */
   formatDay: (date: DateInput) => string;
   /** "Today", "Tomorrow", "Yesterday", otherwise as `formatDay`. */
   formatRelativeDay: (date: DateInput) => string;
@@ -74,10 +77,14 @@ export function createDateFormatter({
     };
   }
 
-  function formatDay(date: DateInput): string {
-    const { weekday, day, month, year } = getFields(date);
-    const text = `${shortWeekdayNames[weekday]} ${day} ${shortMonthNames[month]}`;
+  function formatShortDate(date: DateInput): string {
+    const { day, month, year } = getFields(date);
+    const text = `${day} ${shortMonthNames[month]}`;
     return year === getFields(today).year ? text : `${text} ${year}`;
+  }
+
+  function formatDay(date: DateInput): string {
+    return `${shortWeekdayNames[getFields(date).weekday]} ${formatShortDate(date)}`;
   }
 
   function formatRelativeDay(date: DateInput): string {
@@ -119,7 +126,9 @@ export function createDateFormatter({
     today,
     monthNames,
     weekdayNames,
+    shortWeekdayNames,
     narrowWeekdayNames: t('common.time.narrowWeekdays').split(' '),
+    formatShortDate,
     formatDay,
     formatRelativeDay,
     formatDate: date => {

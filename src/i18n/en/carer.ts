@@ -22,8 +22,9 @@ export const carer = {
     declineLabel: 'Decline {{job}}',
     accepted: 'The job is yours',
     declined: 'Offer declined',
+    keep: 'Keep the offer',
     declineTitle: 'Decline this job?',
-    declineMessage: '{{job}}\nIt won’t be offered to you again.',
+    declineMessage: '{{service}}\n{{time}}\nIt won’t be offered to you again.',
   },
   reschedule: {
     title: 'The family asks for a new time',
@@ -140,10 +141,12 @@ export const carer = {
     changeHint: 'To change any of this, ask our staff.',
     months: 'Completed jobs',
     monthsLoadFailed: 'We couldn’t load your completed jobs',
-    noMonths: 'Your completed jobs will appear here, month by month.',
+    noMonths: 'No completed jobs yet',
+    noMonthsHint: 'They will appear here, month by month.',
     allMonths: 'Show all months',
     reviews: 'Reviews',
-    noReviews: 'No reviews yet. Families can write one after each visit.',
+    noReviews: 'No reviews yet',
+    noReviewsHint: 'Families can write one after each visit.',
     emptyMonth: 'No completed jobs this month',
   },
   errors: {
@@ -152,6 +155,6 @@ export const carer = {
     time_off_too_far: 'This is too far ahead. Choose an earlier day.',
     time_off_overlap: 'You already have time off on some of these days.',
     time_off_has_jobs:
-      'Accepted jobs on these days: {{jobCount}}. Time off doesn’t cancel them. Open a job to withdraw.',
+      'Accepted jobs on these days: {{jobCount}}.\nTime off doesn’t cancel them. Open a job to withdraw.',
   },
 };

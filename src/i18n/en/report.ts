@@ -30,7 +30,7 @@ export const report = {
     ate_some: 'Ate about half',
     ate_little: 'Ate a little',
     refused: 'Didn’t want to eat',
-    no_meal: 'No meal on this visit',
+    no_meal: 'Not a mealtime',
   },
   helpOptions: {
     bathing: 'Bathing',

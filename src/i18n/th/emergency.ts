@@ -2,7 +2,7 @@ import type { emergency as en } from '../en/emergency';
 
 export const emergency: typeof en = {
   title: 'บัตรฉุกเฉิน',
-  description: 'โทร 1669 ดูยาที่แพ้ ยาที่ใช้ และเบอร์ญาติ',
+  description: 'โทร 1669 ข้อมูลยา และเบอร์ญาติ',
   call: 'โทร 1669',
   callIfUrgent: 'ฉุกเฉิน โทร 1669',
   callHint: 'รถพยาบาล โทรฟรี 24 ชม.',

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Job } from '../../api/generated';
 import { Card, IconTile, Pill, Row, Text } from '../../components';
+import { useTheme } from '../../theme';
 import { formatBaht, joinDetails } from '../../utils/text';
 import { SERVICE_ICONS } from '../Booking/useBookingText';
 import { useJobText } from './useJobText';
@@ -12,12 +13,13 @@ import { useJobText } from './useJobText';
 export const JobCard = memo(function JobCard({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isNarrow } = useTheme();
   const { formatJobTime, getJobBadge } = useJobText();
 
   return (
     <Card onPress={() => navigation.navigate('Job', { bookingId: job.id })}>
       <Row>
-        <IconTile icon={SERVICE_ICONS[job.service]} />
+        {!isNarrow && <IconTile icon={SERVICE_ICONS[job.service]} />}
         <View style={styles.text}>
           <Text weight="semibold">{formatJobTime(job)}</Text>
           <Text variant="caption" color="secondary">

@@ -7,8 +7,20 @@ import {
   useDeclineRescheduleMutation,
   type Job,
 } from '../../api/generated';
-import { Button, Card, Grid, IconTile, KeyValue, Row, Text, useToast } from '../../components';
+import {
+  Button,
+  Card,
+  Grid,
+  IconTile,
+  KeyValue,
+  OfflineHint,
+  Row,
+  Text,
+  useToast,
+} from '../../components';
+import { useConnection } from '../../hooks/useConnection';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useTheme } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import { useJobText } from './useJobText';
 
@@ -20,6 +32,8 @@ export function RescheduleRequest({ job }: { job: Job }): ReactElement | null {
   const getErrorMessage = useErrorMessage();
   const [acceptReschedule, acceptance] = useAcceptRescheduleMutation();
   const [declineReschedule, refusal] = useDeclineRescheduleMutation();
+  const { isOnline } = useConnection();
+  const { hasIconColumn } = useTheme();
   const { reschedule } = job;
   if (reschedule?.status !== 'pending') {
     return null;
@@ -38,7 +52,7 @@ export function RescheduleRequest({ job }: { job: Job }): ReactElement | null {
   return (
     <Card>
       <Row>
-        <IconTile icon="repeat" tone="warning" />
+        {hasIconColumn && <IconTile icon="repeat" tone="warning" />}
         <View style={styles.heading}>
           <Text weight="semibold" role="heading">
             {t('carer.reschedule.title')}
@@ -58,20 +72,19 @@ export function RescheduleRequest({ job }: { job: Job }): ReactElement | null {
           label={t('carer.reschedule.decline')}
           variant="neutral"
           size="compact"
-          requiresConnection
           isLoading={refusal.isLoading}
-          isDisabled={acceptance.isLoading}
+          isDisabled={!isOnline || acceptance.isLoading}
           onPress={() => sendAnswer('declined')}
         />
         <Button
           label={t('carer.reschedule.accept')}
           size="compact"
-          requiresConnection
           isLoading={acceptance.isLoading}
-          isDisabled={refusal.isLoading}
+          isDisabled={!isOnline || refusal.isLoading}
           onPress={() => sendAnswer('accepted')}
         />
       </Grid>
+      <OfflineHint />
     </Card>
   );
 }

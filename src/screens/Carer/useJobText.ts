@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Job } from '../../api/generated';
 import { useFormat } from '../../hooks/useFormat';
-import type { Tone } from '../../theme';
+import { useTheme, type Tone } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import { STATUS_TONES, useBookingText } from '../Booking/useBookingText';
 
@@ -10,7 +10,7 @@ type JobTime = Pick<Job, 'date' | 'startsAt' | 'endsAt'>;
 type Appointment = Pick<Job, 'hospital' | 'appointmentTime'> & Partial<Pick<Job, 'department'>>;
 
 interface JobText {
-  /** "Tomorrow · 08:00–12:00" */
+  /** "Tomorrow · 08:00–12:00", on two lines at large text so that the range stays whole. */
   formatJobTime: (job: JobTime) => string;
   /** "Lerdsin Hospital · Cardiology · appointment 09:30", or an empty string for home care. */
   formatAppointment: (job: Appointment) => string;
@@ -24,11 +24,14 @@ export function isCompleted({ status }: Job): boolean {
 export function useJobText(): JobText {
   const { t } = useTranslation();
   const { formatRelativeDay, formatTime, formatTimeRange } = useFormat();
+  const { isStacked } = useTheme();
   const { getHospitalName } = useBookingText();
 
   return {
-    formatJobTime: ({ date, startsAt, endsAt }) =>
-      joinDetails(formatRelativeDay(date), formatTimeRange(startsAt, endsAt)),
+    formatJobTime({ date, startsAt, endsAt }) {
+      const parts = [formatRelativeDay(date), formatTimeRange(startsAt, endsAt)];
+      return isStacked ? parts.join('\n') : joinDetails(...parts);
+    },
     formatAppointment: ({ hospital, department, appointmentTime }) =>
       joinDetails(
         hospital && getHospitalName(hospital),

@@ -17,12 +17,13 @@ interface ElderIdentityProps {
 export function ElderIdentity({ card, trailing }: ElderIdentityProps): ReactElement {
   const { t } = useTranslation();
   const { today } = useFormat();
-  const { isStacked } = useTheme();
+  const { isNarrow, isStacked } = useTheme();
+  const hasAvatar = trailing ? !isNarrow : !isStacked;
   const age = calculateAge(card.birthDate, today);
 
   return (
     <Row>
-      {!isStacked && <Avatar name={card.name} size={56} tone="primary" />}
+      {hasAvatar && <Avatar name={card.name} size={56} tone="primary" />}
       <View style={styles.text}>
         <Text variant="section" role="heading">
           {card.name}

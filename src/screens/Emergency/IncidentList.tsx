@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useListIncidentsQuery } from '../../api/generated';
 import { Notice } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
-import { joinDetails } from '../../utils/text';
 
 /** One notice for each of a booking's incidents. */
 export function IncidentList({ bookingId }: { bookingId: string }): ReactElement[] {
@@ -19,11 +18,14 @@ export function IncidentList({ bookingId }: { bookingId: string }): ReactElement
       tone={resolution ? 'neutral' : 'danger'}
       title={t('emergency.incident.title', { kind: t(`codes.incidentKind.${kind}`) })}
       message={[
-        joinDetails(formatDateTime(reportedAt), note),
+        formatDateTime(reportedAt),
+        note,
         resolution
           ? t('emergency.incident.resolved', { resolution })
           : t('emergency.incident.open'),
-      ].join('\n')}
+      ]
+        .filter(Boolean)
+        .join('\n')}
     />
   ));
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fakeApi, renderScreen, services } from '../../../../dev/testing';
+import { fakeApi, pressButton, renderScreen, services } from '../../../../dev/testing';
 
 const MESSAGE = {
   id: 'message-1',
@@ -22,8 +22,6 @@ async function sendQuestion(text) {
   fireEvent.changeText(await screen.findByLabelText('Type a question'), text);
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
 }
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 it('shows the reply with the note that it is not medical advice', async () => {
   await renderChat();

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createArrivedJob, createJob } from '../../../../dev/fake-api/handlers/care';
-import { fakeApi, renderScreen } from '../../../../dev/testing';
+import { fakeApi, pressButton, renderScreen } from '../../../../dev/testing';
 import type { Job } from '../../../api/generated';
 
 const STEPS = 'POST /jobs/booking-1/steps';
@@ -11,9 +11,6 @@ function renderJob(job: Job, unresolvedCount = 0) {
   fakeApi.respond('GET /bookings/:bookingId/doses', { doses: [], unresolvedCount });
   return renderScreen('Job', { role: 'carer', params: { bookingId: job.id } });
 }
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 it("shows the elder's allergy", async () => {
   await renderJob(createJob());

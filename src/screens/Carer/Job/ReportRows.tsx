@@ -26,7 +26,7 @@ export function ReportRows({ job }: { job: Job }): ReactElement | null {
 
   return (
     <>
-      <ListGroup>
+      <ListGroup title={t('report.wellbeing.reports')}>
         {hasReportRow && (
           <ListRow
             icon={job.hasReport ? 'check' : 'edit-3'}

@@ -7,6 +7,7 @@ import { useListVisitDosesQuery, type Job, type NextStep } from '../../../api/ge
 import { Button, Row, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useServerNow } from '../../../hooks/useServerNow';
+import { useTheme } from '../../../theme';
 import { StepSheet } from './StepSheet';
 
 interface StepFooterProps {
@@ -18,10 +19,13 @@ export function StepFooter({ job, nextStep }: StepFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
+  const { isStacked } = useTheme();
   const now = useServerNow();
   const [openStep, setOpenStep] = useState<NextStep | null>(null);
   const { id: bookingId, currentStep, departureOpensAt } = job;
   const { step, blocker } = nextStep;
+  const stepName = t(`codes.step.${step}`);
+  const nextLabel = t('carer.step.next', { step: stepName });
   const progress = { current: job.recordedStepCount, total: job.stepCount };
   const unresolvedCount = useListVisitDosesQuery({ bookingId }).currentData?.unresolvedCount;
 
@@ -39,16 +43,19 @@ export function StepFooter({ job, nextStep }: StepFooterProps): ReactElement {
 
   return (
     <>
-      <Row>
-        <Text variant="caption" color="secondary" style={styles.currentStep}>
-          {currentStep
-            ? t('carer.step.now', { step: t(`codes.step.${currentStep}`) })
-            : t('carer.step.notStarted')}
-        </Text>
-        <Text variant="caption" color="secondary" aria-label={t('common.progress', progress)}>
-          {t('carer.step.count', progress)}
-        </Text>
-      </Row>
+      {/* At large text the footer holds only the button; the timeline shows the current step. */}
+      {!isStacked && (
+        <Row>
+          <Text variant="caption" color="secondary" style={styles.currentStep}>
+            {currentStep
+              ? t('carer.step.now', { step: t(`codes.step.${currentStep}`) })
+              : t('carer.step.notStarted')}
+          </Text>
+          <Text variant="caption" color="secondary" aria-label={t('common.progress', progress)}>
+            {t('carer.step.count', progress)}
+          </Text>
+        </Row>
+      )}
       {step === 'done' && !job.hasReport ? (
         <Button
           label={t('report.form.write')}
@@ -57,7 +64,9 @@ export function StepFooter({ job, nextStep }: StepFooterProps): ReactElement {
         />
       ) : (
         <Button
-          label={t('carer.step.next', { step: t(`codes.step.${step}`) })}
+          label={isStacked ? stepName : nextLabel}
+          accessibilityLabel={nextLabel}
+          icon={isStacked ? 'arrow-right' : undefined}
           requiresConnection
           disabledReason={getDisabledReason()}
           onPress={() => setOpenStep(nextStep)}

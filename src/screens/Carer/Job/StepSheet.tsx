@@ -78,15 +78,6 @@ export function StepSheet({ bookingId, nextStep, onClose }: StepSheetProps): Rea
       <Text color="secondary">
         {t(step === 'done' ? 'carer.step.doneHint' : 'carer.step.sendHint')}
       </Text>
-      <FormTextField
-        control={form.control}
-        name="note"
-        label={t(isNotNeeded ? 'carer.step.reason' : 'carer.step.note')}
-        hint={isNotNeeded ? t('carer.step.reasonHint') : undefined}
-        isOptional={!isNotNeeded}
-        multiline
-        maxCharacterCount={MAX_NOTE_CHARACTERS}
-      />
       {isSkippable && (
         <Controller
           control={form.control}
@@ -100,6 +91,15 @@ export function StepSheet({ bookingId, nextStep, onClose }: StepSheetProps): Rea
           )}
         />
       )}
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t(isNotNeeded ? 'carer.step.reason' : 'carer.step.note')}
+        hint={isNotNeeded ? t('carer.step.reasonHint') : undefined}
+        isOptional={!isNotNeeded}
+        multiline
+        maxCharacterCount={MAX_NOTE_CHARACTERS}
+      />
     </BottomSheet>
   );
 }

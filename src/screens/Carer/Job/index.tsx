@@ -6,6 +6,7 @@ import { Button, IconButton, QueryView, Screen, Skeleton } from '../../../compon
 import { useFormat } from '../../../hooks/useFormat';
 import type { ScreenProps } from '../../../navigation/types';
 import { useOpenTarget } from '../../../navigation/useOpenTarget';
+import { useTheme } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { isForbidden, NoAccessState } from '../NoAccessState';
 import { ActiveJob } from './ActiveJob';
@@ -16,10 +17,14 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactEleme
   const { t } = useTranslation();
   const openTarget = useOpenTarget();
   const { today, formatRelativeDay, formatTimeRange } = useFormat();
+  const { isNarrow } = useTheme();
   const query = useGetJobQuery({ bookingId: route.params.bookingId });
   const job = query.currentData;
   const elderId = job?.elder?.id;
   const dayTitle = job && (job.date === today ? t('carer.job.today') : formatRelativeDay(job.date));
+  const details = job
+    ? [t(`codes.service.${job.service}`), formatTimeRange(job.startsAt, job.endsAt)]
+    : [];
 
   function renderFooter(): ReactElement | null {
     if (job?.nextStep) {
@@ -33,10 +38,7 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactEleme
   return (
     <Screen
       title={dayTitle ?? t('carer.job.title')}
-      subtitle={
-        job &&
-        joinDetails(t(`codes.service.${job.service}`), formatTimeRange(job.startsAt, job.endsAt))
-      }
+      subtitle={isNarrow ? details.join('\n') : joinDetails(...details)}
       action={
         elderId && (
           <IconButton

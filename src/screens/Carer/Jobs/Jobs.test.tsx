@@ -1,11 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createJob, createOffer } from '../../../../dev/fake-api/handlers/care';
-import { fakeApi, renderScreen } from '../../../../dev/testing';
+import { fakeApi, pressButton, renderScreen } from '../../../../dev/testing';
 
 const renderJobs = () => renderScreen('Jobs', { role: 'carer' });
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 it('says what to expect without jobs or offers', async () => {
   await renderJobs();

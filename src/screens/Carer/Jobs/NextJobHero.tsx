@@ -23,8 +23,8 @@ import { useJobText } from '../useJobText';
 export function NextJobHero({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateTime } = useFormat();
-  const { formatJobTime, formatAppointment, getJobBadge } = useJobText();
+  const { formatDateTime, formatTimeRange } = useFormat();
+  const { formatAppointment, getJobBadge } = useJobText();
   useGetJobQuery({ bookingId: job.id });
   const { currentStep } = job;
   const isOnSchedule = job.status === 'confirmed' && !job.isLate;
@@ -38,10 +38,7 @@ export function NextJobHero({ job }: { job: Job }): ReactElement {
       {job.elder && <EmergencyCardPrefetch elderId={job.elder.id} />}
       <HeroCard>
         <Row style={styles.pillRow}>
-          <HeroPill
-            isLive={job.status === 'in_progress'}
-            label={joinDetails(statusLabel, t(`codes.service.${job.service}`))}
-          />
+          <HeroPill isLive={job.status === 'in_progress'} label={statusLabel} />
           <Icon name="chevron-right" size={22} color={colors.inverse} />
         </Row>
         <View>
@@ -54,7 +51,11 @@ export function NextJobHero({ job }: { job: Job }): ReactElement {
             </Text>
           )}
           <Text variant="caption" color="inverse">
-            {formatAppointment({ ...job, department: null }) || formatJobTime(job)}
+            {formatAppointment({ ...job, department: null }) ||
+              joinDetails(
+                t(`codes.service.${job.service}`),
+                formatTimeRange(job.startsAt, job.endsAt),
+              )}
           </Text>
         </View>
         {currentStep && (

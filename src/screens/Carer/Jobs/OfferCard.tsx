@@ -13,13 +13,16 @@ import {
   ConfirmDialog,
   Grid,
   IconTile,
+  OfflineHint,
   Pill,
   Row,
   Stack,
   Text,
   useToast,
 } from '../../../components';
+import { useConnection } from '../../../hooks/useConnection';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useTheme } from '../../../theme';
 import { formatBaht, joinDetails } from '../../../utils/text';
 import { SERVICE_ICONS } from '../../Booking/useBookingText';
 import { DetailLine } from '../DetailLine';
@@ -33,6 +36,8 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
   const [acceptOffer, acceptance] = useAcceptOfferMutation();
   const [declineOffer, refusal] = useDeclineOfferMutation();
   const [isDeclining, setIsDeclining] = useState(false);
+  const { isOnline } = useConnection();
+  const { isNarrow } = useTheme();
   const { id: offerId, service, source, distanceKm } = offer;
   const job = joinDetails(t(`codes.service.${service}`), formatJobTime(offer));
 
@@ -52,8 +57,8 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
       {source !== 'best_match' && (
         <Pill label={t(`carer.offer.${source}`)} icon="heart" tone="teal" />
       )}
-      <Row>
-        <IconTile icon={SERVICE_ICONS[service]} />
+      <Row isWrapping>
+        {!isNarrow && <IconTile icon={SERVICE_ICONS[service]} />}
         <View style={styles.heading}>
           <Text weight="semibold" role="heading">
             {t(`codes.service.${service}`)}
@@ -81,7 +86,7 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
           accessibilityLabel={t('carer.offer.declineLabel', { job })}
           variant="neutral"
           size="compact"
-          isDisabled={acceptance.isLoading}
+          isDisabled={!isOnline || acceptance.isLoading}
           onPress={() => setIsDeclining(true)}
         />
         <Button
@@ -89,16 +94,21 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
           accessibilityLabel={t('carer.offer.acceptLabel', { job })}
           icon="check"
           size="compact"
-          requiresConnection
+          isDisabled={!isOnline}
           isLoading={acceptance.isLoading}
           onPress={() => sendAnswer('accepted')}
         />
       </Grid>
+      <OfflineHint />
       <ConfirmDialog
         isVisible={isDeclining}
         title={t('carer.offer.declineTitle')}
-        message={t('carer.offer.declineMessage', { job })}
+        message={t('carer.offer.declineMessage', {
+          service: t(`codes.service.${service}`),
+          time: formatJobTime(offer),
+        })}
         confirmLabel={t('carer.offer.decline')}
+        cancelLabel={t('carer.offer.keep')}
         requiresConnection
         isLoading={refusal.isLoading}
         onConfirm={() => sendAnswer('declined')}
@@ -109,5 +119,5 @@ export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): R
 });
 
 const styles = StyleSheet.create({
-  heading: { flex: 1 },
+  heading: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useListWorkMonthsQuery } from '../../../api/generated';
 import { Button, ListGroup, ListRow, QueryView, Skeleton } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTheme } from '../../../theme';
 import { formatBaht } from '../../../utils/text';
 
 const RECENT_MONTH_COUNT = 3;
@@ -13,6 +14,7 @@ export function WorkMonths(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMonth } = useFormat();
+  const { isNarrow } = useTheme();
   const query = useListWorkMonthsQuery();
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -25,12 +27,17 @@ export function WorkMonths(): ReactElement {
       {({ items }) => (
         <ListGroup title={t('carer.profile.months')}>
           {items.length === 0 && (
-            <ListRow icon="calendar" tone="neutral" title={t('carer.profile.noMonths')} />
+            <ListRow
+              icon="calendar"
+              tone="neutral"
+              title={t('carer.profile.noMonths')}
+              subtitle={t('carer.profile.noMonthsHint')}
+            />
           )}
           {(isExpanded ? items : items.slice(0, RECENT_MONTH_COUNT)).map(item => (
             <ListRow
               key={item.month}
-              icon="check-circle"
+              icon={isNarrow ? undefined : 'check-circle'}
               tone="success"
               title={formatMonth(item.month)}
               subtitle={t('carer.week.jobCount', { count: item.jobCount })}

@@ -2,7 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, useGetCarerAccountQuery } from '../../../api/generated';
-import { PagedList, QueryView, Screen, SectionHeader, Skeleton, Text } from '../../../components';
+import {
+  ListGroup,
+  ListRow,
+  PagedList,
+  QueryView,
+  Screen,
+  SectionHeader,
+  Skeleton,
+} from '../../../components';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { ReviewCard } from '../../Booking/ReviewCard';
@@ -29,7 +37,16 @@ export function CarerProfileScreen(): ReactElement {
               <SectionHeader title={t('carer.profile.reviews')} />
             </>
           }
-          empty={<Text color="secondary">{t('carer.profile.noReviews')}</Text>}
+          empty={
+            <ListGroup>
+              <ListRow
+                icon="star"
+                tone="neutral"
+                title={t('carer.profile.noReviews')}
+                subtitle={t('carer.profile.noReviewsHint')}
+              />
+            </ListGroup>
+          }
         />
       ) : (
         <QueryView query={account} skeleton={<Skeleton heroHeight={320} />}>

@@ -1,7 +1,7 @@
 import { cleanup, fireEvent, screen } from '@testing-library/react-native';
 
 import { createArrivedJob } from '../../../../dev/fake-api/handlers/care';
-import { fakeApi, openStore, renderScreen } from '../../../../dev/testing';
+import { fakeApi, openStore, pressButton, renderScreen } from '../../../../dev/testing';
 import { dropElderReads, dropExpiredReads } from '../../../store/readCacheThunks';
 import { draftSaved } from '../../../store/reportDraftsSlice';
 import { signedOut } from '../../../store/sessionSlice';
@@ -19,9 +19,6 @@ async function renderCalmForm() {
   fireEvent.press(await screen.findByRole('radio', { name: 'Calm' }));
   return rendering;
 }
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 it.each([
   ['๓๖.๖', 36.6],

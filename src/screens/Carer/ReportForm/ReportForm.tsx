@@ -15,6 +15,7 @@ import {
   Screen,
   Text,
 } from '../../../components';
+import { useTheme } from '../../../theme';
 import { MAX_REPORT_CHARACTERS } from '../limits';
 import { HospitalFields } from './HospitalFields';
 import { ReadingFields } from './ReadingFields';
@@ -33,6 +34,12 @@ export function ReportForm({ job, reports }: ReportFormProps): ReactElement {
     useReportForm(job, reports, () => navigation.goBack());
   const { control } = form;
   const mood = useWatch({ control, name: 'mood' });
+  const { isShort } = useTheme();
+  const draftHint = hasDraft && mood && (
+    <Text variant="caption" color="secondary" align="center">
+      {t('report.form.draftHint')}
+    </Text>
+  );
   const hasFieldErrors = Object.keys(useFormState({ control }).errors).length > 0;
 
   return (
@@ -42,7 +49,11 @@ export function ReportForm({ job, reports }: ReportFormProps): ReactElement {
       footer={
         <>
           <ErrorNotice error={error} />
-          {hasFieldErrors && <Notice tone="warning" message={t('report.form.checkFields')} />}
+          {hasFieldErrors && (
+            <Text variant="caption" color="danger" align="center">
+              {t('report.form.checkFields')}
+            </Text>
+          )}
           <Button
             label={t(job.hasReport ? 'report.form.sendChanges' : 'report.form.send')}
             icon="send"
@@ -51,11 +62,7 @@ export function ReportForm({ job, reports }: ReportFormProps): ReactElement {
             isLoading={isSubmitting}
             onPress={() => submitForm(false)}
           />
-          {hasDraft && mood && (
-            <Text variant="caption" color="secondary" align="center">
-              {t('report.form.draftHint')}
-            </Text>
-          )}
+          {!isShort && draftHint}
         </>
       }
     >
@@ -76,6 +83,7 @@ export function ReportForm({ job, reports }: ReportFormProps): ReactElement {
           maxCharacterCount={MAX_REPORT_CHARACTERS}
         />
       </Card>
+      {isShort && draftHint}
       <ConfirmDialog
         isVisible={unusualNames.length > 0}
         title={t('report.form.unusualTitle')}

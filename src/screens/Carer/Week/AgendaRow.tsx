@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { AgendaDay, Job } from '../../../api/generated';
 import { Icon, Pill, Row, Stack, Text, Touchable } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, radii, spacing, useTheme } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { SERVICE_ICONS } from '../../Booking/useBookingText';
 import { isCompleted } from '../useJobText';
@@ -15,6 +15,7 @@ function AgendaJob({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTimeRange } = useFormat();
+  const { isNarrow } = useTheme();
   const isDone = isCompleted(job);
 
   return (
@@ -22,7 +23,7 @@ function AgendaJob({ job }: { job: Job }): ReactElement {
       onPress={() => navigation.navigate('Job', { bookingId: job.id })}
       style={[styles.job, isDone && styles.completedJob]}
     >
-      <Icon name={isDone ? 'check' : SERVICE_ICONS[job.service]} />
+      {!isNarrow && <Icon name={isDone ? 'check' : SERVICE_ICONS[job.service]} />}
       <View style={styles.fill}>
         <Text weight="semibold" color="primary">
           {formatTimeRange(job.startsAt, job.endsAt)}
@@ -42,6 +43,7 @@ export function AgendaRow({ day: { date, availability, jobs } }: { day: AgendaDa
   const { t } = useTranslation();
   const { today, formatDay, formatFullDate } = useFormat();
   const [weekday, dayOfMonth] = formatDay(date).split(' ');
+  const { isStacked } = useTheme();
   const dateColor = date === today ? 'inverse' : 'text';
 
   return (
@@ -50,7 +52,7 @@ export function AgendaRow({ day: { date, availability, jobs } }: { day: AgendaDa
         accessible
         role="heading"
         aria-label={joinDetails(date === today && t('common.time.today'), formatFullDate(date))}
-        style={[styles.date, date === today && styles.today]}
+        style={[styles.date, isStacked && styles.wideDate, date === today && styles.today]}
       >
         <Text variant="caption" color={dateColor} maxScale={1.3}>
           {weekday}
@@ -83,6 +85,7 @@ const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
   fill: { flex: 1 },
   date: { minWidth: 52, alignItems: 'center', paddingTop: 2, borderRadius: radii.field },
+  wideDate: { minWidth: 64, alignSelf: 'flex-start' },
   today: { backgroundColor: colors.primary },
   dayOfMonth: { marginTop: -spacing.sm },
   job: {

@@ -10,12 +10,12 @@ import { WEEKDAYS_FROM_MONDAY, WeekdaysSheet } from './WeekdaysSheet';
 
 export function AvailabilityGroup({ availability }: { availability: Availability }): ReactElement {
   const { t } = useTranslation();
-  const { weekdayNames } = useFormat();
+  const { shortWeekdayNames } = useFormat();
   const [openSheet, setOpenSheet] = useState<'weekdays' | 'timeOff' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const { workingWeekdays, timeOff } = availability;
   const names = WEEKDAYS_FROM_MONDAY.filter(weekday => workingWeekdays.includes(weekday)).map(
-    weekday => weekdayNames[weekday],
+    weekday => shortWeekdayNames[weekday],
   );
 
   return (
@@ -25,7 +25,7 @@ export function AvailabilityGroup({ availability }: { availability: Availability
           icon="repeat"
           title={t('carer.week.weekdays')}
           subtitle={
-            names.length === weekdayNames.length
+            names.length === shortWeekdayNames.length
               ? t('carer.week.everyDay')
               : names.join(', ') || t('carer.week.noWeekdays')
           }

@@ -7,12 +7,12 @@ import { useFormat } from '../../../hooks/useFormat';
 
 export function TimeOffRow({ timeOff }: { timeOff: TimeOff }): ReactElement {
   const { t } = useTranslation();
-  const { formatDay } = useFormat();
+  const { formatShortDate } = useFormat();
   const { showSuccess } = useToast();
   const [deleteTimeOff, { isLoading, error }] = useDeleteTimeOffMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { id, startDate, endDate, jobCount } = timeOff;
-  const period = [...new Set([startDate, endDate])].map(formatDay).join(' – ');
+  const period = [...new Set([startDate, endDate])].map(formatShortDate).join(' – ');
 
   async function removeTimeOff(): Promise<void> {
     if (!(await deleteTimeOff({ timeOffId: id })).error) {

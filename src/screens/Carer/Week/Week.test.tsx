@@ -1,13 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createJob } from '../../../../dev/fake-api/handlers/care';
-import { fakeApi, renderScreen } from '../../../../dev/testing';
+import { fakeApi, pressButton, renderScreen } from '../../../../dev/testing';
 
 const TIME_OFF = 'POST /me/carer/time-off';
 
 const renderWeek = () => renderScreen('Week', { role: 'carer' });
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 it('opens a job from the agenda', async () => {
   fakeApi.tables.jobs = [createJob()];

@@ -23,7 +23,7 @@ const DAY_COUNT = 7;
 /** The agenda starts today, not on Monday, so that a Sunday still shows the days ahead. */
 export function WeekScreen(): ReactElement {
   const { t } = useTranslation();
-  const { today, formatDay } = useFormat();
+  const { today, formatShortDate } = useFormat();
   const [weekOffset, setWeekOffset] = useState(0);
   const startDate = addDays(today, weekOffset * DAY_COUNT);
   const agenda = useListAgendaDaysQuery({ startDate, dayCount: DAY_COUNT });
@@ -42,8 +42,8 @@ export function WeekScreen(): ReactElement {
           onPress={() => setWeekOffset(weekOffset - 1)}
         />
         <View style={styles.period}>
-          <Text weight="semibold" align="center" role="heading" aria-live="polite">
-            {`${formatDay(startDate)} – ${formatDay(addDays(startDate, DAY_COUNT - 1))}`}
+          <Text weight="semibold" align="center" role="heading" aria-live="polite" maxScale={1.5}>
+            {`${formatShortDate(startDate)} – ${formatShortDate(addDays(startDate, DAY_COUNT - 1))}`}
           </Text>
           <Text variant="caption" color="secondary" align="center">
             {jobCount === undefined ? ' ' : t('carer.week.jobCount', { count: jobCount })}
@@ -55,7 +55,7 @@ export function WeekScreen(): ReactElement {
           onPress={() => setWeekOffset(weekOffset + 1)}
         />
       </Row>
-      <QueryView query={agenda} skeleton={<Skeleton heroHeight={460} cardCount={0} />}>
+      <QueryView query={agenda} skeleton={<Skeleton cardCount={5} />}>
         {({ items }) => (
           <ListGroup>
             {items.map(day => (

@@ -11,6 +11,7 @@ import {
 import {
   ListGroup,
   Notice,
+  OfflineHint,
   QueryView,
   Screen,
   SwitchRow,
@@ -87,11 +88,7 @@ export function DoseRemindersScreen(): ReactElement {
                 />
               ))}
             </ListGroup>
-            {!isOnline && (
-              <Text variant="caption" color="secondary">
-                {t('common.needsConnection')}
-              </Text>
-            )}
+            <OfflineHint />
             {hasExactAlarmSetting && items.some(item => item.isEnabled) && (
               <Notice
                 icon="clock"

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Dose } from '../../../api/generated';
-import { Button, ErrorNotice, Stack } from '../../../components';
+import { Button, ErrorNotice, OfflineHint, Stack } from '../../../components';
+import { useConnection } from '../../../hooks/useConnection';
 import { spacing, useTheme } from '../../../theme';
 import { useDoseActions } from './useDoseActions';
 import { useMedicationText } from './useMedicationText';
@@ -21,6 +22,7 @@ interface DoseButtonsProps {
 export function DoseButtons({ elderId, dose, note, size, onDone }: DoseButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { isStacked } = useTheme();
+  const { isOnline } = useConnection();
   const { describeDoseTime } = useMedicationText();
   const { confirmDoses, undoDoses, runningAction, error } = useDoseActions(elderId);
 
@@ -59,14 +61,14 @@ export function DoseButtons({ elderId, dose, note, size, onDone }: DoseButtonsPr
               icon={action === 'taken' ? 'check' : undefined}
               variant={variant}
               size={size}
-              requiresConnection
               isLoading={runningAction === action}
-              isDisabled={runningAction !== null && runningAction !== action}
+              isDisabled={!isOnline || (runningAction !== null && runningAction !== action)}
               onPress={() => runAction(action)}
               style={styles.button}
             />
           ))}
       </View>
+      <OfflineHint />
     </Stack>
   );
 }

@@ -5,17 +5,13 @@ import {
   createDose,
   createTakenDose,
 } from '../../../../dev/fake-api/handlers/medication';
-import { fakeApi, renderComponent } from '../../../../dev/testing';
+import { fakeApi, pressButton, renderComponent } from '../../../../dev/testing';
 import type { DayDoses, Dose } from '../../../api/generated';
 import { ElderDoseCard, TodayDoses, VisitDoseCheck } from '.';
 
 const CONFIRM = 'POST /elders/elder-1/doses/confirm';
 const MORNING_KEY = { medicationId: 'medication-1', scheduledAt: '2027-01-11T01:00:00.000Z' };
 const ASPIRIN = { medicationId: 'medication-2', name: 'Aspirin 81 mg' };
-
-async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('TodayDoses', () => {
   function renderToday(doses: Dose[], overrides?: Partial<DayDoses>) {
@@ -35,9 +31,9 @@ describe('TodayDoses', () => {
   it('records a missed dose as taken late, with a note', async () => {
     await renderToday([createDose({ status: 'missed' })]);
 
-    await press(/Metformin/);
+    await pressButton(/Metformin/);
     fireEvent.changeText(screen.getByLabelText('Note'), 'After lunch');
-    await press(/Record as taken late/);
+    await pressButton(/Record as taken late/);
 
     await screen.findByText('Recorded as taken');
     expect(fakeApi.listRequests(CONFIRM)).toMatchObject([
@@ -47,10 +43,10 @@ describe('TodayDoses', () => {
 
   it('asks before a typed note is lost', async () => {
     await renderToday([createDose()]);
-    await press(/Metformin/);
+    await pressButton(/Metformin/);
     fireEvent.changeText(screen.getByLabelText('Note'), 'After lunch');
 
-    await press('Close');
+    await pressButton('Close');
 
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('After lunch');
@@ -60,8 +56,8 @@ describe('TodayDoses', () => {
     fakeApi.respond(CONFIRM, { items: [createTakenDose({ confirmedByName: 'Phum' })] });
     await renderToday([createDose()]);
 
-    await press(/Metformin/);
-    await press(/Confirm taken/);
+    await pressButton(/Metformin/);
+    await pressButton(/Confirm taken/);
 
     expect(await screen.findByText('Phum has already recorded this')).toBeOnTheScreen();
   });
@@ -70,9 +66,9 @@ describe('TodayDoses', () => {
     fakeApi.disconnect(CONFIRM);
     await renderToday([createDose()]);
 
-    await press(/Metformin/);
+    await pressButton(/Metformin/);
     fireEvent.changeText(screen.getByLabelText('Note'), 'After lunch');
-    await press(/Confirm taken/);
+    await pressButton(/Confirm taken/);
 
     await screen.findByText(/We can’t reach Klaijai/);
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('After lunch');
@@ -81,7 +77,7 @@ describe('TodayDoses', () => {
   it('offers no confirmation while the carer is present', async () => {
     await renderToday([createDose({ canConfirm: false })], { presentCarerName: 'Kanya' });
 
-    await press(/Metformin/);
+    await pressButton(/Metformin/);
 
     expect(screen.queryByRole('button', { name: /Confirm taken/ })).toBeNull();
     expect(screen.getAllByText(/Kanya is visiting/)).not.toEqual([]);
@@ -104,7 +100,7 @@ describe('ElderDoseCard', () => {
   it('confirms all medicines of one time, and no later one, with one button', async () => {
     await renderCard([createDose(), createDose(ASPIRIN), laterDose]);
 
-    await press('I’ve taken them all');
+    await pressButton('I’ve taken them all');
 
     await screen.findByText('Recorded as taken');
     expect(fakeApi.listRequests(CONFIRM)).toMatchObject([
@@ -115,7 +111,7 @@ describe('ElderDoseCard', () => {
   it('undoes the confirmation', async () => {
     await renderCard([createTakenDose({ isOwn: true })]);
 
-    await press('Undo, not taken yet');
+    await pressButton('Undo, not taken yet');
 
     await screen.findByText('Undone');
     expect(fakeApi.listRequests('POST /elders/elder-1/doses/undo')).toMatchObject([
@@ -176,7 +172,7 @@ describe('VisitDoseCheck', () => {
     fakeApi.tables.doses = [createDose({ canMarkMissed: true })];
     await renderCheck();
 
-    await press(new RegExp(label));
+    await pressButton(new RegExp(label));
 
     await screen.findByText(expectedMessage);
     expect(fakeApi.listRequests(CONFIRM)).toMatchObject([{ body: { outcome } }]);

@@ -26,7 +26,7 @@ interface LineChartProps {
 
 /** The first line is solid and a second one dashed, so that colour alone separates nothing. */
 export function LineChart({ label, points, color }: LineChartProps): ReactElement {
-  const { formatDate } = useFormat();
+  const { formatShortDate } = useFormat();
   const ticks = calculateTicks(points.flatMap(point => point.values));
   const times = points.map(point => Date.parse(point.at));
   const [firstTime, lastTime] = [Math.min(...times), Math.max(...times)];
@@ -93,7 +93,7 @@ export function LineChart({ label, points, color }: LineChartProps): ReactElemen
         <Row style={styles.dates}>
           {[firstTime, lastTime].map((time, index) => (
             <Text key={index} variant="caption" color="secondary" maxScale={1.1}>
-              {formatDate(time).split(' ', 2).join(' ')}
+              {formatShortDate(time)}
             </Text>
           ))}
         </Row>
