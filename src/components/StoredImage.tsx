@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageLoadEventData } from 'expo-image';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ interface StoredImageProps {
   fileId: string | null;
   /** The accessible name. */
   label: string;
-  onLoad?: (size: { width: number; height: number }) => void;
+  onLoad?: (event: ImageLoadEventData) => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -54,7 +54,7 @@ export function StoredImage({ fileId, label, onLoad, style }: StoredImageProps):
         cachePolicy="memory"
         onLoad={event => {
           setStatus('loaded');
-          onLoad?.(event.source);
+          onLoad?.(event);
         }}
         onError={() => setStatus('failed')}
         style={StyleSheet.absoluteFill}

@@ -15,7 +15,9 @@ export function AppointmentCardPhoto({ fileId }: { fileId: string }): ReactEleme
       key={fileId}
       fileId={fileId}
       label={t('report.appointmentCard')}
-      onLoad={({ width, height }) => setAspectRatio(Math.max(width / height, MIN_ASPECT_RATIO))}
+      onLoad={({ source }) =>
+        setAspectRatio(Math.max(source.width / source.height, MIN_ASPECT_RATIO))
+      }
       style={{ width: '100%', aspectRatio }}
     />
   );

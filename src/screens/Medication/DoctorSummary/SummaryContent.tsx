@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DoctorSummary } from '../../../api/generated';
 import { Avatar, Card, KeyValue, ListGroup, ListRow, Notice, Row, Text } from '../../../components';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, radii, spacing, useTheme } from '../../../theme';
 import { useSummaryText } from './useSummaryText';
 
 const BAR_HEIGHT = 10;
@@ -23,15 +23,18 @@ function AdherenceBar({ percent }: { percent: number }): ReactElement {
 export function SummaryContent({ summary }: { summary: DoctorSummary }): ReactElement {
   const { t } = useTranslation();
   const text = useSummaryText()(summary);
+  const { isStacked } = useTheme();
   const { elderName, health, adherence } = summary;
 
   return (
     <>
       <Card>
         <Row>
-          <Avatar name={elderName} size={56} />
+          {!isStacked && <Avatar name={elderName} size={56} tone="primary" />}
           <View style={styles.fill}>
-            <Text variant="section">{elderName}</Text>
+            <Text variant="section" role="heading">
+              {elderName}
+            </Text>
             <Text variant="caption" color="secondary">
               {text.personDetails}
             </Text>

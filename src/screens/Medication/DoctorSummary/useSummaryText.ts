@@ -24,13 +24,17 @@ export function useSummaryText(): (summary: DoctorSummary) => SummaryText {
   const { describeAmount, describeSchedule, describeDates } = useMedicationText();
 
   function describeAdherence({ takenCount, lateCount, missedCount, percent }: Adherence): string {
-    return percent === null
-      ? t('medication.summary.noAdherence')
-      : joinDetails(
-          t('medication.summary.takenOf', { takenCount, dueCount: takenCount + missedCount }),
-          lateCount > 0 && t('medication.summary.lateCount', { lateCount }),
-          missedCount > 0 && t('medication.summary.missedCount', { missedCount }),
-        );
+    if (percent === null) {
+      return t('medication.summary.noAdherence');
+    }
+    const lines = [
+      t('medication.summary.takenOf', { takenCount, dueCount: takenCount + missedCount }),
+      joinDetails(
+        lateCount > 0 && t('medication.summary.lateCount', { lateCount }),
+        missedCount > 0 && t('medication.summary.missedCount', { missedCount }),
+      ),
+    ];
+    return lines.filter(Boolean).join('\n');
   }
 
   function describeAllergies({ health }: DoctorSummary): string {

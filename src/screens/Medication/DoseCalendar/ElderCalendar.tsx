@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetDoseCalendarQuery, type ElderSummary } from '../../../api/generated';
 import { IconButton, QueryView, Screen, Skeleton } from '../../../components';
+import { useConnection } from '../../../hooks/useConnection';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useForegroundEffect } from '../../../hooks/useForegroundEffect';
 import { useFormat } from '../../../hooks/useFormat';
@@ -28,6 +29,7 @@ export function ElderCalendar({ elder, elders }: ElderCalendarProps): ReactEleme
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { today, formatMonth } = useFormat();
+  const { isOnline } = useConnection();
   const isRelative = useCurrentUser().role === 'relative';
   const [chosenMonth, setChosenMonth] = useState<string | null>(null);
   const [chosenDate, setChosenDate] = useState<string | null>(null);
@@ -71,6 +73,7 @@ export function ElderCalendar({ elder, elders }: ElderCalendarProps): ReactEleme
           <IconButton
             icon="plus"
             variant="primary"
+            isDisabled={!isOnline}
             label={t('medication.add')}
             onPress={() => navigation.navigate('MedicationForm', { elderId })}
           />

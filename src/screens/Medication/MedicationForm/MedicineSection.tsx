@@ -3,7 +3,7 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCheckMedicationMutation } from '../../../api/generated';
-import { Card, Chip, FormTextField, Row } from '../../../components';
+import { Card, Chip, FormTextField, Row, Text } from '../../../components';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { NameWarnings } from './NameWarnings';
 import type { MedicationFormValues } from './schema';
@@ -55,12 +55,14 @@ export function MedicineSection({
         name="name"
         label={t('medication.form.name')}
         placeholder={t('medication.form.namePlaceholder')}
-        hint={t('medication.warnings.namesOnly')}
         autoCorrect={false}
         autoComplete="off"
         returnKeyType="done"
       />
       {name && warnings ? <NameWarnings warnings={warnings} /> : null}
+      <Text variant="caption" color="secondary">
+        {t('medication.warnings.namesOnly')}
+      </Text>
       <FormTextField
         control={control}
         name="dose"

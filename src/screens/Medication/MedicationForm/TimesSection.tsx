@@ -76,7 +76,12 @@ export function TimesSection({
           size={24}
           color={isSelected ? colors.inverse : colors.primary}
         />
-        <Text variant="caption" weight="semibold" color={isSelected ? 'inverse' : 'text'}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          maxScale={1.75}
+          color={isSelected ? 'inverse' : 'text'}
+        >
           {t(`medication.form.${key}`)}
         </Text>
       </Touchable>

@@ -38,7 +38,7 @@ export function WarningDialog({
       onCancel={onCancel}
     >
       {repeatsDoseToday && (
-        <Stack gap="sm" role="radiogroup">
+        <Stack gap="sm" role="radiogroup" aria-label={t('medication.form.startDate')}>
           <OptionCard
             size="compact"
             icon="sunrise"

@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListMedicationsQuery, type Medication } from '../../../api/generated';
-import { EmptyState, QueryView, Screen } from '../../../components';
+import { Button, EmptyState, QueryView, Screen } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
+import { useOpenTarget } from '../../../navigation/useOpenTarget';
 import { MedicationForm } from './MedicationForm';
 
 interface MedicationEditorProps {
@@ -14,6 +15,7 @@ interface MedicationEditorProps {
 /** Holds the version that editing began with, so that a live update cannot overwrite typing. */
 function MedicationEditor({ elderId, medicationId }: MedicationEditorProps): ReactElement {
   const { t } = useTranslation();
+  const openTarget = useOpenTarget();
   const query = useListMedicationsQuery({ elderId });
   const latest = query.currentData?.items.find(medication => medication.id === medicationId);
   const [original, setOriginal] = useState<Medication>();
@@ -31,7 +33,19 @@ function MedicationEditor({ elderId, medicationId }: MedicationEditorProps): Rea
   ) : (
     <Screen title={t('medication.form.editTitle')} query={query}>
       <QueryView query={query}>
-        {() => <EmptyState illustration="medicine" title={t('medication.form.goneTitle')} />}
+        {() => (
+          <EmptyState
+            illustration="medicine"
+            title={t('medication.form.goneTitle')}
+            message={t('medication.form.goneMessage')}
+          >
+            <Button
+              label={t('medication.form.goneAction')}
+              variant="tinted"
+              onPress={() => openTarget({ screen: 'medication', elderId })}
+            />
+          </EmptyState>
+        )}
       </QueryView>
     </Screen>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Medication } from '../../../api/generated';
 import { Card, Icon, Pill, Row, Text } from '../../../components';
-import { colors } from '../../../theme';
+import { colors, useTheme } from '../../../theme';
 import { PackThumbnail } from '../components/PackPhoto';
 import { useMedicationText } from '../components/useMedicationText';
 
@@ -16,13 +16,14 @@ interface MedicationCardProps {
 export function MedicationCard({ medication, onPress }: MedicationCardProps): ReactElement {
   const { t } = useTranslation();
   const { describeAmount, describeSchedule, describeDates } = useMedicationText();
+  const { hasIconColumn } = useTheme();
   const { status, endDate, changeStartsAt } = medication;
   const isEnded = status === 'ended';
 
   return (
     <Card onPress={onPress}>
       <Row>
-        <PackThumbnail fileId={medication.photoFileId} size={52} />
+        {hasIconColumn && <PackThumbnail fileId={medication.photoFileId} size={52} />}
         <View style={styles.text}>
           <Text weight="semibold">{medication.name}</Text>
           <Text variant="caption" color="secondary">

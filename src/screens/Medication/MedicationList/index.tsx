@@ -43,6 +43,7 @@ export function MedicationListScreen({
           <Button
             label={t('medication.add')}
             icon="plus"
+            requiresConnection
             onPress={() => navigation.navigate('MedicationForm', { elderId })}
           />
         )

@@ -16,6 +16,7 @@ export function NoMedicationsState({ elderId }: { elderId: string }): ReactEleme
       <Button
         label={t('medication.add')}
         icon="plus"
+        requiresConnection
         onPress={() => navigation.navigate('MedicationForm', { elderId })}
       />
     </EmptyState>
