@@ -56,13 +56,17 @@ defineScenes('care', {
     const page = await openAs(tools, relative, `/bookings/${bookingId}/report`);
     return waitForText(page, tools.t('report.followUp.remind'));
   },
-  'report-booked'(tools) {
+  async 'report-booked'(tools) {
     const followUp: FollowUp = {
       status: 'booked',
       reminderDate: null,
       bookingId: SEED_BOOKING_IDS.live,
     };
-    return openReport(tools, RELATIVE, { responsePatches: [[/\/report$/, { followUp }]] });
+    const page = await openReport(tools, RELATIVE, {
+      responsePatches: [[/\/report$/, { followUp }]],
+    });
+    await page.getByText(tools.t('report.followUp.viewBooking')).scrollIntoViewIfNeeded();
+    return page;
   },
   async 'report-not-ready'(tools) {
     const page = await openAs(tools, RELATIVE, `/bookings/${SEED_BOOKING_IDS.confirmed}/report`);

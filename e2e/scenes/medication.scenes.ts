@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { createDose } from '../../dev/fake-api/handlers/medication';
 import {
   createAccount,
   createFamily,
@@ -77,8 +78,16 @@ defineScenes('medication', {
   },
   'dose-missed': async tools =>
     openDose(await openDay(tools, -5), tools.t, tools.t('medication.status.missed')),
-  'dose-missed-elder': async tools =>
-    openDose(await openDay(tools, -5, ELDER), tools.t, tools.t('medication.status.missed')),
+  async 'dose-missed-elder'(tools) {
+    const dose = createDose({
+      status: 'missed',
+      scheduledAt: `${await getThaiDate(-2)}T08:00:00+07:00`,
+    });
+    const page = await openDay(tools, -2, ELDER, {
+      responsePatches: [[/\/doses$/, { doses: [dose], presentCarerName: null }]],
+    });
+    return openDose(page, tools.t, dose.name);
+  },
   'dose-taken': async tools => openDose(await openDay(tools, -2), tools.t, 'แอมโลดิปีน'),
   'dose-future': async tools => openDose(await openDay(tools, 2), tools.t, 'แอมโลดิปีน'),
   async 'dose-long-name'(tools) {

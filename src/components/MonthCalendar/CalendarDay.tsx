@@ -35,7 +35,7 @@ export const CalendarContext = createContext<
 
 export function CalendarDay({ date }: { date?: DateData }): ReactElement | null {
   const { t } = useTranslation();
-  const { touchTarget } = useTheme();
+  const { touchTarget, isElder } = useTheme();
   const calendar = useContext(CalendarContext);
   if (!calendar || !date) {
     return null;
@@ -71,7 +71,7 @@ export function CalendarDay({ date }: { date?: DateData }): ReactElement | null 
           <View style={styles.mark}>
             <Icon
               name={mark.icon}
-              size={13}
+              size={isElder ? 17 : 14}
               color={isSelected ? colors.inverse : tones[mark.tone].foreground}
             />
           </View>

@@ -33,6 +33,14 @@ describe('the calendar', () => {
     expect(fakeApi.listRequests('GET /elders/elder-1/doses')).toEqual([]);
   });
 
+  it("shows an elder today's doses above the month", async () => {
+    await renderScreen('Medicines', { role: 'elder' });
+
+    const [firstMatch] = await screen.findAllByText(/^(January 2027|Metformin 500 mg)$/);
+
+    expect(firstMatch).toHaveTextContent('Metformin 500 mg');
+  });
+
   it('shows the Buddhist year in Thai', async () => {
     await renderScreen('Medicines', { language: 'th' });
 

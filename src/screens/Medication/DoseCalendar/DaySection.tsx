@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useListDayDosesQuery, type DayDoses } from '../../../api/generated';
 import { ListGroup, ListRow, QueryView, SectionHeader, Skeleton, Stack } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTheme } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { DayDoseList } from '../components/DayDoseList';
 import { useDoseRefresh } from '../components/useDoseRefresh';
@@ -25,6 +26,7 @@ export function DaySection({
 }: DaySectionProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatRelativeDay } = useFormat();
+  const { isStacked } = useTheme();
   const isIncluded = date === todayDoses.date;
   const query = useListDayDosesQuery({ elderId, date }, { skip: isIncluded });
   const dayQuery = isIncluded ? { ...query, error: undefined, currentData: todayDoses } : query;
@@ -35,7 +37,11 @@ export function DaySection({
   return (
     <Stack gap="sm">
       <SectionHeader
-        title={joinDetails(relativeDay !== formatDay(date) && relativeDay, formatDay(date))}
+        title={
+          isStacked || relativeDay === formatDay(date)
+            ? relativeDay
+            : joinDetails(relativeDay, formatDay(date))
+        }
         action={
           onShowToday && { label: t('medication.calendar.backToToday'), onPress: onShowToday }
         }

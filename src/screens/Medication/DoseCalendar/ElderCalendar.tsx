@@ -1,13 +1,19 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
-import { useGetDoseCalendarQuery, type ElderSummary } from '../../../api/generated';
+import {
+  useGetDoseCalendarQuery,
+  type DoseCalendar,
+  type ElderSummary,
+} from '../../../api/generated';
 import { IconButton, QueryView, Screen, Skeleton } from '../../../components';
 import { useConnection } from '../../../hooks/useConnection';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useForegroundEffect } from '../../../hooks/useForegroundEffect';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTheme } from '../../../theme';
 import { getShortName } from '../../../utils/shortName';
 import { joinDetails } from '../../../utils/text';
 import { ElderSwitcher } from '../../Family/ElderSwitcher';
@@ -53,6 +59,30 @@ export function ElderCalendar({ elder, elders }: ElderCalendarProps): ReactEleme
   useFocusEffect(useCallback(() => showToday, [showToday]));
   useForegroundEffect(showToday);
 
+  // Where the month alone fills the window, the day's doses come first.
+  const { isElder, isShort } = useTheme();
+  const isDayFirst = isElder || isShort;
+  const scrollRef = useRef<ScrollView>(null);
+
+  function selectDate(selectedDate: string): void {
+    setChosenDate(selectedDate);
+    if (isDayFirst) {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }
+
+  function renderMonth({ days }: DoseCalendar): ReactElement {
+    return (
+      <MonthCard
+        key={`${resetCount} ${currentMonth}`}
+        days={days}
+        date={date}
+        onDateChange={selectDate}
+        onMonthChange={setChosenMonth}
+      />
+    );
+  }
+
   const hasSwitcher = elders.length > 1;
   const adherenceKey = month === currentMonth ? 'adherenceThisMonth' : 'adherenceInMonth';
 
@@ -81,6 +111,7 @@ export function ElderCalendar({ elder, elders }: ElderCalendarProps): ReactEleme
       }
       header={hasSwitcher && <ElderSwitcher />}
       query={query}
+      scrollRef={scrollRef}
     >
       <QueryView
         query={{ ...query, currentData: calendar }}
@@ -88,22 +119,17 @@ export function ElderCalendar({ elder, elders }: ElderCalendarProps): ReactEleme
         isEmpty={({ hasMedications }) => !hasMedications}
         empty={<NoMedicationsState elderId={elderId} />}
       >
-        {({ days, today: todayDoses }) => (
+        {loadedCalendar => (
           <>
             <NotificationPermissionBanner />
-            <MonthCard
-              key={`${resetCount} ${currentMonth}`}
-              days={days}
-              date={date}
-              onDateChange={setChosenDate}
-              onMonthChange={setChosenMonth}
-            />
+            {!isDayFirst && renderMonth(loadedCalendar)}
             <DaySection
               elderId={elderId}
               date={date}
-              todayDoses={todayDoses}
+              todayDoses={loadedCalendar.today}
               onShowToday={date !== today || month !== currentMonth ? showToday : undefined}
             />
+            {isDayFirst && renderMonth(loadedCalendar)}
             <MedicationLinks elderId={elderId} />
           </>
         )}

@@ -41,8 +41,8 @@ export function MonthCard({
       <Row aria-hidden isWrapping gap="xs" style={styles.legend}>
         {LEGEND_STATUSES.map(getMark).map(({ icon, tone, label }) => (
           <Row key={label} gap="xs" style={styles.legendItem}>
-            <Icon name={icon} size={13} color={tones[tone].foreground} />
-            <Text variant="caption" color="secondary">
+            <Icon name={icon} size={16} color={tones[tone].foreground} />
+            <Text variant="caption" color="secondary" maxScale={1.25}>
               {label}
             </Text>
           </Row>

@@ -83,6 +83,16 @@ describe('TodayDoses', () => {
     expect(screen.getAllByText(/Kanya is visiting/)).not.toEqual([]);
   });
 
+  it("does not promise that the visiting carer will confirm an earlier day's dose", async () => {
+    const scheduledAt = '2027-01-06T01:00:00.000Z';
+    const dose = createDose({ scheduledAt, status: 'missed', canConfirm: false });
+    await renderToday([dose], { date: '2027-01-06', presentCarerName: 'Kanya' });
+
+    await pressButton(/Metformin/);
+
+    expect(screen.getByText(/You can record this dose once the visit ends/)).toBeOnTheScreen();
+  });
+
   it("does not call a stored copy from yesterday today's", async () => {
     await renderToday([createDose()], { date: '2027-01-10' });
 

@@ -6,6 +6,7 @@ import type { Dose } from '../../../api/generated';
 import { BottomSheet, KeyValueRow, Notice, Row, Stack, Text, TextField } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useServerNow } from '../../../hooks/useServerNow';
+import { toThaiDate } from '../../../utils/thaiTime';
 import { DoseButtons } from './DoseButtons';
 import { DoseNote, DoseStatusPill } from './DoseRow';
 import { PackPhoto } from './PackPhoto';
@@ -28,9 +29,10 @@ export function DoseSheet({
   onClose,
 }: DoseSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
+  const { today, formatDateTime } = useFormat();
   const { describeAmount, getAuthorName } = useMedicationText();
   const isEarly = useServerNow() < new Date(dose.opensAt) && !dose.canConfirm && !dose.log;
+  const isPastDay = dose.status === 'missed' && toThaiDate(dose.scheduledAt) < today;
   const [note, setNote] = useState('');
   const { log } = dose;
 
@@ -78,7 +80,10 @@ export function DoseSheet({
       {!isEarly && !log && presentCarerName ? (
         <Notice
           icon="user-check"
-          message={t('medication.dose.carerPresent', { name: presentCarerName })}
+          message={t(
+            isPastDay ? 'medication.dose.recordAfterVisit' : 'medication.dose.carerPresent',
+            { name: presentCarerName },
+          )}
         />
       ) : null}
       {dose.canConfirm && (

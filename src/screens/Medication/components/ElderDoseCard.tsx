@@ -55,6 +55,7 @@ function PendingCard({
 }: PendingCardProps): ReactElement {
   const { t } = useTranslation();
   const { today } = useFormat();
+  const { isStacked } = useTheme();
   const { describeAmount, describeDoseTime } = useMedicationText();
   const { confirmDoses, runningAction, error } = useDoseActions(elderId);
   const isDue = isDoseDue(firstDose, useServerNow());
@@ -67,7 +68,9 @@ function PendingCard({
       </Text>
       {doses.map(dose => (
         <Row key={getDoseId(dose)} accessible>
-          <PackThumbnail fileId={dose.photoFileId} size={TILE_SIZE} />
+          {(dose.photoFileId || !isStacked) && (
+            <PackThumbnail fileId={dose.photoFileId} size={TILE_SIZE} />
+          )}
           <View style={styles.text}>
             <Text weight="medium">{dose.name}</Text>
             <Text variant="caption">{describeAmount(dose)}</Text>
