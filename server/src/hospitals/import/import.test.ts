@@ -50,6 +50,9 @@ describe('file forms', () => {
       'title and empty rows': `Partner list "2570,,\n\n${HEADER}\n,,,,,\n${ROW}\n\n`,
       'a million empty rows below the data': CLEAN_FILE + ',,,,,\n'.repeat(1_000_000),
       'a repeated header and row': CLEAN_FILE + CLEAN_FILE,
+      'a total row': `${CLEAN_FILE}Total,,,,18.29,99.5`,
+      'a Thai total row': `${CLEAN_FILE},รวมทั้งสิ้น 1 แห่ง,,,,`,
+      'full-width digits': CLEAN_FILE.replace('01234', '０１２３４').replace('18.29', '１８．２９'),
       'extra columns': `No.,${HEADER},note\n1,${ROW},"a, b"`,
       'upper-case headers': `${HEADER.toUpperCase()}\n${ROW}`,
       'Thai headers': `รหัส,ชื่อโรงพยาบาล,ชื่อภาษาอังกฤษ,จังหวัด,ละติจูด,ลองจิจูด\n${ROW}`,
@@ -65,6 +68,12 @@ describe('file forms', () => {
     await importFile(content);
 
     expect(await listHospitals()).toMatchObject([LAMPANG]);
+  });
+
+  it('keeps a hospital whose name starts like a total', async () => {
+    await importFile('name,province\nTotal Care Hospital,TH-52');
+
+    expect(await listHospitals()).toHaveLength(1);
   });
 
   it('reads NULL as an empty cell', async () => {

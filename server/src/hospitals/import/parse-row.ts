@@ -34,7 +34,9 @@ function parseName(text: string): string {
 }
 
 function parseCode(text: string): string {
-  const result = hospitalCodeSchema.safeParse(text.replace(NUMBER_FORMATTING, ''));
+  const result = hospitalCodeSchema.safeParse(
+    text.normalize('NFKC').replace(NUMBER_FORMATTING, ''),
+  );
   if (!result.success) throw new CellError('code_invalid', text);
   return result.data;
 }
@@ -51,7 +53,7 @@ function parseProvince(texts: string[]): Province {
 }
 
 function parseDecimal(text: string): number {
-  return Number(convertThaiDigits(text).replace(',', '.'));
+  return Number(convertThaiDigits(text.normalize('NFKC')).replace(',', '.'));
 }
 
 function parseLocation(latText: string, lngText: string): Pick<ImportedHospital, 'lat' | 'lng'> {

@@ -13,6 +13,7 @@ const MAX_LINE_COUNT = 100_000;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const LINE_BREAK = /\r\n|\r|\n/;
 const LAST_VALUE_CHARACTER = /[^\s,;][\s,;]*$/;
+const TOTAL_LABEL = /^(grand total|total|รวม|รวมทั้งหมด|รวมทั้งสิ้น)([ :]|$)/i;
 const EMPTY_CELL = /^(null|n\/a|#n\/a|\\N|-)?$/i;
 
 export interface TableRow {
@@ -154,14 +155,21 @@ function assertColumnsAreDistinct(headers: string[]): void {
   }
 }
 
+/** A spreadsheet's total has a label such as รวม, and no province. */
+function isTotalRow({ cells }: TableRow, columnFields: Table['columnFields']): boolean {
+  const hasProvince = cells.some((cell, index) => cell && columnFields[index] === 'province');
+  return !hasProvince && TOTAL_LABEL.test(cells.find(Boolean) ?? '');
+}
+
 /** Reads the data rows of a CSV file. Throws an `ApiError` if the file as a whole is unreadable. */
 export async function readTable(file: Buffer, encoding: ImportEncoding): Promise<Table> {
   const lines = splitLines(decodeFile(file, encoding));
   const header = await findHeader(lines);
   assertColumnsAreDistinct(header.cells);
 
-  const rows = await parseRows(lines, header);
+  const columnFields = header.cells.map(findColumnField);
+  const rows = (await parseRows(lines, header)).filter(row => !isTotalRow(row, columnFields));
   if (rows.length === 0)
     throw new ApiError('import_file_empty', 'The file has no rows below its header');
-  return { columnFields: header.cells.map(findColumnField), rows };
+  return { columnFields, rows };
 }
