@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   advanceClock,
+  completeJob,
   createConfirmedJob,
   createFamily,
   createOfferedJob,
@@ -178,6 +179,20 @@ test.describe('attention and bookings', () => {
       status: 'awaiting_balance',
       adjustment: -750,
     });
+  });
+
+  test('an overdue balance is written off from the attention list', async ({ openApp }) => {
+    const job = await createConfirmedJob();
+    await completeJob(job);
+    await advanceClock({ days: 3 });
+    const page = await openConsole(openApp, '/attention');
+
+    await getButton(page, new RegExp(`Balance overdue.*${job.booking.reference}`)).click();
+    await getButton(page, 'Write off the balance').click();
+    await submitReason(page, 'No answer', 'Write off the balance');
+
+    await expect(page.getByText('Balance written off')).toBeVisible();
+    expect((await job.relative.api.get(`/bookings/${job.booking.id}`)).status).toBe('closed');
   });
 
   test('an incident is resolved from the attention list', async ({ openApp }) => {

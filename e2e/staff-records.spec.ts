@@ -48,6 +48,28 @@ test.describe('carers', () => {
     await expect(getButton(page, 'Suspend')).toBeVisible();
   });
 
+  test('two staff edit one carer, and both edits are kept', async ({ openApp }) => {
+    const path = `/carers?carerId=${(await createVerifiedCarer()).user.id}`;
+    const [page, colleaguePage] = [
+      await openConsole(openApp, path),
+      await openConsole(openApp, path),
+    ];
+    await getButton(page, 'Edit').click();
+    await page.getByLabel('Full name').fill('Pranee Srisook');
+    await getButton(colleaguePage, 'Edit').click();
+    await colleaguePage.getByLabel('Years of experience').fill('21');
+    await getButton(colleaguePage, 'Save').click();
+    await colleaguePage.getByText('21 years').waitFor();
+
+    await getButton(page, 'Save').click();
+    await getButton(page, 'Load their changes').click();
+    await page.getByText('Experience: 21 years').waitFor();
+    await getButton(page, 'Save').click();
+
+    await expect(colleaguePage.getByRole('heading', { name: 'Pranee Srisook' })).toBeVisible();
+    await expect(colleaguePage.getByText('21 years')).toBeVisible();
+  });
+
   test('a photo is added', async ({ openApp }) => {
     const carer = await createVerifiedCarer();
     const page = await openConsole(openApp, `/carers?carerId=${carer.user.id}`);

@@ -1,6 +1,6 @@
 import { createAcceptedJob, createSlipImage, signIn, TEST_PHONES, uploadSlip } from '../support';
 import { createJobUnderReview, createRefundCase, REFUND_TRANSFER } from '../support/bookingScenes';
-import { defineScenes } from '../support/scenes';
+import { createStateScenes, defineScenes, waitForText } from '../support/scenes';
 
 async function openConsole(openApp, path, expectedText) {
   const page = await openApp(await signIn(TEST_PHONES.staff), { path: `/staff/${path}` });
@@ -49,6 +49,19 @@ defineScenes(
       await page.goto('/staff/slips');
       await page.getByText(t('staffPayments.slips.emptyTitle')).waitFor();
       return page;
+    },
+    ...createStateScenes('slips', /^\/staff-api\/slips$/, async ({ openApp }) =>
+      openApp(await signIn(TEST_PHONES.staff), { path: '/staff/slips' }),
+    ),
+    async 'refunds-empty'({ openApp, t }) {
+      const page = await openApp(await signIn(TEST_PHONES.staff), {
+        path: '/staff/refunds',
+        responsePatches: [
+          [/^\/staff-api\/refunds$/, { items: [], nextCursor: null }],
+          [/queue-counts$/, { refunds: 0 }],
+        ],
+      });
+      return waitForText(page, t('staffPayments.refunds.emptyTitle'));
     },
     async refunds({ openApp, t }) {
       const page = await openConsole(openApp, 'refunds', t('staffPayments.refunds.payer'));

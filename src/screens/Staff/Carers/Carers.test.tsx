@@ -1,13 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createStaffCarer } from '../../../../dev/fake-api/handlers/staff';
-import { fakeApi, renderStaffScreen, services } from '../../../../dev/testing';
+import { fakeApi, pressButton, renderStaffScreen, services } from '../../../../dev/testing';
 
 const CARER_PATH = '/staff-api/carers/carer-1';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function listSentVersions(route) {
   return fakeApi.listRequests(route).map(({ body }) => body.version);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderStaffScreen, services } from '../../../../dev/testing';
 
@@ -17,7 +17,8 @@ function answerUpload(status, body) {
 
 async function chooseFile() {
   await renderStaffScreen('HospitalImport');
-  fireEvent.press(screen.getByRole('button', { name: 'Choose file' }));
+  // The stand-in picker resolves at once, so its result arrives before the test can query.
+  await act(() => fireEvent.press(screen.getByRole('button', { name: 'Choose file' })));
 }
 
 it('imports with the encoding that staff chose for the preview', async () => {

@@ -31,7 +31,8 @@ async function renderSlips(firstReview = createSlipReview()) {
   return view;
 }
 
-const loadImage = () => act(() => screen.UNSAFE_getByType(Image).props.onLoad());
+const loadImage = () =>
+  act(() => screen.UNSAFE_getByType(Image).props.onLoad({ source: { width: 900, height: 1600 } }));
 
 async function viewSlip() {
   loadImage();

@@ -33,6 +33,7 @@ export function QueuePage<Item>({
   ...headerProps
 }: QueuePageProps<Item>): ReactElement {
   const listRef = useRef<FlatList<Item>>(null);
+  const cardsByKey = useRef(new Map<string, View | null>());
   const selectedIndex = query.items.findIndex(item => getKey(item) === selectedId);
 
   function moveSelection(offset: number): void {
@@ -40,6 +41,7 @@ export function QueuePage<Item>({
     const item = query.items[index];
     if (item) {
       onSelect(getKey(item));
+      cardsByKey.current.get(getKey(item))?.focus();
       listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
     }
   }
@@ -62,6 +64,9 @@ export function QueuePage<Item>({
           renderItem={(item, index) => (
             <RecordCard
               {...renderRecord(item)}
+              ref={card => {
+                cardsByKey.current.set(getKey(item), card);
+              }}
               isSelected={index === selectedIndex}
               isTabStop={index === Math.max(selectedIndex, 0)}
               onPress={() => index !== selectedIndex && onSelect(getKey(item))}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cardStyles, Row, Text, Touchable } from '../../../components';
@@ -18,6 +18,7 @@ interface RecordCardProps extends RecordSummary {
   isSelected: boolean;
   isTabStop: boolean;
   onPress: () => void;
+  ref: Ref<View>;
 }
 
 export function RecordCard({
@@ -29,9 +30,11 @@ export function RecordCard({
   isSelected,
   isTabStop,
   onPress,
+  ref,
 }: RecordCardProps): ReactElement {
   return (
     <Touchable
+      ref={ref}
       aria-current={isSelected}
       tabIndex={isTabStop ? 0 : -1}
       onPress={onPress}
