@@ -108,6 +108,7 @@ export function createCareTables(): CareTables {
       ...createCarerMatch(),
       status: 'verified',
       statusReason: null,
+      supportPhone: '02-000-0000',
       isIdentityChecked: true,
       isBackgroundChecked: true,
       licenseExpiresOn: null,

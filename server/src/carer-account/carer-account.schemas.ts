@@ -16,6 +16,7 @@ export const carerAccountSchema = carerProfileSchema
     licenseExpiresOn: z.string().nullable(),
     province: provinceSchema,
     radiusKm: z.int(),
+    supportPhone: z.string(),
   })
   .meta({ id: 'CarerAccount' });
 export type CarerAccount = z.output<typeof carerAccountSchema>;

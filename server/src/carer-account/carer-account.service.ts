@@ -22,6 +22,7 @@ export async function getCarerAccount(context: Context, user: CurrentUser): Prom
     name: user.displayName,
     isIdentityChecked: carer.identityCheckedAt !== null,
     isBackgroundChecked: carer.backgroundCheckedAt !== null,
+    supportPhone: context.config.supportPhone,
   };
 }
 

@@ -27,12 +27,16 @@ const listTimeOff = async carer =>
 const countCandidates = async () =>
   (await searchCarers(server, await createFamily(server))).body.items.length;
 
-it('tells a suspended carer the reason', async () => {
+it('tells a suspended carer the reason and the number to call', async () => {
   const carer = await createVerifiedCarer(server, { status: 'suspended', statusReason: 'Absent' });
 
   const { body } = await server.request(carer).get('/me/carer');
 
-  expect(body).toMatchObject({ status: 'suspended', statusReason: 'Absent' });
+  expect(body).toMatchObject({
+    status: 'suspended',
+    statusReason: 'Absent',
+    supportPhone: server.context.config.supportPhone,
+  });
 });
 
 it('keeps a carer out of matching on a weekday that they do not work', async () => {
