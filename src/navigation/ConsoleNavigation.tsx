@@ -1,8 +1,9 @@
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RealtimeProvider } from '../api/RealtimeProvider';
+import { useConsoleServices } from '../services';
 import { useAppSelector } from '../store/hooks';
 import { AuthNavigator } from './AuthNavigator';
 import { navigationTheme } from './navigationTheme';
@@ -22,6 +23,8 @@ export function ConsoleNavigation(): ReactElement {
   const { t } = useTranslation();
   const { token, user } = useAppSelector(state => state.session);
   const documentTitle = { formatter: () => t('navigation.consoleTitle') };
+  const { keyboard } = useConsoleServices();
+  useEffect(() => keyboard.enableSpaceOnChoices(), [keyboard]);
 
   // Sign-in leaves the URL unchanged, so the requested page opens afterwards.
   if (!token || user?.role !== 'staff') {

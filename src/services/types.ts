@@ -198,7 +198,7 @@ export interface KeyboardService {
    * auto-repeat, typing in a field, and presses while a dialog is open.
    */
   subscribe(code: string, listener: () => void): Unsubscribe;
-  /** Makes Space press the focused checkbox or radio button. */
+  /** Makes Space press the focused checkbox, radio button or switch. */
   enableSpaceOnChoices(): Unsubscribe;
 }
 

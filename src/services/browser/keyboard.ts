@@ -13,7 +13,7 @@ function pressChoiceOnSpace(event: KeyboardEvent): void {
   if (
     code === 'Space' &&
     target instanceof HTMLElement &&
-    target.matches('[role=checkbox], [role=radio]')
+    target.matches('[role=checkbox], [role=radio], [role=switch]')
   ) {
     event.preventDefault();
     if (!repeat) {

@@ -6,7 +6,6 @@ import { OfflineBanner } from '../../../components';
 import { useConnection } from '../../../hooks/useConnection';
 import { useLanguageSync } from '../../../hooks/useLanguageSync';
 import type { StaffScreenName } from '../../../navigation/staffRoutes/types';
-import { useConsoleServices } from '../../../services';
 import { useAppDispatch } from '../../../store/hooks';
 import { colors } from '../../../theme';
 import { MINUTE_MS } from '../../../utils/thaiTime';
@@ -25,9 +24,7 @@ export function ConsoleLayout({
 }: ConsoleLayoutProps): ReactElement {
   const dispatch = useAppDispatch();
   const { isOnline } = useConnection();
-  const { keyboard } = useConsoleServices();
   useLanguageSync();
-  useEffect(() => keyboard.enableSpaceOnChoices(), [keyboard]);
 
   // A deadline that passes causes no server event.
   useEffect(() => {
