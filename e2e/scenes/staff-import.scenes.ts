@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import { holdRequests } from '../support';
 import { chooseCsvFile, getButton, openConsole } from '../support/console';
 import { defineScenes, waitForText } from '../support/scenes';

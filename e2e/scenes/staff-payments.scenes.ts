@@ -1,5 +1,6 @@
 import { createAcceptedJob, createSlipImage, signIn, TEST_PHONES, uploadSlip } from '../support';
 import { createJobUnderReview, createRefundCase, REFUND_TRANSFER } from '../support/bookingScenes';
+import { LAPTOP_VIEWPORT } from '../support/console';
 import { createStateScenes, defineScenes, waitForText } from '../support/scenes';
 
 async function openConsole(openApp, path, expectedText) {
@@ -19,6 +20,11 @@ defineScenes(
   'staff-payments',
   {
     slips: ({ openApp, t }) => openSlip(openApp, t),
+    async 'slips-laptop'({ openApp, t }) {
+      const page = await openSlip(openApp, t);
+      await page.setViewportSize(LAPTOP_VIEWPORT);
+      return page;
+    },
     async 'slip-reused'({ openApp, t }) {
       const image = await createSlipImage();
       const [firstJob, secondJob] = [await createAcceptedJob(), await createAcceptedJob()];
@@ -61,7 +67,7 @@ defineScenes(
           [/queue-counts$/, { refunds: 0 }],
         ],
       });
-      return waitForText(page, t('staffPayments.refunds.emptyTitle'));
+      return waitForText(page, t('staffPayments.refunds.emptyTitle.open'));
     },
     async refunds({ openApp, t }) {
       const page = await openConsole(openApp, 'refunds', t('staffPayments.refunds.payer'));

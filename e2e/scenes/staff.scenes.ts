@@ -4,12 +4,11 @@ import { randomUUID } from 'node:crypto';
 import {
   createConfirmedJob,
   createVerifiedCarer,
-  patchResponses,
   signIn,
   TEST_PHONES,
   type OpenApp,
 } from '../support';
-import { getButton, openConsole } from '../support/console';
+import { getButton, LAPTOP_VIEWPORT, openConsole } from '../support/console';
 import { createStateScenes, defineScenes, waitForText } from '../support/scenes';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
@@ -37,12 +36,12 @@ async function openDialog(page: Page, buttonName: string | RegExp): Promise<Page
   return page;
 }
 
-/** Opens a balance that is due, and makes the console show it as overdue without moving the clock. */
 async function openOverdueBooking(openApp: OpenApp): Promise<Page> {
-  const page = await openRecord(openApp, 'bookings', 'status=awaiting_balance');
-  await patchResponses(page, /^\/staff-api\/bookings\/[^/]+$/, { actions: { canWriteOff: true } });
-  await page.reload();
-  return page;
+  const { items } = await (
+    await signIn(TEST_PHONES.staff)
+  ).api.get('/staff-api/attention?limit=50');
+  const { booking } = items.find(item => item.kind === 'overdue_balance');
+  return openConsole(openApp, `/bookings?bookingId=${booking.id}`);
 }
 
 async function saveStaleCarer({ openApp, t }): Promise<Page> {
@@ -144,6 +143,11 @@ defineScenes(
       return page;
     },
     carer: ({ openApp }) => openRecord(openApp, 'carers', 'search=วรรณิศา'),
+    async 'carer-laptop'({ openApp }) {
+      const page = await openRecord(openApp, 'carers', 'search=ชลธิชา', '&search=ชล');
+      await page.setViewportSize(LAPTOP_VIEWPORT);
+      return page;
+    },
     async 'carer-checks'({ openApp, t }) {
       const page = await openRecord(openApp, 'carers', 'search=วรรณิศา', '&status=pending');
       await page.getByRole('button', { name: t('staff.carers.review') }).click();

@@ -4,6 +4,9 @@ import { i18n } from '../../src/i18n';
 import { signIn, TEST_PHONES } from './api';
 import type { OpenApp } from './fixtures';
 
+/** A browser window on a 1366×768 screen at 125% scale. */
+export const LAPTOP_VIEWPORT = { width: 1090, height: 540 };
+
 export async function openConsole(openApp: OpenApp, path: string): Promise<Page> {
   return openApp(await signIn(TEST_PHONES.staff), { path: `/staff${path}` });
 }

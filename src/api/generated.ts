@@ -3640,6 +3640,7 @@ export type CarerAccount = {
   licenseExpiresOn: string | null;
   province: Province;
   radiusKm: number;
+  supportPhone: string;
 };
 export type AgendaDay = {
   date: string;

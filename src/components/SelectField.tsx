@@ -81,6 +81,7 @@ export function SelectField<Value extends string>({
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
+  const hasSearch = options.length > MAX_UNSEARCHED_OPTION_COUNT;
   const matchingOptions = options.filter(option =>
     normalizeSearchText(`${option.label}${option.keywords ?? ''}`).includes(
       normalizeSearchText(searchText),
@@ -90,6 +91,20 @@ export function SelectField<Value extends string>({
   function closeSheet(): void {
     setIsOpen(false);
     setSearchText('');
+  }
+
+  function renderOption(option: SelectOption<Value>): ReactElement {
+    return (
+      <SelectRow
+        key={option.value}
+        label={option.label}
+        isSelected={option.value === value}
+        onPress={() => {
+          onChange(option.value);
+          closeSheet();
+        }}
+      />
+    );
   }
 
   return (
@@ -102,40 +117,35 @@ export function SelectField<Value extends string>({
       <BottomSheet
         isVisible={isOpen}
         title={fieldProps.label}
-        isScrollable={false}
+        isScrollable={!hasSearch}
         onClose={closeSheet}
       >
-        {options.length > MAX_UNSEARCHED_OPTION_COUNT && (
-          <View style={styles.search}>
-            <SearchField
-              label={t('common.search')}
-              value={searchText}
-              onChangeText={setSearchText}
+        {hasSearch ? (
+          <>
+            <View style={styles.search}>
+              <SearchField
+                label={t('common.search')}
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+            </View>
+            <FlatList
+              data={matchingOptions}
+              keyExtractor={option => option.value}
+              initialNumToRender={16}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.list}
+              ListEmptyComponent={
+                <Text color="secondary" align="center">
+                  {t('common.noResults')}
+                </Text>
+              }
+              renderItem={({ item }) => renderOption(item)}
             />
-          </View>
+          </>
+        ) : (
+          <View style={styles.shortList}>{options.map(renderOption)}</View>
         )}
-        <FlatList
-          data={matchingOptions}
-          keyExtractor={option => option.value}
-          initialNumToRender={16}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.list}
-          ListEmptyComponent={
-            <Text color="secondary" align="center">
-              {t('common.noResults')}
-            </Text>
-          }
-          renderItem={({ item }) => (
-            <SelectRow
-              label={item.label}
-              isSelected={item.value === value}
-              onPress={() => {
-                onChange(item.value);
-                closeSheet();
-              }}
-            />
-          )}
-        />
       </BottomSheet>
     </>
   );
@@ -144,6 +154,7 @@ export function SelectField<Value extends string>({
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
   list: { padding: spacing.sm },
+  shortList: { marginHorizontal: -spacing.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -25,7 +25,7 @@ export const staff = {
   status: 'Status',
   allStatuses: 'All statuses',
   details: 'Details',
-  activity: 'Staff activity',
+  activity: 'Activity',
   province: 'Province',
   deletedName: 'Deleted account',
   kilometres: '{{distance}} km',

@@ -12,7 +12,6 @@ export const staffPayments = {
   slips: {
     title: 'Slips to review',
     subtitle: 'Soonest job first',
-    emptyList: 'No slips are waiting.',
     emptyTitle: 'All slips are checked',
     emptyMessage: 'New slips appear here as soon as families send them.',
     startsIn: 'Starts in {{duration}}',
@@ -51,8 +50,7 @@ export const staffPayments = {
     subtitle: { open: 'Longest wait first', settled: 'Latest first' },
     filter: 'Cases to show',
     state: { open: 'Open', settled: 'Settled' },
-    emptyList: { open: 'No open cases.', settled: 'No settled cases yet.' },
-    emptyTitle: 'No refund to settle',
+    emptyTitle: { open: 'No refund to settle', settled: 'No settled cases yet' },
     emptyMessage: 'A case opens when a booking with an approved or waiting slip is cancelled.',
     deposit: 'Deposit',
     unverified: 'This slip was never approved. Check the bank statement before you refund.',

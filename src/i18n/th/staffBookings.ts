@@ -6,7 +6,7 @@ export const staffBookings: typeof en = {
   choose: 'เลือกการจอง',
   emptyTitle: 'ไม่พบการจอง',
   emptyMessage: 'ลองพิมพ์เลขที่การจองหรือเบอร์โทรให้ครบ หรือเลือกสถานะอื่น',
-  slipToReview: 'สลิปรอตรวจ',
+  slipToReview: 'สลิปรอตรวจสอบ',
   date: 'วันที่',
   time: 'เวลา',
   hospital: 'โรงพยาบาล',
@@ -56,7 +56,7 @@ export const staffBookings: typeof en = {
   },
   direct: {
     open: 'ส่งงานให้ผู้ดูแล',
-    message: 'ผู้ดูแลเหล่านี้ว่างและตรงตามเงื่อนไข ผู้ดูแลที่เลือกยังต้องกดรับงานเอง',
+    message: 'ทุกคนว่างและตรงตามเงื่อนไข คนที่เลือกยังต้องกดรับงานเอง',
     submit: 'ส่งงาน',
     submitTo: 'ส่งงานให้ {{name}}',
     offered: 'ส่งแล้ว',

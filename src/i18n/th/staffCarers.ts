@@ -16,7 +16,7 @@ export const staffCarers: typeof en = {
     suspended: 'ถูกระงับ',
   },
   licenseStates: {
-    expiring: 'ใบอนุญาตใกล้หมด',
+    expiring: 'ใบอนุญาตใกล้หมดอายุ',
     expired: 'ใบอนุญาตหมดอายุ',
   },
   profile: 'โปรไฟล์',

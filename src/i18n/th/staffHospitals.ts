@@ -5,7 +5,7 @@ export const staffHospitals: typeof en = {
   search: 'ชื่อ จังหวัด หรือรหัส',
   choose: 'เลือกโรงพยาบาล',
   add: 'เพิ่มโรงพยาบาล',
-  edit: 'แก้ไขโรงพยาบาล',
+  edit: 'แก้ไขข้อมูลโรงพยาบาล',
   active: 'เปิดรับจอง',
   inactive: 'ปิดรับจอง',
   emptyTitle: 'ไม่พบโรงพยาบาล',

@@ -57,12 +57,9 @@ export function BookingsPage({ route, navigation }: StaffScreenProps<'Bookings'>
           message={t('staff.bookings.emptyMessage')}
         />
       }
+      placeholder={<DetailPlaceholder illustration="calendar" title={t('staff.bookings.choose')} />}
     >
-      {bookingId ? (
-        <BookingDetail key={bookingId} bookingId={bookingId} />
-      ) : (
-        <DetailPlaceholder illustration="calendar" title={t('staff.bookings.choose')} />
-      )}
+      {bookingId ? <BookingDetail key={bookingId} bookingId={bookingId} /> : null}
     </QueuePage>
   );
 }

@@ -97,7 +97,7 @@ export function CarerDetail({ carerId, onEdit }: CarerDetailProps): ReactElement
             {carer.statusReason ? (
               <Notice
                 tone="danger"
-                title={t(`codes.carerStatus.${carer.status}`)}
+                title={t(`staff.carers.statuses.${carer.status}`)}
                 message={carer.statusReason}
               />
             ) : null}

@@ -17,7 +17,10 @@ export function CarersPage({ route, navigation }: StaffScreenProps<'Carers'>): R
   const { t } = useTranslation();
   const { carerId, search, status } = route.params ?? {};
   const pushParams = usePushParams<{ carerId: string }>();
-  const statusOptions = useCodeOptions('carerStatus');
+  const statusOptions = useCodeOptions('carerStatus').map(({ value }) => ({
+    value,
+    label: t(`staff.carers.statuses.${value}`),
+  }));
   const query = usePagedQuery(api.endpoints.listStaffCarers, {
     search: useDebouncedValue(search),
     status,
@@ -67,12 +70,11 @@ export function CarersPage({ route, navigation }: StaffScreenProps<'Carers'>): R
           message={t('staff.carers.emptyMessage')}
         />
       }
+      placeholder={<DetailPlaceholder illustration="document" title={t('staff.carers.choose')} />}
     >
       {carerId ? (
         <CarerDetail key={carerId} carerId={carerId} onEdit={carer => setOpenForm({ carer })} />
-      ) : (
-        <DetailPlaceholder illustration="document" title={t('staff.carers.choose')} />
-      )}
+      ) : null}
       {openForm && (
         <CarerForm
           carer={openForm.carer}

@@ -20,6 +20,20 @@ import { ConsolePage, DetailHeader, DetailPane, DetailSection, FactGrid } from '
 import { ImportPreview } from './ImportPreview';
 import { useHospitalImport } from './useHospitalImport';
 
+function FormatHelp(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <DetailSection title={t('staff.import.format')}>
+      <FactGrid
+        facts={(['required', 'optional', 'matching'] as const).map(topic => [
+          t(`staff.import.help.${topic}.title`),
+          t(`staff.import.help.${topic}.text`),
+        ])}
+      />
+    </DetailSection>
+  );
+}
+
 export function HospitalImportPage({
   navigation,
 }: StaffScreenProps<'HospitalImport'>): ReactElement {
@@ -100,7 +114,8 @@ export function HospitalImportPage({
             ) : (
               <ErrorNotice error={attempt.error} />
             )}
-            {report ? <ImportPreview report={report} /> : isUploading && <Skeleton />}
+            {report && <ImportPreview report={report} />}
+            {!report && (isUploading ? <Skeleton /> : <FormatHelp />)}
           </DetailPane>
         ) : (
           <DetailPane>
@@ -116,14 +131,7 @@ export function HospitalImportPage({
                 onPress={chooseFile}
               />
             </EmptyState>
-            <DetailSection title={t('staff.import.format')}>
-              <FactGrid
-                facts={(['required', 'optional', 'matching'] as const).map(topic => [
-                  t(`staff.import.help.${topic}.title`),
-                  t(`staff.import.help.${topic}.text`),
-                ])}
-              />
-            </DetailSection>
+            <FormatHelp />
           </DetailPane>
         )}
       </View>

@@ -57,3 +57,11 @@ it('sends the version from when the form opened, although a newer one has arrive
   await screen.findByText('Saved');
   expect(fakeApi.listRequests('PUT /staff-api/hospitals/hospital-1')[0].body.version).toBe(3);
 });
+
+it('does not ask to choose a hospital when none matches', async () => {
+  await renderStaffScreen('Hospitals', { params: { search: 'zzz' } });
+
+  await screen.findByText('No hospitals found');
+
+  expect(screen.queryByText('Choose a hospital')).toBeNull();
+});

@@ -72,6 +72,7 @@ export function HospitalsPage({ route, navigation }: StaffScreenProps<'Hospitals
           message={t('staff.hospitals.emptyMessage')}
         />
       }
+      placeholder={<DetailPlaceholder illustration="search" title={t('staff.hospitals.choose')} />}
     >
       {hospitalId ? (
         <HospitalDetail
@@ -79,9 +80,7 @@ export function HospitalsPage({ route, navigation }: StaffScreenProps<'Hospitals
           hospitalId={hospitalId}
           onEdit={hospital => setOpenForm({ hospital })}
         />
-      ) : (
-        <DetailPlaceholder illustration="search" title={t('staff.hospitals.choose')} />
-      )}
+      ) : null}
       {openForm && (
         <HospitalForm
           hospital={openForm.hospital}

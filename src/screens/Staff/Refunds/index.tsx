@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api } from '../../../api/generated';
-import { Pill, SegmentedControl, Text } from '../../../components';
+import { EmptyState, Pill, SegmentedControl } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import type { StaffScreenProps } from '../../../navigation/staffRoutes/types';
 import { formatBaht } from '../../../utils/text';
 import { REFUND_STATUS_STYLES } from '../../Payment/statusStyles';
-import { DetailPlaceholder, QueuePage, usePushParams } from '../components';
+import { QueuePage, usePushParams } from '../components';
 import { useQueueSelection } from '../Slips/useQueueSelection';
 import { RefundPanel } from './RefundPanel';
 
@@ -66,16 +66,15 @@ function RefundQueue({
             />
           ),
       })}
-      empty={<Text color="secondary">{t(`staffPayments.refunds.emptyList.${state}`)}</Text>}
-    >
-      {refundId && <RefundPanel key={refundId} refundId={refundId} onSettled={completeSelected} />}
-      {!refundId && query.currentData && remainingItems.length === 0 && (
-        <DetailPlaceholder
-          illustration="done"
-          title={t('staffPayments.refunds.emptyTitle')}
+      empty={
+        <EmptyState
+          illustration={state === 'open' ? 'done' : 'document'}
+          title={t(`staffPayments.refunds.emptyTitle.${state}`)}
           message={t('staffPayments.refunds.emptyMessage')}
         />
-      )}
+      }
+    >
+      {refundId && <RefundPanel key={refundId} refundId={refundId} onSettled={completeSelected} />}
     </QueuePage>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useApproveSlipMutation, useRejectSlipMutation } from '../../../api/generated';
 import type { SlipReview } from '../../../api/generated';
 import { Button, ConfirmDialog, ErrorNotice, Notice, useToast } from '../../../components';
+import { useConnection } from '../../../hooks/useConnection';
 import { KeyHint, useShortcut } from '../components';
 import { RejectSlipDialog } from './RejectSlipDialog';
 import { useViewingDelay } from './useViewingDelay';
@@ -23,6 +24,7 @@ export function SlipDecision({ isImageLoaded, ...props }: SlipDecisionProps): Re
   const { review, onDone } = props;
   const { t } = useTranslation();
   const { showSuccess } = useToast();
+  const { isOnline } = useConnection();
   const [approveSlip, approval] = useApproveSlipMutation();
   const [rejectSlip, rejection] = useRejectSlipMutation();
   const [dialog, setDialog] = useState<'approveReused' | 'reject' | null>(null);
@@ -31,7 +33,7 @@ export function SlipDecision({ isImageLoaded, ...props }: SlipDecisionProps): Re
   const slipId = review.slip.id;
   const isSending = approval.isLoading || rejection.isLoading;
   const isSent = approval.isSuccess || rejection.isSuccess;
-  const canDecide = review.slip.status === 'pending' && !isSending && !isSent;
+  const canDecide = isOnline && review.slip.status === 'pending' && !isSending && !isSent;
 
   // As an effect, this does not run if staff have moved on to another slip meanwhile.
   const finishApproval = useEffectEvent(() => {
@@ -65,7 +67,9 @@ export function SlipDecision({ isImageLoaded, ...props }: SlipDecisionProps): Re
       {!dialog && <ErrorNotice error={approval.error} />}
       <Button
         label={t('staffPayments.slips.approve')}
-        trailing={<KeyHint label="A" color={viewingDelay.hasElapsed ? 'inverse' : 'text'} />}
+        trailing={
+          <KeyHint label="A" color={viewingDelay.hasElapsed && isOnline ? 'inverse' : 'text'} />
+        }
         isDisabled={!viewingDelay.hasElapsed}
         isLoading={approval.isLoading}
         requiresConnection
@@ -74,7 +78,7 @@ export function SlipDecision({ isImageLoaded, ...props }: SlipDecisionProps): Re
       <Button
         label={t('staffPayments.slips.reject')}
         variant="dangerTinted"
-        trailing={<KeyHint label="R" color="danger" />}
+        trailing={<KeyHint label="R" color={canDecide ? 'danger' : 'text'} />}
         isDisabled={!canDecide}
         onPress={() => setDialog('reject')}
       />

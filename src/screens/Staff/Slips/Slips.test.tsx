@@ -56,6 +56,14 @@ it('approves with A and opens the next slip', async () => {
   expect(listApprovals('slip-1')).toHaveLength(1);
 });
 
+it('disables rejection while offline', async () => {
+  const { setOnline } = await renderSlips();
+
+  await setOnline(false);
+
+  expect(getButton('Reject with a reason')).toBeDisabled();
+});
+
 it('ignores A until the image has been on screen', async () => {
   await renderSlips();
 

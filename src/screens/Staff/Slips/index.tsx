@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { api } from '../../../api/generated';
 import type { QueuedSlip } from '../../../api/generated';
-import { Pill, Text } from '../../../components';
+import { EmptyState, Pill } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useServerNow } from '../../../hooks/useServerNow';
 import type { StaffScreenProps } from '../../../navigation/staffRoutes/types';
 import { formatBaht, joinDetails } from '../../../utils/text';
 import { HOUR_MS, MINUTE_MS } from '../../../utils/thaiTime';
-import { DetailPlaceholder, QueuePage, usePushParams } from '../components';
+import { QueuePage, usePushParams } from '../components';
 import { SlipReviewPanel } from './SlipReviewPanel';
 import { useQueueSelection } from './useQueueSelection';
 
@@ -57,7 +57,13 @@ export function SlipsPage({ route, navigation }: StaffScreenProps<'Slips'>): Rea
         subtitle: joinDetails(t(`codes.paymentPart.${slip.part}`), slip.booking.elderName),
         status: renderUrgency(slip),
       })}
-      empty={<Text color="secondary">{t('staffPayments.slips.emptyList')}</Text>}
+      empty={
+        <EmptyState
+          illustration="done"
+          title={t('staffPayments.slips.emptyTitle')}
+          message={t('staffPayments.slips.emptyMessage')}
+        />
+      }
     >
       {slipId && (
         <SlipReviewPanel
@@ -65,13 +71,6 @@ export function SlipsPage({ route, navigation }: StaffScreenProps<'Slips'>): Rea
           slipId={slipId}
           onDone={completeSelected}
           onOpenSlip={id => pushParams({ slipId: id })}
-        />
-      )}
-      {!slipId && query.currentData && remainingItems.length === 0 && (
-        <DetailPlaceholder
-          illustration="done"
-          title={t('staffPayments.slips.emptyTitle')}
-          message={t('staffPayments.slips.emptyMessage')}
         />
       )}
     </QueuePage>

@@ -24,16 +24,12 @@ export function DetailPane({ children }: { children: ReactNode }): ReactElement 
   );
 }
 
-/** Fills the detail card while no record is selected. */
+/** Asks staff to select a record. */
 export function DetailPlaceholder(
-  props: Pick<ComponentProps<typeof EmptyState>, 'illustration' | 'title' | 'message'>,
+  props: Pick<ComponentProps<typeof EmptyState>, 'illustration' | 'title'>,
 ): ReactElement {
   const { t } = useTranslation();
-  return (
-    <View style={styles.placeholder}>
-      <EmptyState message={t('staff.keyboardHint')} {...props} />
-    </View>
-  );
+  return <EmptyState message={t('staff.keyboardHint')} {...props} />;
 }
 
 export function DetailHeader({
@@ -89,7 +85,6 @@ export function FactGrid({ facts }: { facts: Fact[] }): ReactElement {
 
 const styles = StyleSheet.create({
   pane: { gap: spacing.screen, padding: spacing.xl },
-  placeholder: { flex: 1, justifyContent: 'center' },
   fill: { flex: 1 },
   title: { flexShrink: 1 },
   section: { paddingTop: spacing.lg, borderTopWidth: 1, borderColor: colors.divider },

@@ -1,9 +1,10 @@
 import { useRef, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
 
-import { PagedList, Stack } from '../../../components';
+import { PagedList, QueryError, Skeleton, Stack } from '../../../components';
 import { colors, radii, shadows, spacing } from '../../../theme';
 import { PageHeader, type PageHeaderProps } from './ConsolePage';
+import { DetailPane } from './DetailPane';
 import { RecordCard, type RecordSummary } from './RecordCard';
 import { useShortcut } from './useShortcut';
 
@@ -16,6 +17,8 @@ interface QueuePageProps<Item>
   selectedId: string | undefined;
   onSelect: (id: string) => void;
   renderRecord: (item: Item) => RecordSummary;
+  /** Shown while no record is selected. Omit it if the page selects the first record itself. */
+  placeholder?: ReactElement;
   /** The content of the detail card, which has no padding. */
   children: ReactNode;
 }
@@ -29,12 +32,18 @@ export function QueuePage<Item>({
   selectedId,
   onSelect,
   renderRecord,
+  placeholder,
   children,
   ...headerProps
 }: QueuePageProps<Item>): ReactElement {
   const listRef = useRef<FlatList<Item>>(null);
   const cardsByKey = useRef(new Map<string, View | null>());
   const selectedIndex = query.items.findIndex(item => getKey(item) === selectedId);
+  const isSettled = query.currentData !== undefined || Boolean(query.error);
+  // With nothing to list or to show, the empty or error state takes the larger detail card.
+  const isBlank = isSettled && query.items.length === 0 && !selectedId;
+  const blankState = query.error ? <QueryError query={query} /> : empty;
+  const message = isBlank ? blankState : placeholder;
 
   function moveSelection(offset: number): void {
     const index = selectedIndex + offset;
@@ -55,26 +64,38 @@ export function QueuePage<Item>({
           <PageHeader {...headerProps} />
           {filters}
         </Stack>
-        <PagedList
-          ref={listRef}
-          query={query}
-          getKey={getKey}
-          empty={empty}
-          contentStyle={styles.list}
-          renderItem={(item, index) => (
-            <RecordCard
-              {...renderRecord(item)}
-              ref={card => {
-                cardsByKey.current.set(getKey(item), card);
-              }}
-              isSelected={index === selectedIndex}
-              isTabStop={index === Math.max(selectedIndex, 0)}
-              onPress={() => index !== selectedIndex && onSelect(getKey(item))}
-            />
-          )}
-        />
+        {!isBlank && (
+          <PagedList
+            ref={listRef}
+            query={query}
+            getKey={getKey}
+            empty={empty}
+            contentStyle={styles.list}
+            renderItem={(item, index) => (
+              <RecordCard
+                {...renderRecord(item)}
+                ref={card => {
+                  cardsByKey.current.set(getKey(item), card);
+                }}
+                isSelected={index === selectedIndex}
+                isTabStop={index === Math.max(selectedIndex, 0)}
+                onPress={() => index !== selectedIndex && onSelect(getKey(item))}
+              />
+            )}
+          />
+        )}
       </View>
-      <View style={styles.detail}>{children}</View>
+      <View style={styles.detail}>
+        {!selectedId &&
+          (message ? (
+            <View style={styles.message}>{message}</View>
+          ) : (
+            <DetailPane>
+              <Skeleton />
+            </DetailPane>
+          ))}
+        {children}
+      </View>
     </View>
   );
 }
@@ -84,6 +105,7 @@ const styles = StyleSheet.create({
   queue: { width: '36%', minWidth: 340, maxWidth: 440 },
   header: { padding: spacing.screen, paddingBottom: spacing.sm, paddingLeft: spacing.xl },
   list: { gap: spacing.sm, paddingTop: spacing.xs, paddingLeft: spacing.xl },
+  message: { flex: 1, justifyContent: 'center' },
   detail: {
     ...shadows.card,
     flex: 1,

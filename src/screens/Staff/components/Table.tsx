@@ -56,7 +56,9 @@ export function Table<Item>({ columns, getAction, ...listProps }: TableProps<Ite
     );
   }
 
-  const hasRows = listProps.query.items.length > 0;
+  const { items, currentData, error } = listProps.query;
+  const isLoading = currentData === undefined && !error;
+  const blankStyle = isLoading ? styles.skeleton : styles.message;
   return (
     <View style={styles.table}>
       <View style={[styles.row, styles.withoutChevron, styles.header]}>
@@ -69,7 +71,7 @@ export function Table<Item>({ columns, getAction, ...listProps }: TableProps<Ite
       <PagedList
         {...listProps}
         renderItem={renderRow}
-        contentStyle={hasRows ? styles.rows : styles.emptyRows}
+        contentStyle={items.length > 0 ? styles.rows : blankStyle}
       />
     </View>
   );
@@ -85,7 +87,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   rows: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
-  emptyRows: { paddingTop: spacing.xl },
+  skeleton: { paddingTop: spacing.xl },
+  message: { flexGrow: 1, justifyContent: 'center' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
