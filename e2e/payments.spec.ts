@@ -30,6 +30,16 @@ test('saves the QR as a PNG', async ({ openApp }) => {
   expect(bytes.subarray(1, 4).toString()).toBe('PNG');
 });
 
+test('sends a slip that was photographed in the app', async ({ openApp }) => {
+  const page = await openPayment(openApp, await createAcceptedJob());
+
+  for (const name of ['Upload slip', 'Take a photo', 'Take the photo', 'Use photo', 'Send slip']) {
+    await page.getByRole('button', { name }).click();
+  }
+
+  await expect(page.getByRole('heading', { name: 'We’re checking your slip' })).toBeVisible();
+});
+
 test('converts a PNG screenshot to a JPEG whose QR is still readable', async ({ openApp }) => {
   const job = await createAcceptedJob();
   const page = await openPayment(openApp, job);
@@ -67,7 +77,7 @@ test('asks for the same amount again after the payment is cancelled', async ({ o
   const page = await openPayment(openApp, job);
 
   await page.getByRole('button', { name: 'Cancel payment' }).click();
-  await page.getByRole('button', { name: 'Yes, cancel payment' }).click();
+  await page.getByRole('button', { name: 'Yes, cancel it' }).click();
 
   await expect(page.getByRole('img', { name: 'PromptPay QR code for ฿450' })).toBeVisible();
 });

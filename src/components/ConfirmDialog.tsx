@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../theme';
+import { spacing, useTheme } from '../theme';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { FormScrollView } from './FormScrollView';
@@ -46,6 +46,7 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactElement | null {
   const { t } = useTranslation();
+  const { isShort } = useTheme();
   if (!isVisible) {
     return null;
   }
@@ -53,7 +54,7 @@ export function ConfirmDialog({
   return (
     <Dialog label={title} position="center" onClose={onCancel}>
       <FormScrollView contentContainerStyle={styles.content}>
-        <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={52} />
+        {!isShort && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={52} />}
         <Stack gap="xs">
           <Text variant="header" role="heading">
             {title}

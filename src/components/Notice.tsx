@@ -23,7 +23,7 @@ interface NoticeProps {
   title?: string;
   message?: string;
   action?: { label: string; onPress: () => void };
-  /** Rendered on the right, such as a `Countdown`. */
+  /** Rendered on the right, or below in a narrow window, such as a `Countdown`. */
   trailing?: ReactNode;
   /** Has the screen reader speak the notice when it appears. */
   isAlert?: boolean;
@@ -38,7 +38,7 @@ export function Notice({
   trailing,
   isAlert = false,
 }: NoticeProps): ReactElement {
-  const { touchTarget, isStacked, getFontStyle } = useTheme();
+  const { touchTarget, isNarrow, getFontStyle } = useTheme();
   const { foreground, background } = tones[tone];
   const textStyle = { color: foreground };
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
@@ -62,7 +62,7 @@ export function Notice({
             {message}
           </Text>
         ) : null}
-        {isStacked && trailing}
+        {isNarrow && trailing}
         {action && (
           <Touchable onPress={action.onPress} style={[styles.action, { minHeight: touchTarget }]}>
             <Text weight="semibold" style={[styles.actionLabel, textStyle]}>
@@ -71,7 +71,7 @@ export function Notice({
           </Touchable>
         )}
       </View>
-      {!isStacked && trailing}
+      {!isNarrow && trailing}
     </View>
   );
 }

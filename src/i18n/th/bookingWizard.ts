@@ -47,7 +47,7 @@ export const bookingWizard: typeof en = {
       nurse: 'ทำแผล ดูแลสายต่าง ๆ และอาการที่ซับซ้อน',
     },
     traits: 'คุณสมบัติที่ต้องการ',
-    languages: 'ภาษาที่พูดได้ (ภาษาใดภาษาหนึ่ง)',
+    languages: 'พูดภาษาใดภาษาหนึ่งนี้ได้',
     languageRequired: 'กรุณาเลือกอย่างน้อยหนึ่งภาษา',
   },
   carers: {

@@ -14,6 +14,7 @@ export const payment: typeof en = {
   },
   deadline: {
     payBy: 'ภายใน{{day}} {{time}}',
+    remaining: 'อีก {{duration}}',
     depositConsequence: 'หากไม่ได้รับสลิปภายในกำหนด การจองจะถูกยกเลิก',
     pausedTitle: 'ยังไม่มีกำหนดชำระ',
     pausedMessage: 'เรากำลังหาผู้ดูแลคนใหม่ จะชำระตอนนี้หรือรอให้มีผู้ดูแลรับงานก่อนก็ได้',
@@ -37,10 +38,10 @@ export const payment: typeof en = {
   },
   breakdown: {
     deposit: 'เงินมัดจำ ({{percent}}%)',
-    depositNow: 'มัดจำตอนนี้ ({{percent}}%)',
+    depositNow: 'มัดจำที่ต้องชำระ ({{percent}}%)',
     depositPaid: 'มัดจำที่ชำระแล้ว',
     balanceLater: 'ยอดคงเหลือหลังการดูแล',
-    balanceNow: 'ยอดคงเหลือตอนนี้',
+    balanceNow: 'ยอดคงเหลือที่ต้องชำระ',
     balancePaid: 'ยอดคงเหลือที่ชำระแล้ว',
     depositReview: 'มัดจำที่รอตรวจสอบ',
     balanceReview: 'ยอดคงเหลือที่รอตรวจสอบ',
@@ -97,7 +98,7 @@ export const payment: typeof en = {
     confirmed: 'ยืนยันการจองเรียบร้อย ชำระอีก {{balance}} หลังการดูแล',
     unmatched: 'เราเก็บเงินมัดจำไว้ให้ระหว่างหาผู้ดูแลคนใหม่',
     balanceTitle: 'ชำระครบแล้ว',
-    closed: 'ขอบคุณที่ไว้วางใจให้เราดูแล {{name}}',
+    closed: 'ขอบคุณที่ไว้วางใจให้เราดูแลคุณ{{name}}',
   },
   cancelled: {
     title: 'การจองนี้ถูกยกเลิกแล้ว',
@@ -126,13 +127,14 @@ export const payment: typeof en = {
     visitDate: 'วันที่ดูแล',
     share: 'แชร์ใบเสร็จ',
     shareFailed: 'แชร์ใบเสร็จไม่ได้ กรุณาลองอีกครั้ง',
+    viewPayment: 'ดูการชำระเงิน',
     missingTitle: 'ยังไม่มีใบเสร็จ',
     missingMessage: 'ใบเสร็จจะแสดงที่นี่เมื่อสลิปผ่านการตรวจสอบ',
   },
   history: {
     title: 'ประวัติการชำระเงิน',
     emptyTitle: 'ยังไม่มีการชำระเงิน',
-    emptyMessage: 'เมื่อจองผู้ดูแลแล้ว เงินมัดจำ ยอดคงเหลือ และใบเสร็จจะแสดงที่นี่',
+    emptyMessage: 'ยอดชำระและใบเสร็จจะแสดงที่นี่หลังจองผู้ดูแล',
     book: 'จองผู้ดูแล',
   },
   errors: {

@@ -110,5 +110,5 @@ export function ScheduleFields({
 }
 
 const styles = StyleSheet.create({
-  calendar: { paddingHorizontal: spacing.xs },
+  calendar: { paddingHorizontal: spacing.sm },
 });

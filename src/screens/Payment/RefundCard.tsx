@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { RefundSummary } from '../../api/generated';
 import { Card, Divider, IconTile, KeyValueRow, Row, Stack, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useTheme } from '../../theme';
 import { formatBaht } from '../../utils/text';
 import { REFUND_STATUS_STYLES } from './statusStyles';
 
@@ -14,13 +15,14 @@ interface RefundCardProps {
 
 export function RefundCard({ refund }: RefundCardProps): ReactElement {
   const { t } = useTranslation();
+  const { hasIconColumn } = useTheme();
   const { formatDate } = useFormat();
   const { status, amount, transferReference, note, createdAt, settledAt } = refund;
 
   return (
     <Card>
       <Row>
-        <IconTile {...REFUND_STATUS_STYLES[status]} />
+        {hasIconColumn && <IconTile {...REFUND_STATUS_STYLES[status]} />}
         <Text variant="section" role="heading" style={styles.title}>
           {t(`codes.refundStatus.${status}`)}
         </Text>

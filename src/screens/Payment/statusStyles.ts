@@ -12,7 +12,7 @@ export const PAYMENT_STATUS_STYLES: Record<PaymentStatus, StatusStyle> = {
   slip_uploaded: { icon: 'clock', tone: 'primary' },
   approved: { icon: 'check', tone: 'success' },
   rejected: { icon: 'alert-triangle', tone: 'danger' },
-  cancelled: { icon: 'x', tone: 'neutral' },
+  cancelled: { icon: 'slash', tone: 'neutral' },
 };
 
 export const SLIP_STATUS_STYLES: Record<SlipStatus, StatusStyle> = {

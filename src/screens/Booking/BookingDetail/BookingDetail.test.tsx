@@ -94,6 +94,18 @@ describe('the state of a booking', () => {
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
+  it('asks for a new slip, not another payment, after a rejection', async () => {
+    await renderBooking(
+      createBooking({
+        status: 'awaiting_deposit',
+        actions: { ...NO_ACTIONS, canPay: true },
+        openPayment: createPaymentSummary({ status: 'rejected' }),
+      }),
+    );
+
+    expect(screen.getByRole('button', { name: 'Send a new slip' })).toBeOnTheScreen();
+  });
+
   it('stays visible offline, with a banner and no writes', async () => {
     const { setOnline } = await renderBooking(createBooking());
 

@@ -29,11 +29,7 @@ function PaymentNotice({ payment, onDeadline }: PaymentNoticeProps): ReactElemen
   return (
     <Stack gap="sm">
       {payment.status === 'rejected' && (
-        <Notice
-          tone="danger"
-          title={t('booking.status.slipRejected')}
-          message={t('booking.detail.slipRejected')}
-        />
+        <Notice tone="danger" message={t('booking.detail.slipRejected')} />
       )}
       <DeadlineNotice payment={payment} onDeadline={onDeadline} />
       {payment.part === 'deposit' && (

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BookingCarer } from '../../../api/generated';
-import { Avatar, CallButton, Card, Row, Text, Touchable } from '../../../components';
+import { Avatar, CallButton, Card, Text, Touchable } from '../../../components';
 import { spacing, useTheme } from '../../../theme';
 import { CarerProfileSheet } from '../CarerProfileSheet';
 import { CarerRating } from '../CarerRating';
 
 export function CarerCard({ carer }: { carer: BookingCarer }): ReactElement {
   const { t } = useTranslation();
-  const { isStacked, isElder } = useTheme();
+  const { isNarrow, isElder } = useTheme();
   const [isProfileOpen, setIsProfileOpen] = useState(false);
-  const isSideBySide = !isStacked && !isElder;
+  const isSideBySide = !isNarrow && !isElder;
 
   return (
     <Card style={isSideBySide && styles.row}>
@@ -24,13 +24,13 @@ export function CarerCard({ carer }: { carer: BookingCarer }): ReactElement {
       >
         <Avatar name={carer.name} photoFileId={carer.photoFileId} />
         <View style={styles.fill}>
-          <Row isWrapping style={styles.name}>
-            <Text weight="semibold">{carer.name}</Text>
+          <Text weight="semibold">{carer.name}</Text>
+          <View style={styles.details}>
+            <Text variant="caption" color="secondary">
+              {t(`codes.carerKind.${carer.kind}`)}
+            </Text>
             <CarerRating carer={carer} hasCount={false} />
-          </Row>
-          <Text variant="caption" color="secondary">
-            {t(`codes.carerKind.${carer.kind}`)}
-          </Text>
+          </View>
         </View>
       </Touchable>
       {carer.phone ? <CallButton name={carer.name} phone={carer.phone} variant="labelled" /> : null}
@@ -44,5 +44,5 @@ export function CarerCard({ carer }: { carer: BookingCarer }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  name: { rowGap: 0, columnGap: spacing.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

@@ -6,6 +6,7 @@ import type { Booking, Matching } from '../../../api/generated';
 import { Card, IconTile, Notice, Row, Text } from '../../../components';
 import type { IconName } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTheme } from '../../../theme';
 import { formatBaht } from '../../../utils/text';
 
 interface MatchingCardProps {
@@ -14,9 +15,10 @@ interface MatchingCardProps {
 }
 
 function NextEvent({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  const { hasIconColumn } = useTheme();
   return (
     <Row style={styles.event}>
-      <IconTile icon={icon} size={36} />
+      {hasIconColumn && <IconTile icon={icon} size={36} />}
       <Text style={styles.text}>{text}</Text>
     </Row>
   );
@@ -44,6 +46,7 @@ export function MatchingCard({ booking, matching }: MatchingCardProps): ReactEle
       {isChoiceNeeded && chosenCarer && (
         <Notice
           tone="warning"
+          isAlert
           icon="user-x"
           title={t('booking.detail.declined', { name: chosenCarer.name })}
         />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDismissRescheduleMutation, useRematchRescheduleMutation } from '../../../api/generated';
 import type { Reschedule } from '../../../api/generated';
-import { Button, Card, Notice, useToast } from '../../../components';
+import { Button, Notice, Stack, useToast } from '../../../components';
 import { RefusalNotice } from '../RefusalNotice';
 import { useBookingText } from '../useBookingText';
 
@@ -35,7 +35,7 @@ export function RescheduleCard({ bookingId, reschedule }: RescheduleCardProps): 
   }
 
   return (
-    <Card>
+    <Stack gap="sm">
       <Notice
         tone={isDeclined ? 'warning' : 'primary'}
         icon="calendar"
@@ -56,13 +56,12 @@ export function RescheduleCard({ bookingId, reschedule }: RescheduleCardProps): 
       {isDeclined && (
         <Button
           label={t('booking.reschedule.rematch')}
-          variant="tinted"
           size="compact"
           requiresConnection
           isLoading={rematch.isLoading}
           onPress={moveTime}
         />
       )}
-    </Card>
+    </Stack>
   );
 }

@@ -7,12 +7,14 @@ import { HeroCard, HeroPill, StatusDisc, Text } from '../../../components';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useConnection } from '../../../hooks/useConnection';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTheme } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { useBookingText } from '../useBookingText';
 
 /** The booking's current state in one line. A screen reader hears each change. */
 export function StatusSummary({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useTheme();
   const { isOnline } = useConnection();
   const { formatRelativeDay, formatTimeRange } = useFormat();
   const { getHospitalName, getStatusBadge } = useBookingText();
@@ -30,6 +32,9 @@ export function StatusSummary({ booking }: { booking: Booking }): ReactElement {
   function getHeadline(): string {
     if (matching) {
       return t(`booking.detail.headline.${matching.state}`);
+    }
+    if (booking.openPayment?.status === 'rejected') {
+      return t('booking.detail.headline.slipRejected');
     }
     switch (status) {
       case 'cancelled':
@@ -55,10 +60,13 @@ export function StatusSummary({ booking }: { booking: Booking }): ReactElement {
       cancelReason === 'family' && cancelledByName
         ? t('booking.detail.cancelledBy', { name: cancelledByName })
         : t(`codes.cancelReason.${cancelReason}`);
-    return <StatusDisc icon="x" tone="neutral" title={headline} message={reason} />;
+    return <StatusDisc icon="slash" tone="neutral" title={headline} message={reason} />;
   }
 
   const isLive = status === 'in_progress' && isOnline && !booking.isLate;
+  const details = hospital
+    ? [getHospitalName(hospital), department && t(`codes.department.${department}`)]
+    : [formatRelativeDay(booking.date), formatTimeRange(booking.startsAt, booking.endsAt)];
   return (
     <HeroCard>
       <HeroPill
@@ -70,15 +78,7 @@ export function StatusSummary({ booking }: { booking: Booking }): ReactElement {
           {headline}
         </Text>
         <Text variant="caption" color="inverse">
-          {hospital
-            ? joinDetails(
-                getHospitalName(hospital),
-                department && t(`codes.department.${department}`),
-              )
-            : joinDetails(
-                formatRelativeDay(booking.date),
-                formatTimeRange(booking.startsAt, booking.endsAt),
-              )}
+          {isNarrow ? details.filter(Boolean).join('\n') : joinDetails(...details)}
         </Text>
       </View>
     </HeroCard>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Booking, TimelineStep } from '../../../api/generated';
 import { Card, Icon, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, radii, spacing, useTheme } from '../../../theme';
 
 const MARKER_SIZE = 28;
 
@@ -29,6 +29,7 @@ function TimelineRow({
 }: TimelineRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
+  const { isStacked, getFontStyle } = useTheme();
   // A skipped step is named by its topic, because its label would say that it took place.
   const label =
     state === 'not_needed'
@@ -41,6 +42,8 @@ function TimelineRow({
     state === 'current' && t('booking.timeline.current'),
     note,
   ];
+  // Centres the marker on the label's first line.
+  const markerOffset = Math.max(0, (getFontStyle('body', 'regular').lineHeight - MARKER_SIZE) / 2);
   const inactiveColor = state === 'done' ? 'text' : 'secondary';
 
   return (
@@ -50,7 +53,7 @@ function TimelineRow({
       aria-label={spokenParts.filter(Boolean).join(', ')}
       style={styles.row}
     >
-      <View style={styles.rail}>
+      <View style={[styles.rail, { top: markerOffset }]}>
         <View style={[styles.marker, styles[state]]}>
           {state === 'done' && <Icon name="check" size={16} color={colors.inverse} />}
           {state === 'not_needed' && <Icon name="minus" size={16} color={colors.textSecondary} />}
@@ -61,7 +64,7 @@ function TimelineRow({
         )}
       </View>
       <View style={[styles.content, nextStep && styles.spacedContent]}>
-        <View style={styles.labels}>
+        <View style={!isStacked && styles.labels}>
           <Text
             weight={state === 'current' ? 'semibold' : 'regular'}
             color={state === 'current' ? 'primary' : inactiveColor}
@@ -95,7 +98,7 @@ export function Timeline({ booking }: TimelineProps): ReactElement | null {
   }
 
   return (
-    <Card>
+    <Card title={booking.status === 'confirmed' ? t('booking.timeline.upcoming') : undefined}>
       <View role="list" aria-label={t('booking.timeline.label')}>
         {steps.map((step, index) => (
           <TimelineRow
@@ -137,7 +140,6 @@ const styles = StyleSheet.create({
   spacedContent: { paddingBottom: spacing.lg },
   labels: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: spacing.sm,

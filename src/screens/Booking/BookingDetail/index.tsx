@@ -35,9 +35,9 @@ interface BookingViewProps {
 
 function BookingView({ booking, query }: BookingViewProps): ReactElement {
   const { t } = useTranslation();
-  const { isElder } = useTheme();
+  const { isElder, isShort } = useTheme();
   const { formatSchedule } = useBookingText();
-  const footerActions = useBookingActions(booking);
+  const [primaryAction, secondaryAction] = useBookingActions(booking);
   const [isCancelling, setIsCancelling] = useState(false);
   useBookingRoom(booking.id, query.refetch);
 
@@ -51,10 +51,12 @@ function BookingView({ booking, query }: BookingViewProps): ReactElement {
       subtitle={joinDetails(!isElder && getShortName(elder.name, []), formatSchedule(booking))}
       query={query}
       footer={
-        footerActions.length > 0 &&
-        footerActions.map((action, index) => (
-          <Button key={action.label} variant={index === 0 ? 'primary' : 'text'} {...action} />
-        ))
+        primaryAction && (
+          <>
+            <Button {...primaryAction} />
+            {!isShort && secondaryAction && <Button variant="text" {...secondaryAction} />}
+          </>
+        )
       }
     >
       <RefreshFailedNotice query={query} />
@@ -62,6 +64,7 @@ function BookingView({ booking, query }: BookingViewProps): ReactElement {
       <StatusSummary booking={booking} />
       <BookingNotices booking={booking} onDeadline={query.refetch} />
       {matching && <MatchingCard booking={booking} matching={matching} />}
+      {isShort && secondaryAction && <Button variant="tinted" {...secondaryAction} />}
       {reschedule && (
         <RescheduleCard key={reschedule.id} bookingId={booking.id} reschedule={reschedule} />
       )}

@@ -10,11 +10,9 @@ import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { formatBaht } from '../../../utils/text';
 import { getRebookingParams } from '../rebooking';
 
-const MAX_ACTION_COUNT = 2;
-
 type BookingAction = ComponentProps<typeof Button>;
 
-/** Returns the footer's actions, the most urgent first. */
+/** Returns the booking's actions, the most urgent first. */
 export function useBookingActions(booking: Booking): BookingAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -49,11 +47,15 @@ export function useBookingActions(booking: Booking): BookingAction[] {
     actions.push({ label: t('booking.detail.widenFilters'), icon: 'sliders', onPress: openCarers });
   }
   if (booking.actions.canPay && openPayment) {
+    const isRejected = openPayment.status === 'rejected';
     actions.push({
-      label: t(`booking.detail.pay.${openPayment.part}`, {
-        amount: formatBaht(openPayment.amount),
-      }),
-      icon: 'credit-card',
+      // After a rejection, "Pay" would suggest a second transfer.
+      label: isRejected
+        ? t('booking.detail.sendNewSlip')
+        : t(`booking.detail.pay.${openPayment.part}`, {
+            amount: formatBaht(openPayment.amount),
+          }),
+      icon: isRejected ? 'upload' : 'credit-card',
       onPress: () => navigation.navigate('Payment', params),
     });
   }
@@ -71,5 +73,5 @@ export function useBookingActions(booking: Booking): BookingAction[] {
       onPress: () => navigation.navigate('NewBooking', getRebookingParams(booking)),
     });
   }
-  return actions.slice(0, MAX_ACTION_COUNT);
+  return actions;
 }

@@ -18,7 +18,7 @@ interface BookingCardProps {
 export const BookingCard = memo(function BookingCard({ booking }: BookingCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isElder, isStacked } = useTheme();
+  const { isElder, isNarrow } = useTheme();
   const { formatRelativeDay, formatTime } = useFormat();
   const { getHospitalName, getStatusBadge } = useBookingText();
   const { service, carer, hospital, openPayment, actions } = booking;
@@ -29,7 +29,7 @@ export const BookingCard = memo(function BookingCard({ booking }: BookingCardPro
       style={styles.card}
     >
       <Row>
-        {!isStacked && (
+        {!isNarrow && (
           <IconTile
             icon={SERVICE_ICONS[service]}
             tone={service === 'escort' ? 'teal' : 'primary'}

@@ -8,6 +8,7 @@ import { createId } from '../../../api/createId';
 import { getApiError, getErrorCode } from '../../../api/errors';
 import { useCreateBookingMutation, useGetBookingQuoteQuery } from '../../../api/generated';
 import { Button, ConfirmDialog, Screen, Skeleton, useToast } from '../../../components';
+import { useTheme } from '../../../theme';
 import { formatBaht } from '../../../utils/text';
 import { useCarerListRefresh } from '../CarerSearch/useCarerListRefresh';
 import { RefusalNotice } from '../RefusalNotice';
@@ -21,6 +22,7 @@ const changedPriceSchema = z.object({ price: z.number(), deposit: z.number() });
 
 export function SummaryStep({ route, navigation }: StepProps<'Summary'>): ReactElement {
   const { t } = useTranslation();
+  const { isShort } = useTheme();
   const { showSuccess } = useToast();
   const { elder, draft, openCreatedBooking } = useWizard();
   const stepHeader = useStepHeader('Summary');
@@ -81,23 +83,26 @@ export function SummaryStep({ route, navigation }: StepProps<'Summary'>): ReactE
     }
   }
 
+  const recoveryAction = getRecoveryAction();
   const footer = (
     <>
-      {!changedPrice && <RefusalNotice error={error} action={getRecoveryAction()} />}
+      {!changedPrice && <RefusalNotice error={error} action={recoveryAction} />}
       {quote && !error && (
         <FooterSummary
           label={t('booking.wizard.summary.nothingNow')}
           price={formatBaht(quote.price)}
         />
       )}
-      <Button
-        label={t('booking.wizard.summary.submit')}
-        icon="send"
-        requiresConnection
-        isDisabled={!quote}
-        isLoading={request.isLoading}
-        onPress={() => quote && submitBooking(quote.price)}
-      />
+      {!(error && recoveryAction && isShort) && (
+        <Button
+          label={t('booking.wizard.summary.submit')}
+          icon="send"
+          requiresConnection
+          isDisabled={!quote}
+          isLoading={request.isLoading}
+          onPress={() => quote && submitBooking(quote.price)}
+        />
+      )}
     </>
   );
 

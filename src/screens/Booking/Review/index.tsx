@@ -35,6 +35,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
               <StatusDisc
                 icon="clock"
                 tone="primary"
+                title={t('booking.review.notYet')}
                 message={t('booking.errors.review_not_allowed')}
               />
             )}

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg from 'react-native-svg';
 
@@ -31,6 +32,16 @@ describe('a payment that is due', () => {
     expect(screen.getByText(/^Pay by 08:41.* tomorrow$/)).toBeOnTheScreen();
     expect(screen.getByText('23 h 41 min')).toBeOnTheScreen();
     expect(screen.getByText('฿1,050')).toBeOnTheScreen();
+  });
+
+  it('can still be cancelled in a short window', async () => {
+    const initialWindow = Dimensions.get('window');
+    Dimensions.set({ window: { ...initialWindow, width: 320, height: 568, fontScale: 1 } });
+
+    await renderPayment();
+
+    expect(await screen.findByRole('button', { name: 'Cancel booking' })).toBeOnTheScreen();
+    act(() => Dimensions.set({ window: initialWindow }));
   });
 
   it('is in Thai for a Thai elder', async () => {
@@ -129,7 +140,7 @@ describe('a slip under review', () => {
     respondWith({});
     fakeApi.respond('POST /payments/payment-1/cancel', createBookingPayments());
 
-    await pressButton('Yes, cancel payment');
+    await pressButton('Yes, cancel it');
 
     expect(await screen.findByText('Payment cancelled')).toBeOnTheScreen();
     expect(await screen.findByText('PromptPay')).toBeOnTheScreen();
@@ -140,7 +151,7 @@ describe('a slip under review', () => {
     fakeApi.fail('POST /payments/payment-1/cancel', 409, { code: 'payment_already_approved' });
     await pressButton('Cancel payment');
 
-    await pressButton('Yes, cancel payment');
+    await pressButton('Yes, cancel it');
 
     expect(await screen.findByText(/This is already paid/)).toBeOnTheScreen();
   });

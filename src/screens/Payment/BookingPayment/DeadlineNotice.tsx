@@ -15,7 +15,7 @@ interface DeadlineNoticeProps {
 export function DeadlineNotice({ payment, onDeadline }: DeadlineNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatRelativeDay, formatTime } = useFormat();
-  const { isStacked } = useTheme();
+  const { isNarrow } = useTheme();
   const { dueAt, isOverdue } = payment;
 
   if (!dueAt) {
@@ -49,8 +49,11 @@ export function DeadlineNotice({ payment, onDeadline }: DeadlineNoticeProps): Re
         <Countdown
           until={dueAt}
           color="warning"
+          formatLabel={
+            isNarrow ? duration => t('payment.deadline.remaining', { duration }) : undefined
+          }
           onExpire={onDeadline}
-          style={!isStacked && styles.countdown}
+          style={!isNarrow && styles.countdown}
         />
       }
     />

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { BookingPayments, Payment } from '../../../api/generated';
 import { Card, IconTile, Notice, Row, Text } from '../../../components';
 import { useDialPhone } from '../../../hooks/useDialPhone';
+import { useTheme } from '../../../theme';
 import { DeadlineNotice } from './DeadlineNotice';
 import { ReceiptList, SlipList } from './PaymentLists';
 import { PriceBreakdown } from './PriceBreakdown';
@@ -24,6 +25,7 @@ const INSTRUCTIONS = [
 
 export function PaymentDue({ details, payment, onDeadline }: PaymentDueProps): ReactElement {
   const { t } = useTranslation();
+  const { hasIconColumn } = useTheme();
   const dialPhone = useDialPhone();
   const { rejectReason, rejectNote } = payment.slips[0] ?? {};
 
@@ -60,7 +62,7 @@ export function PaymentDue({ details, payment, onDeadline }: PaymentDueProps): R
       <Card title={t('payment.instructions.title')}>
         {INSTRUCTIONS.map(({ key, icon }) => (
           <Row key={key}>
-            <IconTile icon={icon} size={40} />
+            {hasIconColumn && <IconTile icon={icon} size={40} />}
             <Text style={styles.instruction}>{t(`payment.instructions.${key}`)}</Text>
           </Row>
         ))}

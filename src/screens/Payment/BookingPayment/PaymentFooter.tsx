@@ -3,13 +3,38 @@ import { useTranslation } from 'react-i18next';
 
 import type { BookingPayments } from '../../../api/generated';
 import { Button } from '../../../components';
+import { useTheme } from '../../../theme';
 
 export type PaymentOverlay = 'upload' | 'cancelPayment' | 'cancelBooking';
 
-interface PaymentFooterProps {
+interface PaymentCancelButtonProps {
   details: BookingPayments;
   onOpen: (overlay: PaymentOverlay) => void;
+}
+
+interface PaymentFooterProps extends PaymentCancelButtonProps {
   onViewBooking: () => void;
+}
+
+/** Cancels the payment while its slip is under review, and the booking while the payment is due. */
+export function PaymentCancelButton({
+  details,
+  onOpen,
+}: PaymentCancelButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const payment = details.payments.at(-1);
+  if (!payment?.canUploadSlip) {
+    return null;
+  }
+  const isUnderReview = payment.status === 'slip_uploaded';
+  const canCancel = isUnderReview ? payment.canCancel : details.canCancelBooking;
+  return canCancel ? (
+    <Button
+      label={t(isUnderReview ? 'payment.cancelPayment.open' : 'payment.cancelBooking')}
+      variant="dangerText"
+      onPress={() => onOpen(isUnderReview ? 'cancelPayment' : 'cancelBooking')}
+    />
+  ) : null;
 }
 
 export function PaymentFooter({
@@ -18,6 +43,7 @@ export function PaymentFooter({
   onViewBooking,
 }: PaymentFooterProps): ReactElement {
   const { t } = useTranslation();
+  const { isShort } = useTheme();
   const payment = details.payments.at(-1);
   if (!payment?.canUploadSlip) {
     return <Button label={t('payment.viewBooking')} onPress={onViewBooking} />;
@@ -33,20 +59,7 @@ export function PaymentFooter({
         requiresConnection
         onPress={() => onOpen('upload')}
       />
-      {isUnderReview && payment.canCancel && (
-        <Button
-          label={t('payment.cancelPayment.open')}
-          variant="dangerText"
-          onPress={() => onOpen('cancelPayment')}
-        />
-      )}
-      {!isUnderReview && details.canCancelBooking && (
-        <Button
-          label={t('payment.cancelBooking')}
-          variant="dangerText"
-          onPress={() => onOpen('cancelBooking')}
-        />
-      )}
+      {!isShort && <PaymentCancelButton details={details} onOpen={onOpen} />}
     </>
   );
 }

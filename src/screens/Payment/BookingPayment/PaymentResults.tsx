@@ -7,6 +7,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useDialPhone } from '../../../hooks/useDialPhone';
 import { formatBaht } from '../../../utils/text';
+import { getShortName } from '../../../utils/shortName';
 import { RefundCard } from '../RefundCard';
 import { PAYMENT_STATUS_STYLES } from '../statusStyles';
 import { usePaymentText } from '../usePaymentText';
@@ -75,7 +76,7 @@ export function PaymentApproved({ details, payment }: PaymentApprovedProps): Rea
         message={
           payment.part === 'deposit'
             ? depositMessage
-            : t('payment.paid.closed', { name: booking.elderName })
+            : t('payment.paid.closed', { name: getShortName(booking.elderName, []) })
         }
       />
       <PriceBreakdown details={details} />
@@ -107,7 +108,7 @@ export function BookingCancelled({ details }: BookingCancelledProps): ReactEleme
       <Button
         label={t('payment.callSupport')}
         icon="phone"
-        variant="tinted"
+        variant="secondary"
         onPress={() => dialPhone(supportPhone)}
       />
       <ReceiptList details={details} />

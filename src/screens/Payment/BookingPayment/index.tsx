@@ -6,10 +6,11 @@ import { useGetBookingPaymentsQuery } from '../../../api/generated';
 import type { BookingPayments } from '../../../api/generated';
 import { EmptyState, QueryView, Screen, Skeleton } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
+import { useTheme } from '../../../theme';
 import { CancelBookingDialog } from '../../Booking/CancelBookingDialog';
 import { CancelPaymentDialog } from './CancelPaymentDialog';
 import { PaymentDue } from './PaymentDue';
-import { PaymentFooter } from './PaymentFooter';
+import { PaymentCancelButton, PaymentFooter } from './PaymentFooter';
 import type { PaymentOverlay } from './PaymentFooter';
 import { BookingCancelled, PaymentApproved, SlipUnderReview } from './PaymentResults';
 import { PriceBreakdown } from './PriceBreakdown';
@@ -23,6 +24,7 @@ interface PaymentStateProps {
 
 export function BookingPaymentScreen({ route, navigation }: ScreenProps<'Payment'>): ReactElement {
   const { t } = useTranslation();
+  const { isShort } = useTheme();
   const { bookingId } = route.params;
   const query = useGetBookingPaymentsQuery({ bookingId });
   const [overlay, setOverlay] = useState<PaymentOverlay | null>(null);
@@ -56,6 +58,7 @@ export function BookingPaymentScreen({ route, navigation }: ScreenProps<'Payment
           />
         )}
       </QueryView>
+      {details && isShort && <PaymentCancelButton details={details} onOpen={setOverlay} />}
       {payment && (
         <SlipUploadSheet
           payment={payment}

@@ -7,6 +7,7 @@ import { Card, IconTile, Pill, Row, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { spacing, useTheme } from '../../../theme';
 import { formatBaht, joinDetails } from '../../../utils/text';
+import { getShortName } from '../../../utils/shortName';
 import { PAYMENT_STATUS_STYLES, REFUND_STATUS_STYLES } from '../statusStyles';
 
 interface PaymentCardProps {
@@ -17,7 +18,7 @@ interface PaymentCardProps {
 export function PaymentCard({ payment, onPress }: PaymentCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
-  const { isStacked } = useTheme();
+  const { isElder, isNarrow } = useTheme();
   const { part, amount, status, isOverdue, booking, refund } = payment;
 
   let state = { ...PAYMENT_STATUS_STYLES[status], label: t(`codes.paymentStatus.${status}`) };
@@ -35,14 +36,17 @@ export function PaymentCard({ payment, onPress }: PaymentCardProps): ReactElemen
 
   return (
     <Card onPress={onPress} style={styles.card}>
-      {!isStacked && <IconTile icon={state.icon} tone={state.tone} />}
+      {!isNarrow && <IconTile icon={state.icon} tone={state.tone} />}
       <View style={styles.content}>
         <Row isWrapping gap="xs" style={styles.line}>
           <Text weight="semibold">{t(`codes.paymentPart.${part}`)}</Text>
           <Text weight="bold">{formatBaht(amount)}</Text>
         </Row>
         <Text variant="caption" color="secondary">
-          {joinDetails(booking.elderName, formatDay(booking.startsAt))}
+          {joinDetails(
+            !isElder && getShortName(booking.elderName, []),
+            formatDay(booking.startsAt),
+          )}
         </Text>
         <Row isWrapping gap="xs" style={[styles.line, styles.status]}>
           <Pill label={state.label} tone={state.tone} />

@@ -29,7 +29,7 @@ interface ReceiptCardProps {
   receipt: Receipt;
 }
 
-export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactElement {
+export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): ReactElement {
   const { t } = useTranslation();
   const { share } = useServices();
   const { showError } = useToast();
@@ -65,7 +65,12 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactElement {
               illustration="document"
               title={t('payment.receipt.missingTitle')}
               message={t('payment.receipt.missingMessage')}
-            />
+            >
+              <Button
+                label={t('payment.receipt.viewPayment')}
+                onPress={() => navigation.navigate('Payment', { bookingId }, { pop: true })}
+              />
+            </EmptyState>
           )
         }
       </QueryView>
