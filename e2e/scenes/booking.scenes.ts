@@ -10,6 +10,7 @@ import {
   createFamily,
   getThaiDate,
   pickDate,
+  pickTime,
   signIn,
   submitBooking,
   TEST_PHONES,
@@ -200,7 +201,11 @@ defineScenes('booking', {
     const page = await openBooking(tools, SEED_BOOKING_IDS.closed);
     await pressLastButton(page, tools.t('booking.bookAgain'));
     await pickDate(page, await getThaiDate(12), tools.t);
-    return page;
+    await pressLastButton(page, tools.t('booking.wizard.schedule.appointmentTime'));
+    await pickTime(page, '09:30');
+    await pressLastButton(page, tools.t('common.continue'));
+    await pressLastButton(page, tools.t('booking.rematch.showCarers'));
+    return waitForText(page, tools.t('booking.wizard.carers.continueBestMatch'));
   },
   'cancel-dialog': openCancelDialog,
   'cancel-dialog-elder': asElder(openCancelDialog),

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing, useTheme } from '../theme';
 import { Button } from './Button';
@@ -51,9 +51,27 @@ export function ConfirmDialog({
     return null;
   }
 
+  // A long message scrolls with both choices in view. Fields and an error need that room themselves.
+  const areActionsPinned = !children && !error;
+  const actions = (
+    <Stack gap="sm">
+      <ErrorNotice error={error} />
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isLoading={isLoading}
+        requiresConnection={requiresConnection}
+        onPress={onConfirm}
+      />
+      <Button label={cancelLabel ?? t('common.cancel')} variant="neutral" onPress={onCancel} />
+    </Stack>
+  );
+
   return (
     <Dialog label={title} position="center" onClose={onCancel}>
-      <FormScrollView contentContainerStyle={styles.content}>
+      <FormScrollView
+        contentContainerStyle={[styles.content, areActionsPinned && styles.messageContent]}
+      >
         {!isShort && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={52} />}
         <Stack gap="xs">
           <Text variant="header" role="heading">
@@ -62,22 +80,15 @@ export function ConfirmDialog({
           <Text color="secondary">{message}</Text>
         </Stack>
         {children}
-        <ErrorNotice error={error} />
-        <Stack gap="sm">
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            isLoading={isLoading}
-            requiresConnection={requiresConnection}
-            onPress={onConfirm}
-          />
-          <Button label={cancelLabel ?? t('common.cancel')} variant="neutral" onPress={onCancel} />
-        </Stack>
+        {!areActionsPinned && actions}
       </FormScrollView>
+      {areActionsPinned && <View style={styles.footer}>{actions}</View>}
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.xl },
+  messageContent: { paddingBottom: spacing.xs },
+  footer: { padding: spacing.xl, paddingTop: spacing.md },
 });

@@ -79,7 +79,7 @@ export const booking = {
       'Your booking still stands. Please check the appointment with the hospital.',
     endedByStaff: 'Our staff ended this visit',
     slipUnderReview: 'Our staff are checking it. There is nothing more to do.',
-    slipRejected: 'We couldn’t accept your slip. See why before you transfer again.',
+    slipRejected: 'Don’t pay again yet. First see why we couldn’t accept your slip.',
     pay: {
       deposit: 'Pay the {{amount}} deposit',
       balance: 'Pay the {{amount}} balance',

@@ -79,7 +79,7 @@ export const booking: typeof en = {
     hospitalInactiveMessage: 'การจองของคุณยังคงอยู่ กรุณาตรวจสอบนัดกับโรงพยาบาลอีกครั้ง',
     endedByStaff: 'เจ้าหน้าที่เป็นผู้ปิดงานนี้',
     slipUnderReview: 'เจ้าหน้าที่กำลังตรวจสอบ คุณไม่ต้องทำอะไรเพิ่ม',
-    slipRejected: 'สลิปไม่ผ่านการตรวจสอบ กรุณาดูเหตุผลก่อนโอนซ้ำ',
+    slipRejected: 'อย่าเพิ่งโอนซ้ำ กรุณาดูเหตุผลที่สลิปไม่ผ่านก่อน',
     pay: {
       deposit: 'ชำระมัดจำ {{amount}}',
       balance: 'ชำระยอดคงเหลือ {{amount}}',
@@ -89,7 +89,7 @@ export const booking: typeof en = {
     useBestMatch: 'ให้เราเลือกให้',
     widenFilters: 'ปรับเงื่อนไข',
     changeCarer: 'เปลี่ยนผู้ดูแลหรือเงื่อนไข',
-    payments: 'การชำระเงินและใบเสร็จ',
+    payments: 'ยอดชำระและใบเสร็จ',
     report: 'รายงานการดูแล',
     reportHint: 'สิ่งที่ผู้ดูแลบันทึกไว้',
     yourReview: 'รีวิวของคุณ',
@@ -127,7 +127,7 @@ export const booking: typeof en = {
     upcoming: 'ติดตามได้ที่นี่ในวันนัด',
     current: 'ขั้นตอนปัจจุบัน',
     notYet: 'ยังไม่ถึงขั้นตอนนี้',
-    notNeeded: '{{step}}: ครั้งนี้ไม่มี',
+    notNeeded: 'ไม่มี{{step}}',
     topics: {
       departed: 'การออกเดินทาง',
       arrived: 'การมาถึง',

@@ -14,7 +14,7 @@ import { useBookingText } from '../useBookingText';
 /** The booking's current state in one line. A screen reader hears each change. */
 export function StatusSummary({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
-  const { isNarrow } = useTheme();
+  const { isStacked } = useTheme();
   const { isOnline } = useConnection();
   const { formatRelativeDay, formatTimeRange } = useFormat();
   const { getHospitalName, getStatusBadge } = useBookingText();
@@ -78,7 +78,7 @@ export function StatusSummary({ booking }: { booking: Booking }): ReactElement {
           {headline}
         </Text>
         <Text variant="caption" color="inverse">
-          {isNarrow ? details.filter(Boolean).join('\n') : joinDetails(...details)}
+          {isStacked ? details.filter(Boolean).join('\n') : joinDetails(...details)}
         </Text>
       </View>
     </HeroCard>

@@ -13,6 +13,7 @@ type StepState = 'done' | 'current' | 'not_needed' | 'pending';
 
 interface TimelineProps {
   booking: Pick<Booking, 'status' | 'steps' | 'currentStep'>;
+  title?: string;
 }
 
 interface TimelineRowProps {
@@ -88,7 +89,7 @@ function TimelineRow({
   );
 }
 
-export function Timeline({ booking }: TimelineProps): ReactElement | null {
+export function Timeline({ booking, title }: TimelineProps): ReactElement | null {
   const { t } = useTranslation();
   const isLive = booking.status === 'in_progress';
   const hasStepsAhead = isLive || booking.status === 'confirmed';
@@ -98,7 +99,7 @@ export function Timeline({ booking }: TimelineProps): ReactElement | null {
   }
 
   return (
-    <Card title={booking.status === 'confirmed' ? t('booking.timeline.upcoming') : undefined}>
+    <Card title={title}>
       <View role="list" aria-label={t('booking.timeline.label')}>
         {steps.map((step, index) => (
           <TimelineRow

@@ -70,7 +70,10 @@ function BookingView({ booking, query }: BookingViewProps): ReactElement {
       )}
       {refund && <RefundCard refund={refund} />}
       {carer && !isCancelled && <CarerCard carer={carer} />}
-      <Timeline booking={booking} />
+      <Timeline
+        booking={booking}
+        title={status === 'confirmed' ? t('booking.timeline.upcoming') : undefined}
+      />
       {expectsUpdates && <NotificationPermissionBanner />}
       <BookingLinks booking={booking} />
       {review && <ReviewCard title={t('booking.detail.yourReview')} review={review} />}

@@ -6,6 +6,7 @@ import { api } from '../../../api/generated';
 import type { CarerMatch, SearchCarersApiArg, SearchChange } from '../../../api/generated';
 import { Button, ErrorNotice, IconButton, Notice, PagedList, Screen } from '../../../components';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { useTheme } from '../../../theme';
 import { CarerProfileSheet } from '../CarerProfileSheet';
 import { CarerMatchCard } from './CarerMatchCard';
 import { NoMatches } from './NoMatches';
@@ -37,6 +38,7 @@ export function CarerSearch({
   onChoose,
 }: CarerSearchProps): ReactElement {
   const { t } = useTranslation();
+  const { isShort } = useTheme();
   const query = usePagedQuery(api.endpoints.searchCarers, search);
   const [openCarer, setOpenCarer] = useState<CarerMatch | null>(null);
   useCarerListRefresh(request?.error);
@@ -53,6 +55,16 @@ export function CarerSearch({
         })
       : t('booking.wizard.carers.title');
 
+  const isBestMatchPinned = !(preferredCarer && isShort);
+  const bestMatchButton = (
+    <Button
+      {...requestProps}
+      variant={preferredCarer ? 'text' : 'primary'}
+      label={hasCarers ? t('booking.wizard.carers.continueBestMatch') : keepLookingLabel}
+      onPress={() => onChoose(null)}
+    />
+  );
+
   const footer = page && (
     <>
       <ErrorNotice error={request?.error} />
@@ -63,12 +75,7 @@ export function CarerSearch({
           onPress={() => onChoose(preferredCarer)}
         />
       )}
-      <Button
-        {...requestProps}
-        variant={preferredCarer ? 'text' : 'primary'}
-        label={hasCarers ? t('booking.wizard.carers.continueBestMatch') : keepLookingLabel}
-        onPress={() => onChoose(null)}
-      />
+      {isBestMatchPinned && bestMatchButton}
     </>
   );
 
@@ -98,7 +105,9 @@ export function CarerSearch({
         header={
           hasCarers && search.preferredCarerId && !preferredCarer ? (
             <Notice message={t('booking.wizard.carers.preferredUnavailable')} />
-          ) : null
+          ) : (
+            !isBestMatchPinned && bestMatchButton
+          )
         }
         getKey={carer => carer.id}
         renderItem={carer => (

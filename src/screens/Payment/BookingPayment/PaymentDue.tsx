@@ -60,9 +60,15 @@ export function PaymentDue({ details, payment, onDeadline }: PaymentDueProps): R
       )}
       <PriceBreakdown details={details} />
       <Card title={t('payment.instructions.title')}>
-        {INSTRUCTIONS.map(({ key, icon }) => (
+        {INSTRUCTIONS.map(({ key, icon }, index) => (
           <Row key={key}>
-            {hasIconColumn && <IconTile icon={icon} size={40} />}
+            {hasIconColumn ? (
+              <IconTile icon={icon} size={40} />
+            ) : (
+              <Text weight="bold" color="primary" style={styles.number}>
+                {index + 1}
+              </Text>
+            )}
             <Text style={styles.instruction}>{t(`payment.instructions.${key}`)}</Text>
           </Row>
         ))}
@@ -79,5 +85,6 @@ export function PaymentDue({ details, payment, onDeadline }: PaymentDueProps): R
 }
 
 const styles = StyleSheet.create({
+  number: { alignSelf: 'flex-start' },
   instruction: { flex: 1 },
 });
