@@ -7,18 +7,18 @@ import {
   signIn,
   test,
   TEST_PHONES,
+  waitUntilStored,
 } from './support';
 import { addMedication } from './support/medication';
-import { expectText, pressButton, waitForStorage } from './support/screen';
+import { expectText, pressButton } from './support/screen';
 
 test.describe('emergency', () => {
   for (const role of ['relative', 'elder'] as const) {
     test(`the ${role}'s card opens in one tap after a cold start offline`, async ({ openApp }) => {
       const { account, elder } = await createFamily(role);
       await addMedication(account, elder.id, { name: 'Warfarin 3 mg' });
-      const page = await openApp(account, { path: '/settings' });
-      await page.waitForLoadState('networkidle');
-      await waitForStorage(page, 'phone.reads');
+      const page = await openApp(account);
+      await waitUntilStored(page, 'getHome', '42 Soi 9');
       await page.route(`${process.env.E2E_API_URL}/**`, route => route.abort());
       await page.goto('/');
 

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   answerOffer,
   buildEscort,
@@ -15,7 +17,19 @@ import {
   TEST_PHONES,
 } from './support';
 import { addMedication, confirmDose } from './support/medication';
-import { expectText, pressButton, waitForStorage } from './support/screen';
+import { expectText, pressButton } from './support/screen';
+
+/** Waits until the stored value under `key` has stopped changing. */
+async function waitForStorage(page: Page, key: string): Promise<void> {
+  let previousValue: string | null = null;
+  const isSettled = async () => {
+    const value = await page.evaluate(name => localStorage.getItem(name), key);
+    const isSame = value !== null && value === previousValue;
+    previousValue = value;
+    return isSame;
+  };
+  await expect.poll(isSettled, { intervals: [500] }).toBe(true);
+}
 
 test.describe('visit report', () => {
   test('reaches the family at once with its doses, and allows done', async ({ openApp }) => {

@@ -92,6 +92,7 @@ export const carer = {
     suspendedMessage:
       'You get no offers for now, and your upcoming jobs have gone to other carers. Please speak to our staff.',
     reason: 'Reason from our staff',
+    callStaff: 'Call our staff',
     identity: 'Identity check',
     background: 'Background check',
     license: 'Nursing licence',

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createJob, createOffer } from '../../../../dev/fake-api/handlers/care';
-import { fakeApi, pressButton, renderScreen } from '../../../../dev/testing';
+import { fakeApi, pressButton, renderScreen, services } from '../../../../dev/testing';
 
 const renderJobs = () => renderScreen('Jobs', { role: 'carer' });
 
@@ -60,4 +60,26 @@ it("shows a suspended carer staff's reason in place of the jobs", async () => {
 
   expect(await screen.findByText('No-show')).toBeOnTheScreen();
   expect(screen.queryByText('No jobs yet')).toBeNull();
+});
+
+it('lets a suspended carer call the staff', async () => {
+  fakeApi.tables.carerAccount.status = 'suspended';
+  await renderJobs();
+
+  await pressButton('Call our staff');
+
+  expect(services.linking.dialPhone).toHaveBeenCalledWith('02-000-0000');
+});
+
+it('disables both answers to an offer while offline, with one notice', async () => {
+  fakeApi.tables.offers = [createOffer()];
+  const { setOnline } = await renderJobs();
+  await screen.findByText('New offers');
+
+  setOnline(false);
+
+  expect(screen.getAllByRole('button', { name: /^(Accept|Decline)/, disabled: true })).toHaveLength(
+    2,
+  );
+  expect(screen.getAllByText('Connect to the internet to do this')).toHaveLength(1);
 });

@@ -13,6 +13,7 @@ import {
   Text,
   Touchable,
 } from '../../../components';
+import { useBackgroundRead } from '../../../hooks/useBackgroundRead';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
@@ -25,7 +26,7 @@ export function NextJobHero({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
   const { formatDateTime, formatTimeRange } = useFormat();
   const { formatAppointment, getJobBadge } = useJobText();
-  useGetJobQuery({ bookingId: job.id });
+  useGetJobQuery({ bookingId: job.id }, useBackgroundRead());
   const { currentStep } = job;
   const isOnSchedule = job.status === 'confirmed' && !job.isLate;
   const statusLabel = isOnSchedule ? t('carer.jobs.next') : getJobBadge(job).label;

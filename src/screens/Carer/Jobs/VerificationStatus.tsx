@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CarerAccount } from '../../../api/generated';
-import { Card, KeyValue, ListGroup, ListRow, Pill, StatusDisc } from '../../../components';
+import { Button, Card, KeyValue, ListGroup, ListRow, Pill, StatusDisc } from '../../../components';
+import { useDialPhone } from '../../../hooks/useDialPhone';
 import { NotificationPermissionBanner } from '../../Notifications/NotificationPermissionBanner';
 
 const DISCS = {
@@ -18,6 +19,7 @@ interface VerificationStatusProps {
 
 export function VerificationStatus({ account, status }: VerificationStatusProps): ReactElement {
   const { t } = useTranslation();
+  const dialPhone = useDialPhone();
   const licenseCheck = {
     name: 'license',
     icon: 'award',
@@ -60,6 +62,15 @@ export function VerificationStatus({ account, status }: VerificationStatusProps)
           ))}
         </ListGroup>
       )}
+      {/* A read that version 1.0.0 stored has no `supportPhone`. */}
+      {account.supportPhone ? (
+        <Button
+          label={t('carer.status.callStaff')}
+          icon="phone"
+          variant={status === 'pending' ? 'secondary' : 'primary'}
+          onPress={() => dialPhone(account.supportPhone)}
+        />
+      ) : null}
       <NotificationPermissionBanner />
     </>
   );

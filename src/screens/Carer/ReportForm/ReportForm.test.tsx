@@ -80,8 +80,8 @@ it('leaves out the readings without consent', async () => {
 it('restores the draft after a restart', async () => {
   const { persistor } = await renderCalmForm();
   fireEvent.changeText(screen.getByLabelText('Pulse'), '70');
-  await persistor.flush();
   cleanup();
+  await persistor.flush();
 
   await renderForm();
 
