@@ -156,6 +156,6 @@ export const carer = {
     time_off_too_far: 'This is too far ahead. Choose an earlier day.',
     time_off_overlap: 'You already have time off on some of these days.',
     time_off_has_jobs:
-      'Accepted jobs on these days: {{jobCount}}.\nTime off doesn’t cancel them. Open a job to withdraw.',
+      'Accepted jobs on these days: {{jobCount}}. Time off doesn’t cancel them. Open a job to withdraw.',
   },
 };

@@ -2,7 +2,7 @@ export const emergency = {
   title: 'Emergency card',
   description: '1669, medicines and contacts',
   call: 'Call 1669',
-  callIfUrgent: 'Emergency? Call 1669',
+  callIfUrgent: 'Urgent? Call 1669',
   callHint: 'Ambulance, free to call',
   address: 'Read out this address',
   coordinates: 'Coordinates {{latitude}}, {{longitude}}',

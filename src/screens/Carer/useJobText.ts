@@ -14,6 +14,8 @@ interface JobText {
   formatJobTime: (job: JobTime) => string;
   /** "Lerdsin Hospital · Cardiology · appointment 09:30", or an empty string for home care. */
   formatAppointment: (job: Appointment) => string;
+  /** "Home care · 08:00–12:00", on two lines in a narrow window. */
+  formatServiceTime: (job: Job) => string;
   getJobBadge: (job: Job) => { label: string; tone: Tone };
 }
 
@@ -24,7 +26,7 @@ export function isCompleted({ status }: Job): boolean {
 export function useJobText(): JobText {
   const { t } = useTranslation();
   const { formatRelativeDay, formatTime, formatTimeRange } = useFormat();
-  const { isStacked } = useTheme();
+  const { isNarrow, isStacked } = useTheme();
   const { getHospitalName } = useBookingText();
 
   return {
@@ -38,6 +40,10 @@ export function useJobText(): JobText {
         department && t(`codes.department.${department}`),
         appointmentTime && t('booking.appointmentAt', { time: formatTime(appointmentTime) }),
       ),
+    formatServiceTime({ service, startsAt, endsAt }) {
+      const parts = [t(`codes.service.${service}`), formatTimeRange(startsAt, endsAt)];
+      return isNarrow ? parts.join('\n') : joinDetails(...parts);
+    },
     getJobBadge(job) {
       if (job.isLate) {
         return { label: t('carer.job.late'), tone: 'danger' };

@@ -6,9 +6,8 @@ import { Button, IconButton, QueryView, Screen, Skeleton } from '../../../compon
 import { useFormat } from '../../../hooks/useFormat';
 import type { ScreenProps } from '../../../navigation/types';
 import { useOpenTarget } from '../../../navigation/useOpenTarget';
-import { useTheme } from '../../../theme';
-import { joinDetails } from '../../../utils/text';
 import { isForbidden, NoAccessState } from '../NoAccessState';
+import { useJobText } from '../useJobText';
 import { ActiveJob } from './ActiveJob';
 import { EndedJob } from './EndedJob';
 import { StepFooter } from './StepFooter';
@@ -16,15 +15,12 @@ import { StepFooter } from './StepFooter';
 export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactElement {
   const { t } = useTranslation();
   const openTarget = useOpenTarget();
-  const { today, formatRelativeDay, formatTimeRange } = useFormat();
-  const { isNarrow } = useTheme();
+  const { today, formatRelativeDay } = useFormat();
+  const { formatServiceTime } = useJobText();
   const query = useGetJobQuery({ bookingId: route.params.bookingId });
   const job = query.currentData;
   const elderId = job?.elder?.id;
   const dayTitle = job && (job.date === today ? t('carer.job.today') : formatRelativeDay(job.date));
-  const details = job
-    ? [t(`codes.service.${job.service}`), formatTimeRange(job.startsAt, job.endsAt)]
-    : [];
 
   function renderFooter(): ReactElement | null {
     if (job?.nextStep) {
@@ -38,7 +34,7 @@ export function JobScreen({ route, navigation }: ScreenProps<'Job'>): ReactEleme
   return (
     <Screen
       title={dayTitle ?? t('carer.job.title')}
-      subtitle={isNarrow ? details.join('\n') : joinDetails(...details)}
+      subtitle={job && formatServiceTime(job)}
       action={
         elderId && (
           <IconButton

@@ -16,7 +16,6 @@ import {
 import { useBackgroundRead } from '../../../hooks/useBackgroundRead';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors } from '../../../theme';
-import { joinDetails } from '../../../utils/text';
 import { EmergencyCardPrefetch } from '../../Emergency/EmergencyCardPrefetch';
 import { useJobText } from '../useJobText';
 
@@ -24,8 +23,8 @@ import { useJobText } from '../useJobText';
 export function NextJobHero({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateTime, formatTimeRange } = useFormat();
-  const { formatAppointment, getJobBadge } = useJobText();
+  const { formatDateTime } = useFormat();
+  const { formatAppointment, formatServiceTime, getJobBadge } = useJobText();
   useGetJobQuery({ bookingId: job.id }, useBackgroundRead());
   const { currentStep } = job;
   const isOnSchedule = job.status === 'confirmed' && !job.isLate;
@@ -52,11 +51,7 @@ export function NextJobHero({ job }: { job: Job }): ReactElement {
             </Text>
           )}
           <Text variant="caption" color="inverse">
-            {formatAppointment({ ...job, department: null }) ||
-              joinDetails(
-                t(`codes.service.${job.service}`),
-                formatTimeRange(job.startsAt, job.endsAt),
-              )}
+            {formatAppointment({ ...job, department: null }) || formatServiceTime(job)}
           </Text>
         </View>
         {currentStep && (

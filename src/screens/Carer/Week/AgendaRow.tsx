@@ -25,7 +25,7 @@ function AgendaJob({ job }: { job: Job }): ReactElement {
     >
       {!isNarrow && <Icon name={isDone ? 'check' : SERVICE_ICONS[job.service]} />}
       <View style={styles.fill}>
-        <Text weight="semibold" color="primary">
+        <Text weight="semibold" color="primary" maxScale={1.6}>
           {formatTimeRange(job.startsAt, job.endsAt)}
         </Text>
         <Text variant="caption">
