@@ -16,7 +16,7 @@ export const staffCarers: typeof en = {
     suspended: 'ถูกระงับ',
   },
   licenseStates: {
-    expiring: 'ใบอนุญาตใกล้หมดอายุ',
+    expiring: 'ใบอนุญาตใกล้หมด',
     expired: 'ใบอนุญาตหมดอายุ',
   },
   profile: 'โปรไฟล์',

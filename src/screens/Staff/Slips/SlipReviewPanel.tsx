@@ -45,6 +45,7 @@ export function SlipReviewPanel({ slipId, ...handlers }: SlipReviewPanelProps): 
               payeeName: review.payeeName,
             })}
           />
+          <ReuseNotices review={review} />
           <BookingFact booking={review.booking} />
           <KeyValue
             label={t('staffPayments.uploaded')}
@@ -54,7 +55,6 @@ export function SlipReviewPanel({ slipId, ...handlers }: SlipReviewPanelProps): 
             })}
           />
           <BankReferenceFact slip={review.slip} />
-          <ReuseNotices review={review} />
         </SlipLayout>
       )}
     </QueryView>
