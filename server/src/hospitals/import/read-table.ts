@@ -13,7 +13,7 @@ const MAX_LINE_COUNT = 100_000;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const LINE_BREAK = /\r\n|\r|\n/;
 const LAST_VALUE_CHARACTER = /[^\s,;][\s,;]*$/;
-const TOTAL_LABEL = /^(grand total|total|รวม|รวมทั้งหมด|รวมทั้งสิ้น)([ :]|$)/i;
+const TOTAL_LABEL = /^(grand total|total|รวม|รวมทั้งหมด|รวมทั้งสิ้น)[ :]*($|[\d๐-๙])/i;
 const EMPTY_CELL = /^(null|n\/a|#n\/a|\\N|-)?$/i;
 
 export interface TableRow {
