@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { recordAuditEntry } from '../audit/audit.service.js';
 import { endUserSessions, type CurrentUser } from '../auth/sessions.service.js';
 import type { Context } from '../context.js';
+import { getNextVersion } from '../database/edit-version.js';
 import { getDatabaseError } from '../database/errors.js';
 import { acquireLock, runTransaction } from '../database/transaction.js';
 import { deleteFile, storeFile } from '../files/files.service.js';
@@ -12,7 +13,7 @@ import { users } from '../users/users.tables.js';
 import { carers } from './carers.tables.js';
 import { findStaffCarer, getStaffCarer } from './staff-carers.queries.js';
 import type { CarerEdit, CarerInput, StaffCarer } from './staff-carers.schemas.js';
-import { changeCarer, getNextVersion, setCarerStatus } from './verification.service.js';
+import { changeCarer, setCarerStatus } from './verification.service.js';
 
 type CarerProfile = Omit<typeof carers.$inferInsert, 'userId' | 'status' | 'createdAt'>;
 
@@ -77,7 +78,7 @@ export function updateCarer(
   const entry = { actorId: staff.id, action: 'carer_updated', carerId } as const;
   return changeCarer(context, entry, async (transaction, carer) => {
     const { database } = transaction;
-    const version = getNextVersion(carer, input.version);
+    const version = getNextVersion('carer', carer.version, input.version);
     const { phone, displayName } = input;
     await database
       .update(users)

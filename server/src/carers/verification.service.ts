@@ -4,6 +4,7 @@ import { recordAuditEntry } from '../audit/audit.service.js';
 import type { CurrentUser } from '../auth/sessions.service.js';
 import type { CarerStatus } from '../codes/carer.codes.js';
 import type { Context } from '../context.js';
+import { getNextVersion } from '../database/edit-version.js';
 import { acquireLock, runTransaction, type Transaction } from '../database/transaction.js';
 import { ApiError } from '../http/api-error.js';
 import { returnCarerJobs } from '../matching/returns.service.js';
@@ -31,17 +32,6 @@ export function changeCarer(
     await publishStaffChange(transaction, ['Carers', 'Attention']);
     return getStaffCarer(transaction, entry.carerId);
   });
-}
-
-/** Returns the version after an edit. Throws if `carer` was edited since `baseVersion`. */
-export function getNextVersion(carer: CarerRow, baseVersion: number | undefined): number {
-  if (baseVersion !== undefined && baseVersion !== carer.version) {
-    throw new ApiError(
-      'carer_edit_conflict',
-      `version ${baseVersion} is stale; the carer is at version ${carer.version}`,
-    );
-  }
-  return carer.version + 1;
 }
 
 /** Leaving `verified` ends the carer's access and returns their unstarted jobs to matching. */
@@ -81,7 +71,7 @@ export function recordCarerChecks(
   const entry = { actorId: staff.id, action: 'carer_checks_recorded', carerId } as const;
   return changeCarer(context, entry, async ({ database, clock }, carer) => {
     const values = {
-      version: getNextVersion(carer, checks.version),
+      version: getNextVersion('carer', carer.version, checks.version),
       identityCheckedAt: checks.isIdentityChecked ? (carer.identityCheckedAt ?? clock.now()) : null,
       backgroundCheckedAt: checks.isBackgroundChecked
         ? (carer.backgroundCheckedAt ?? clock.now())

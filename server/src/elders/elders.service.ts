@@ -10,6 +10,7 @@ import type { CurrentUser } from '../auth/sessions.service.js';
 import { bookings } from '../bookings/bookings.tables.js';
 import type { CacheTag } from '../codes/cache-tag.js';
 import type { Context } from '../context.js';
+import { getNextVersion } from '../database/edit-version.js';
 import { definePreparedQuery } from '../database/prepared-query.js';
 import { getOnlyRow } from '../database/rows.js';
 import { acquireLock, runTransaction, type Transaction } from '../database/transaction.js';
@@ -154,16 +155,11 @@ export function updateElder(
 ): Promise<Elder> {
   return runTransaction(context, async transaction => {
     const elder = await lockFamilyElder(transaction, user, elderId);
-    if (elder.version !== edit.version) {
-      throw new ApiError(
-        'elder_edit_conflict',
-        `version ${edit.version} is stale; the profile is at version ${elder.version}`,
-      );
-    }
+    const version = getNextVersion('elder', elder.version, edit.version);
     if (edit.health && !elder.health) await recordConsent(transaction, user, elderId, edit.consent);
     await transaction.database
       .update(elders)
-      .set({ ...buildColumns(transaction, user, edit), version: elder.version + 1 })
+      .set({ ...buildColumns(transaction, user, edit), version })
       .where(eq(elders.id, elderId));
     await publishElderChange(transaction, elderId);
     return getElder(transaction, user, elderId);

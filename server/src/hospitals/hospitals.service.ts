@@ -5,6 +5,7 @@ import { UNSTARTED_STATUSES } from '../bookings/bookings.codes.js';
 import { bookings } from '../bookings/bookings.tables.js';
 import type { Context } from '../context.js';
 import type { Queryable } from '../database/connection.js';
+import { getNextVersion } from '../database/edit-version.js';
 import { runTransaction, type Transaction } from '../database/transaction.js';
 import { ApiError } from '../http/api-error.js';
 import { publishStaffChange } from '../realtime/realtime.service.js';
@@ -73,20 +74,15 @@ export function saveHospital(
     const { database } = transaction;
     await lockHospitals(database);
     const [stored] = await database.select().from(hospitals).where(eq(hospitals.id, hospitalId));
-    const { pin, version, ...fields } = input;
-    if (stored && version !== undefined && version !== stored.version) {
-      throw new ApiError(
-        'hospital_edit_conflict',
-        `version ${version} is stale; the hospital is at version ${stored.version}`,
-      );
-    }
+    const { pin, version: baseVersion, ...fields } = input;
+    const version = stored ? getNextVersion('hospital', stored.version, baseVersion) : 1;
     await assertHospitalIsUnique(transaction, hospitalId, input);
 
     const values = {
       ...fields,
       lat: pin?.lat ?? null,
       lng: pin?.lng ?? null,
-      version: (stored?.version ?? 0) + 1,
+      version,
     };
     await database
       .insert(hospitals)
