@@ -66,7 +66,7 @@ test('acceptance 2: five wrong codes block further tries for 15 minutes', async 
   }
   await page.getByLabel('6-digit code').fill(wrongCode);
 
-  await expect(page.getByText(/You can try again in 1[45] min/)).toBeVisible();
+  await expect(page.getByText(/You can try again in 1[45]\smin/)).toBeVisible();
   await expect(page.getByLabel('6-digit code')).not.toBeEditable();
   await advanceClock({ minutes: 14 });
   const lateAttempt = await api.send('POST', '/auth/verify', {

@@ -41,9 +41,11 @@ async function visitBookingScreens(tour: EnglishTour, { bookings, receiptId }: H
 
 export async function visitFamilyScreens(tour: EnglishTour, household: Household): Promise<void> {
   const elderPath = `/elders/${household.elderId}`;
-  await tour.openTab('Home', 'Arrived at home');
   await tour.openTab('Medicines', ...Object.values(en.medication.status));
-  await tour.openPath('/assistant', en.assistant.welcomeTitle);
+  await tour.openTab('Home', 'Arrived at home');
+  // A relative has a tab for the assistant, and an elder has a tile.
+  await tour.page.getByLabel('Assistant', { exact: true }).click();
+  await tour.checkScreen(en.assistant.welcomeTitle);
   await tour.pressButton(en.assistant.starters.nextJob, en.assistant.disclaimer);
   await tour.openPath(`${elderPath}/medicines`, 'Metformin');
   await tour.pressButton('Metformin', en.medication.form.editNote);

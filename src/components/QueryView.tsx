@@ -53,7 +53,7 @@ export function QueryError({ query }: { query: QueryStatus }): ReactElement {
       <Button
         label={t('common.retry')}
         icon="refresh-cw"
-        variant="tinted"
+        variant="secondary"
         isLoading={query.isFetching}
         onPress={() => query.refetch()}
       />

@@ -25,7 +25,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { isElder, isStacked, hasIconColumn } = useTheme();
-  const isTitleBelow = onBack !== undefined && (action ? isStacked : !hasIconColumn);
+  const isTitleBelow = onBack !== undefined && (action || subtitle ? isStacked : !hasIconColumn);
 
   const titles = (
     <>

@@ -18,7 +18,7 @@ export const auth = {
   },
   code: {
     title: 'Enter your code',
-    description: 'We sent a 6-digit code to\n{{phone}}',
+    description: 'We sent the code to\n{{phone}}',
     label: '6-digit code',
     incomplete: 'Enter all 6 digits',
     expiresIn: 'This code expires in {{time}}',

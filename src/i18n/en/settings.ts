@@ -18,7 +18,6 @@ export const settings = {
   notifications: {
     title: 'Notifications',
     summary: 'Choose what alerts you',
-    offlineNote: 'Connect to the internet to change these.',
     urgentNote:
       'Urgent alerts, such as an emergency or a late carer, always reach you. Everything else still appears under the bell.',
     bookings: 'Bookings',

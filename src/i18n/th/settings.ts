@@ -20,11 +20,10 @@ export const settings: typeof en = {
   notifications: {
     title: 'การแจ้งเตือน',
     summary: 'เลือกเรื่องที่ให้เตือน',
-    offlineNote: 'กรุณาเชื่อมต่ออินเทอร์เน็ตเพื่อเปลี่ยนการตั้งค่า',
     urgentNote: 'เรื่องด่วน เช่น เหตุฉุกเฉินหรือผู้ดูแลมาสาย จะแจ้งเตือนเสมอ เรื่องที่ปิดไว้ยังดูได้ที่รูปกระดิ่ง',
     bookings: 'การจอง',
     bookingsDescription: 'ผู้ดูแลรับงาน การเปลี่ยนแปลง และการยกเลิก',
-    carerBookings: 'งานและข้อเสนองาน',
+    carerBookings: 'งานของคุณ',
     carerBookingsDescription: 'งานใหม่ การเปลี่ยนแปลง และการยกเลิก',
     job_status: 'ความคืบหน้าการดูแล',
     job_statusDescription: 'ทุกขั้นตอน ตั้งแต่ออกเดินทางจนจบงาน',

@@ -99,7 +99,7 @@ describe('notification toggles', () => {
     await renderScreen('NotificationSettings', { isOnline: false });
 
     expect(await screen.findByRole('switch', { name: 'Payments' })).toBeDisabled();
-    expect(screen.getByText('Connect to the internet to change these.')).toBeOnTheScreen();
+    expect(screen.getByText('Connect to the internet to do this')).toBeOnTheScreen();
   });
 });
 

@@ -8,11 +8,16 @@ import { NoElderState } from '../ElderGate';
 import { MemberList } from '../Members/MemberList';
 
 function ElderFamily({ elder }: { elder: ElderSummary }): ReactElement {
+  const { t } = useTranslation();
   const query = useGetFamilyQuery({ elderId: elder.id });
   return (
     <Stack gap="sm">
       <SectionHeader title={elder.name} />
-      <QueryView query={query} skeleton={<Skeleton cardCount={1} />}>
+      <QueryView
+        query={query}
+        skeleton={<Skeleton cardCount={1} />}
+        errorTitle={t('common.loadFailed')}
+      >
         {family => <MemberList elderId={elder.id} family={family} />}
       </QueryView>
     </Stack>

@@ -81,13 +81,13 @@ function UnlinkButton({ elderId, elderName, member, onLeave }: MemberCardProps):
 export function MemberCard(props: MemberCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { isNarrow } = useTheme();
+  const { isStacked } = useTheme();
   const { displayName: name, phone, role, isSelf, isManager, linkedAt, canUnlink } = props.member;
 
   return (
     <Card>
       <Row>
-        {!isNarrow && <Avatar name={name} />}
+        {!isStacked && <Avatar name={name} />}
         <View style={styles.details}>
           <Text weight="semibold">{isSelf ? t('family.members.self', { name }) : name}</Text>
           <Text variant="caption" color="secondary">

@@ -10,17 +10,19 @@ import { ExportRow } from '../ExportRow';
 import { HealthPrivacyGroup } from '../HealthPrivacyGroup';
 import { PrivacyPromise } from '../PrivacyPromise';
 
-function ElderPrivacy({ elderId }: { elderId: string }): ReactElement {
+function ElderPrivacy({ elderId, name }: { elderId: string; name: string }): ReactElement {
   const query = useGetElderQuery({ elderId });
   return (
-    <QueryView query={query} skeleton={<Skeleton cardCount={1} />}>
+    <QueryView query={query} skeleton={<Skeleton cardCount={1} />} errorTitle={name}>
       {elder => <HealthPrivacyGroup title={elder.name} elder={elder} />}
     </QueryView>
   );
 }
 
 function FamilyPrivacy(): ReactNode {
-  return useSelectedElder().elders.map(({ id }) => <ElderPrivacy key={id} elderId={id} />);
+  return useSelectedElder().elders.map(({ id, name }) => (
+    <ElderPrivacy key={id} elderId={id} name={name} />
+  ));
 }
 
 export function PrivacyMenuScreen({ navigation }: ScreenProps<'Privacy'>): ReactElement {

@@ -7,7 +7,15 @@ import {
   useSetCategoryMutedMutation,
   type MutableNotificationCategory,
 } from '../../../api/generated';
-import { ListGroup, QueryView, Screen, SwitchRow, Text, useToast } from '../../../components';
+import {
+  ListGroup,
+  OfflineHint,
+  QueryView,
+  Screen,
+  SwitchRow,
+  Text,
+  useToast,
+} from '../../../components';
 import { useConnection } from '../../../hooks/useConnection';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
@@ -54,7 +62,7 @@ export function NotificationSettingsScreen(): ReactElement {
       <QueryView query={query}>
         {({ mutedCategories }) => (
           <>
-            {!isOnline && <Text color="secondary">{t('settings.notifications.offlineNote')}</Text>}
+            <OfflineHint />
             <ListGroup>
               {(isCarer ? CARER_CATEGORIES : FAMILY_CATEGORIES).map(category => {
                 const labelKey = isCarer && category === 'bookings' ? 'carerBookings' : category;
