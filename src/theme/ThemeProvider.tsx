@@ -31,7 +31,10 @@ interface Theme {
   isElder: boolean;
   /** True when text is so large for the window that side-by-side content must stack. */
   isStacked: boolean;
-  /** False when text is so large for the window that rows omit their decorative icons. */
+  /**
+   * The last width step, after `isNarrow` and `isStacked`. False when a long word needs the whole
+   * row, so that no icon, button or field fits beside it.
+   */
   hasIconColumn: boolean;
   /** True when the window holds so few lines that only the primary action should stay pinned. */
   isShort: boolean;

@@ -30,7 +30,7 @@ describe('welcome', () => {
 
     fireEvent.press(screen.getByRole('radio', { name: 'ไทย' }));
 
-    expect(await screen.findByText('เริ่มต้นด้วยเบอร์มือถือ')).toBeOnTheScreen();
+    expect(await screen.findByText('เริ่มด้วยเบอร์มือถือ')).toBeOnTheScreen();
   });
 });
 

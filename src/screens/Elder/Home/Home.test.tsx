@@ -52,5 +52,5 @@ it('offers to call an ambulance when home cannot be loaded', async () => {
   await renderScreen('Home', { role: 'elder' });
 
   await screen.findByRole('button', { name: 'Try again' });
-  expect(screen.getByRole('button', { name: en.emergency.call })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: en.emergency.callIfUrgent })).toBeOnTheScreen();
 });
