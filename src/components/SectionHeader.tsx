@@ -40,7 +40,7 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
 }
 
 const styles = StyleSheet.create({
-  header: { justifyContent: 'space-between', columnGap: spacing.lg },
-  title: { flexShrink: 1 },
+  header: { justifyContent: 'space-between' },
+  title: { flexShrink: 1, marginRight: spacing.md },
   action: { justifyContent: 'center', marginVertical: -spacing.sm },
 });

@@ -60,6 +60,7 @@ export const carer = {
     notStarted: 'Not started',
     count: '{{current}} of {{total}}',
     next: 'Next status: {{step}}',
+    nextShort: 'Next: {{step}}',
     awaitingDeposit: 'You can set off once the family’s deposit is approved',
     opensAt: 'You can set off from {{time}}',
     dosesFirst_one: 'Record {{count}} dose first',

@@ -61,6 +61,7 @@ export const carer: typeof en = {
     notStarted: 'ยังไม่เริ่มงาน',
     count: '{{current}} จาก {{total}}',
     next: 'สถานะถัดไป: {{step}}',
+    nextShort: 'ถัดไป: {{step}}',
     awaitingDeposit: 'ออกเดินทางได้เมื่อเงินมัดจำผ่านการตรวจสอบแล้ว',
     opensAt: 'ออกเดินทางได้ตั้งแต่ {{time}}',
     dosesFirst_one: 'กรุณาบันทึกการกินยาอีก {{count}} รายการก่อน',

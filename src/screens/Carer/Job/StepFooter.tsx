@@ -64,9 +64,9 @@ export function StepFooter({ job, nextStep }: StepFooterProps): ReactElement {
         />
       ) : (
         <Button
-          label={isStacked ? stepName : nextLabel}
+          label={isStacked ? t('carer.step.nextShort', { step: stepName }) : nextLabel}
           accessibilityLabel={nextLabel}
-          icon={isStacked ? 'arrow-right' : undefined}
+
           requiresConnection
           disabledReason={getDisabledReason()}
           onPress={() => setOpenStep(nextStep)}

@@ -41,6 +41,14 @@ describe('TodayDoses', () => {
     ]);
   });
 
+  it('warns against a double dose before a missed one is recorded', async () => {
+    await renderToday([createDose({ status: 'missed' })]);
+
+    await pressButton(/Metformin/);
+
+    expect(screen.getByText(/Never double a dose/)).toBeOnTheScreen();
+  });
+
   it('asks before a typed note is lost', async () => {
     await renderToday([createDose()]);
     await pressButton(/Metformin/);

@@ -48,6 +48,9 @@ export function DoseSheet({
         )
       }
     >
+      {dose.canConfirm && dose.status === 'missed' && (
+        <Notice tone="warning" message={t('medication.dose.lateWarning')} />
+      )}
       <PackPhoto fileId={dose.photoFileId} />
       <Stack gap="sm">
         <Row accessible style={styles.status}>
@@ -95,7 +98,7 @@ export function DoseSheet({
               ? 'medication.dose.missedNotePlaceholder'
               : 'medication.dose.notePlaceholder',
           )}
-          hint={dose.status === 'missed' ? t('medication.dose.lateWarning') : undefined}
+
           maxLength={MAX_NOTE_LENGTH}
           returnKeyType="done"
           value={note}
