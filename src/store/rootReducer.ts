@@ -9,7 +9,7 @@ import { reportDraftsSlice, type ReportDraftsState } from './reportDraftsSlice';
 import { serverClockSlice } from './serverClockSlice';
 import { sessionSlice, type SessionState } from './sessionSlice';
 
-/** Increase this when a response changes shape: reads stored by another version are discarded. */
+/** Increase this when a screen cannot show a response of the previous release, to discard them. */
 export const READ_CACHE_VERSION = 1;
 export const READ_CACHE_KEY = 'phone.reads';
 export const REPORT_DRAFTS_KEY = 'phone.reportDrafts';
