@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
-import { renderComponent } from '../../dev/testing';
+import { pressButton, renderComponent } from '../../dev/testing';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -22,7 +22,6 @@ async function renderSheet(hasUnsavedChanges: boolean) {
   return onClose;
 }
 
-const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
 const pressScrim = () =>
   fireEvent.press(screen.getByTestId('scrim', { includeHiddenElements: true }));
 
@@ -47,18 +46,18 @@ it('asks before closing with changes', async () => {
 
 it('closes once the changes are discarded', async () => {
   const onClose = await renderSheet(true);
-  pressButton('Close');
+  await pressButton('Close');
 
-  pressButton('Discard');
+  await pressButton('Discard');
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
 it('restores the footer when editing continues', async () => {
   await renderSheet(true);
-  pressButton('Close');
+  await pressButton('Close');
 
-  pressButton('Keep editing');
+  await pressButton('Keep editing');
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
 });

@@ -1,18 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createUser, FAKE_SIGN_IN_CODE } from '../../../dev/fake-api/handlers/account';
-import { fakeApi, renderComponent } from '../../../dev/testing';
+import { fakeApi, pressButton, renderComponent } from '../../../dev/testing';
 import { AuthNavigator } from '../../navigation/AuthNavigator';
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 async function submitPhone(phone = '0812345678') {
   const app = await renderComponent(<AuthNavigator />, { role: null });
-  pressButton('Start with your mobile number');
+  await pressButton('Start with your mobile number');
   fireEvent.changeText(screen.getByLabelText('Mobile number'), phone);
-  pressButton('Send code');
+  await pressButton('Send code');
   return app;
 }
 
@@ -37,9 +33,9 @@ describe('welcome', () => {
 describe('phone entry', () => {
   it('opens the privacy notice before sign-up', async () => {
     const app = await renderComponent(<AuthNavigator />, { role: null });
-    pressButton('Start with your mobile number');
+    await pressButton('Start with your mobile number');
 
-    pressButton('Privacy notice');
+    await pressButton('Privacy notice');
 
     expect(app.getCurrentRoute().name).toBe('PrivacyNotice');
   });
@@ -127,7 +123,7 @@ describe('code entry', () => {
     await screen.findByText('This code has expired. Ask for a new one.');
     restoreHandler();
 
-    pressButton('Send a new code');
+    await pressButton('Send a new code');
 
     expect(await screen.findByText(/You can ask for a new code in/)).toBeOnTheScreen();
   });
@@ -140,7 +136,7 @@ describe('registration', () => {
 
     fireEvent.press(await screen.findByRole('radio', { name: /^Elder/ }));
     fireEvent.changeText(screen.getByLabelText('What should we call you?'), ' Malee ');
-    pressButton('Get started');
+    await pressButton('Get started');
 
     await waitFor(() =>
       expect(store.getState().session.user).toMatchObject({ role: 'elder', displayName: 'Malee' }),
@@ -168,7 +164,7 @@ describe('account in the wrong app', () => {
   it('lets staff in the phone app sign out', async () => {
     await renderComponent(<AuthNavigator />, { role: 'staff' });
 
-    pressButton('Use another number');
+    await pressButton('Use another number');
 
     expect(await screen.findByText('Start with your mobile number')).toBeOnTheScreen();
   });

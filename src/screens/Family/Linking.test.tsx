@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createElder, createFamilyMember } from '../../../dev/fake-api/handlers/family';
-import { fakeApi, renderScreen, services } from '../../../dev/testing';
+import { fakeApi, pressButton, renderScreen, services } from '../../../dev/testing';
 
 const ISSUE_ENDPOINT = 'POST /elders/elder-1/link-codes';
 const brother = createFamilyMember({
@@ -12,7 +12,6 @@ const brother = createFamilyMember({
   canUnlink: true,
 });
 
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 const scanQr = (scanner, text) => fireEvent(scanner, 'submitEditing', { nativeEvent: { text } });
 const findScanner = () => screen.findByLabelText('Fake QR scanner');
 

@@ -1,9 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createElder } from '../../../dev/fake-api/handlers/family';
-import { fakeApi, renderScreen, services } from '../../../dev/testing';
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
+import { fakeApi, pressButton, renderScreen, services } from '../../../dev/testing';
 
 beforeEach(() => {
   fakeApi.tables.elders = [createElder()];

@@ -4,15 +4,15 @@ import { fakeApi, renderComponent, renderScreen } from '../../../dev/testing';
 import { SessionEffects } from '../../navigation/SessionEffects';
 import { languageSelected } from '../../store/preferencesSlice';
 
-function pressButton(name: string | RegExp) {
+function pressLastButton(name: string | RegExp) {
   fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
 }
 
 async function submitName(name: string) {
   await renderScreen('Settings');
-  pressButton('Change your name');
+  pressLastButton('Change your name');
   fireEvent.changeText(screen.getByLabelText('Your name'), name);
-  pressButton('Save');
+  pressLastButton('Save');
 }
 
 describe('name', () => {
@@ -42,7 +42,7 @@ describe('name', () => {
 describe('display', () => {
   it('switches the interface to Thai', async () => {
     await renderScreen('Settings');
-    pressButton(/^Language/);
+    pressLastButton(/^Language/);
 
     fireEvent.press(screen.getByRole('radio', { name: 'ไทย' }));
 
@@ -60,7 +60,7 @@ describe('display', () => {
 
   it('doubles the text at the largest size', async () => {
     await renderScreen('Settings');
-    pressButton(/^Text size/);
+    pressLastButton(/^Text size/);
 
     fireEvent.press(screen.getByRole('radio', { name: 'Largest' }));
 
@@ -106,8 +106,8 @@ describe('notification toggles', () => {
 describe('sign out', () => {
   async function confirmSignOut() {
     const app = await renderScreen('Settings');
-    pressButton('Sign out');
-    pressButton('Sign out');
+    pressLastButton('Sign out');
+    pressLastButton('Sign out');
     return app;
   }
 

@@ -1,11 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createRefundCase, createSlip } from '../../../../dev/fake-api/handlers/payment';
-import { fakeApi, renderStaffScreen } from '../../../../dev/testing';
+import { fakeApi, pressButton, renderStaffScreen } from '../../../../dev/testing';
 
 const SETTLE_ENDPOINT = 'POST /staff-api/refunds/refund-1/settle';
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderRefunds(refund = createRefundCase()) {
   fakeApi.respond('GET /staff-api/refunds', { items: [refund], nextCursor: null });
