@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { ImageSourcePicker } from '.';
@@ -89,6 +89,20 @@ it('reports a failed capture', async () => {
   await pressButton('Take the photo');
 
   expect(await screen.findByText(/The camera isn’t working/)).toBeOnTheScreen();
+});
+
+it('reports nothing when the camera is closed during a capture', async () => {
+  let rejectCapture;
+  services.PhotoCamera.takePhoto.mockReturnValue(
+    new Promise((_, reject) => (rejectCapture = reject)),
+  );
+  await openCamera();
+  await pressButton('Take the photo');
+  await pressButton('Close');
+
+  await act(async () => rejectCapture(new Error('Camera unmounted')));
+
+  expect(screen.queryByText(/The camera isn’t working/)).toBeNull();
 });
 
 it('reports a photo that cannot be compressed', async () => {

@@ -79,7 +79,10 @@ export function ImageSourcePicker({ hints, onPick }: ImageSourcePickerProps): Re
       {status === 'cameraOpen' && (
         <CameraModal
           onConfirm={uri => prepareImage(images.compressImage(uri))}
-          onError={() => setStatus('cameraFailed')}
+          // Closing the camera during a capture rejects that capture, which is no failure.
+          onError={() =>
+            setStatus(current => (current === 'cameraOpen' ? 'cameraFailed' : current))
+          }
           onClose={() => setStatus('idle')}
         />
       )}

@@ -59,7 +59,7 @@ export function CarerSearch({
   const bestMatchButton = (
     <Button
       {...requestProps}
-      variant={preferredCarer ? 'text' : 'primary'}
+      variant={preferredCarer ? 'tinted' : 'primary'}
       label={hasCarers ? t('booking.wizard.carers.continueBestMatch') : keepLookingLabel}
       onPress={() => onChoose(null)}
     />
