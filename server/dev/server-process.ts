@@ -70,6 +70,7 @@ export function createProductionProcess(
 ): ServerProcess {
   return new ServerProcess([PRODUCTION_ENTRY], {
     ...DEV_DEFAULTS,
+    MALLOC_ARENA_MAX: '2',
     LOG_LEVEL: 'info',
     DATABASE_URL: databaseUrl,
     SMS_GATEWAY_URL: gatewayUrl,
