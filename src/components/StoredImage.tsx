@@ -50,6 +50,7 @@ export function StoredImage({ fileId, label, onLoad, style }: StoredImageProps):
         accessibilityLabel={label}
         source={source}
         contentFit="contain"
+        loading="eager"
         // Slips and cards hold personal data, so they stay out of the unencrypted disk cache.
         cachePolicy="memory"
         onLoad={event => {
