@@ -17,6 +17,8 @@ function AgendaJob({ job }: { job: Job }): ReactElement {
   const { formatTimeRange } = useFormat();
   const { isNarrow } = useTheme();
   const isDone = isCompleted(job);
+  const service = t(`codes.service.${job.service}`);
+  const detail = isDone ? t('codes.bookingStatus.completed') : job.elder?.name;
 
   return (
     <Touchable
@@ -29,10 +31,7 @@ function AgendaJob({ job }: { job: Job }): ReactElement {
           {formatTimeRange(job.startsAt, job.endsAt)}
         </Text>
         <Text variant="caption">
-          {joinDetails(
-            t(`codes.service.${job.service}`),
-            isDone ? t('codes.bookingStatus.completed') : job.elder?.name,
-          )}
+          {isNarrow && detail ? `${service}\n${detail}` : joinDetails(service, detail)}
         </Text>
       </View>
     </Touchable>
