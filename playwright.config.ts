@@ -18,8 +18,7 @@ function findChromium(): string {
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.ts',
-  // All tests share one server, and therefore one clock.
-  workers: 1,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
@@ -30,7 +29,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testMatch: '*.scenes.ts' },
+    // All tests share one server, and therefore one clock, which only these tests move far.
+    { name: 'e2e', testMatch: '*.spec.ts', workers: 1 },
+    { name: 'screenshots', testMatch: '*.scenes.ts', fullyParallel: true },
   ],
 });

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { randomInt } from 'node:crypto';
 
 import type { User } from '../../src/api/generated';
@@ -116,9 +117,13 @@ const accountByPhone = new Map<string, Account>();
 export async function signIn(phone: string): Promise<Account> {
   const knownAccount = accountByPhone.get(phone);
   const isValid = (await knownAccount?.api.send('GET', '/me'))?.status === 200;
-  const account = knownAccount && isValid ? knownAccount : await createSession(phone);
-  accountByPhone.set(phone, account);
-  return account;
+  if (!isValid) {
+    // Another worker that signs in to the same phone replaces the code.
+    await expect(async () => accountByPhone.set(phone, await createSession(phone))).toPass({
+      timeout: 30_000,
+    });
+  }
+  return accountByPhone.get(phone)!;
 }
 
 export async function createAccount(

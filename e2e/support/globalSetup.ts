@@ -61,6 +61,8 @@ export default async function startServers(): Promise<() => Promise<void>> {
       ...process.env,
       DATABASE_URL: createTemporaryDatabaseUrl(),
       HOST: '127.0.0.1',
+      // The scenes create thousands of accounts from this one address.
+      SIGN_IN_REQUESTS_PER_ADDRESS_HOURLY: '100000',
       PORT: process.env.E2E_API_PORT ?? '0',
     },
   };

@@ -12,8 +12,6 @@ const MAX_CAPTURE_HEIGHT = 4000;
 const VARIANTS = {
   th: { language: 'th' },
   en: { language: 'en' },
-  'th-small': { language: 'th', viewport: SMALL_VIEWPORT },
-  'en-small': { language: 'en', viewport: SMALL_VIEWPORT },
   'th-largest': { language: 'th', textSize: 'largest' },
   'en-largest': { language: 'en', textSize: 'largest' },
 } satisfies Record<string, OpenOptions>;
@@ -86,6 +84,15 @@ function measureHiddenHeight(page: Page): Promise<number> {
   });
 }
 
+/** React renders for a new viewport in one frame, and for the resulting `onLayout` in the next. */
+async function waitForLayout(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    for (let frameIndex = 0; frameIndex < 3; frameIndex++) {
+      await new Promise(requestAnimationFrame);
+    }
+  });
+}
+
 async function captureScreen(page: Page, pathPrefix: string): Promise<void> {
   // A lazy image on a screen below the top one never loads.
   await expect
@@ -108,7 +115,10 @@ async function captureScreen(page: Page, pathPrefix: string): Promise<void> {
   }
 }
 
-/** Writes `screenshots/<area>/<scene>.<variant>.png`, for the variants that VARIANTS lists or all. */
+/**
+ * Writes `screenshots/<area>/<scene>.<variant>.png`, for the variants that VARIANTS lists or all.
+ * A phone at the standard text size is then resized for `<variant>-small`.
+ */
 export function defineScenes(
   area: string,
   scenes: Record<string, Scene>,
@@ -127,7 +137,13 @@ export function defineScenes(
         if (!sceneName.endsWith('loading')) {
           await expect(getLoadingIndicators(page, t)).toHaveCount(0);
         }
-        await captureScreen(page, `screenshots/${area}/${sceneName}.${variantName}`);
+        const pathPrefix = `screenshots/${area}/${sceneName}.${variantName}`;
+        await captureScreen(page, pathPrefix);
+        if (!('textSize' in variant) && !new URL(page.url()).pathname.startsWith('/staff')) {
+          await page.setViewportSize(SMALL_VIEWPORT);
+          await waitForLayout(page);
+          await captureScreen(page, `${pathPrefix}-small`);
+        }
       });
     }
   }
