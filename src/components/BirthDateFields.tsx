@@ -22,7 +22,7 @@ export function BirthDateFields({
   ...fieldProps
 }: BirthDateFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { isNarrow, hasIconColumn } = useTheme();
+  const { isNarrow, hasSideColumn } = useTheme();
   const { monthNames } = useFormat();
 
   return (
@@ -30,9 +30,9 @@ export function BirthDateFields({
       <View
         role="group"
         aria-label={fieldProps.label}
-        style={[styles.fields, hasIconColumn && styles.row]}
+        style={[styles.fields, hasSideColumn && styles.row]}
       >
-        <View style={hasIconColumn && styles.day}>
+        <View style={hasSideColumn && styles.day}>
           <TextField
             label={t('common.calendar.day')}
             isLabelHidden
@@ -43,7 +43,7 @@ export function BirthDateFields({
             onChangeText={day => onChange({ ...value, day })}
           />
         </View>
-        <View style={hasIconColumn && styles.month}>
+        <View style={hasSideColumn && styles.month}>
           <SelectField
             label={t('common.calendar.month')}
             isLabelHidden
@@ -53,7 +53,7 @@ export function BirthDateFields({
             onChange={month => onChange({ ...value, month })}
           />
         </View>
-        <View style={hasIconColumn && (isNarrow ? styles.wrappedYear : styles.year)}>
+        <View style={hasSideColumn && (isNarrow ? styles.wrappedYear : styles.year)}>
           <TextField
             label={t('common.calendar.year')}
             isLabelHidden

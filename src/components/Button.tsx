@@ -59,7 +59,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { touchTarget, hasIconColumn } = useTheme();
+  const { touchTarget, hasSideColumn } = useTheme();
   const { isOnline } = useConnection();
 
   const reason = requiresConnection && !isOnline ? t('common.needsConnection') : disabledReason;
@@ -89,7 +89,7 @@ export function Button({
         ]}
       >
         {isLoading && <ActivityIndicator aria-hidden color={foreground} />}
-        {!isLoading && hasIconColumn && icon && <Icon name={icon} color={foreground} />}
+        {!isLoading && hasSideColumn && icon && <Icon name={icon} color={foreground} />}
         <Text weight="semibold" align="center" style={[styles.label, { color: foreground }]}>
           {label}
         </Text>

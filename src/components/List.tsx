@@ -69,7 +69,7 @@ function RowContent({
   trailing,
   isDestructive,
 }: RowContentProps): ReactElement {
-  const { isStacked, hasIconColumn } = useTheme();
+  const { isStacked, hasSideColumn } = useTheme();
   const accessory = (
     <>
       {value ? (
@@ -84,7 +84,7 @@ function RowContent({
   return (
     <>
       {leading ??
-        (icon && hasIconColumn && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />)}
+        (icon && hasSideColumn && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />)}
       <View style={styles.text}>
         <Text weight="semibold" color={isDestructive ? 'danger' : 'text'}>
           {title}

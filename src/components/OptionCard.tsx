@@ -46,7 +46,7 @@ export function OptionCard({
   size = 'regular',
   children,
 }: OptionCardProps): ReactElement {
-  const { hasIconColumn, isNarrow, isStacked } = useTheme();
+  const { hasSideColumn, isNarrow, isStacked } = useTheme();
   const isRadio = isSelected !== undefined;
   const isCompact = size === 'compact';
   // A narrow `Grid` cell has no room for an icon beside the description.
@@ -75,7 +75,7 @@ export function OptionCard({
       ]}
     >
       {isCompact && !isIconInTitle && compactIcon}
-      {!isCompact && hasIconColumn && (
+      {!isCompact && hasSideColumn && (
         <IconTile icon={icon} size={48} tone={isSelected ? 'solid' : 'primary'} />
       )}
       <View style={styles.text}>

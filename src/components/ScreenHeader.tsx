@@ -24,8 +24,8 @@ export function ScreenHeader({
   isOnWash,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { isElder, isStacked, hasIconColumn } = useTheme();
-  const isTitleBelow = onBack !== undefined && (action || subtitle ? isStacked : !hasIconColumn);
+  const { isElder, isStacked, hasSideColumn } = useTheme();
+  const isTitleBelow = onBack !== undefined && (action || subtitle ? isStacked : !hasSideColumn);
 
   const titles = (
     <>

@@ -14,8 +14,8 @@ import type { FontWeight, TextVariant } from './typography';
 
 /** Below this window width, in multiples of the body font size, two text columns do not fit. */
 const MIN_TWO_COLUMN_WIDTH_EM = 18;
-/** Below this window width, a long word does not fit beside a decorative icon. */
-const MIN_ICON_COLUMN_WIDTH_EM = 14;
+/** Below this window width, a long word does not fit beside an icon, a button or a field. */
+const MIN_SIDE_COLUMN_WIDTH_EM = 14;
 /** Below this window height, pinned headers and footers leave too little room to scroll. */
 const MIN_TALL_HEIGHT_EM = 38;
 /** Below this window width, a trailing status does not fit beside a row's text. */
@@ -35,7 +35,7 @@ interface Theme {
    * The last width step, after `isNarrow` and `isStacked`. False when a long word needs the whole
    * row, so that no icon, button or field fits beside it.
    */
-  hasIconColumn: boolean;
+  hasSideColumn: boolean;
   /** True when the window holds so few lines that only the primary action should stay pinned. */
   isShort: boolean;
   /** True when a row has no room for a trailing status beside its text. */
@@ -67,7 +67,7 @@ export function ThemeProvider({
   const totalScale = Math.min(textScale * fontScale, MAX_TEXT_SCALE);
   const widthEm = width / (fontSizes.body * totalScale);
   const isStacked = widthEm < MIN_TWO_COLUMN_WIDTH_EM;
-  const hasIconColumn = widthEm >= MIN_ICON_COLUMN_WIDTH_EM;
+  const hasSideColumn = widthEm >= MIN_SIDE_COLUMN_WIDTH_EM;
   const isNarrow = widthEm < MIN_TRAILING_COLUMN_WIDTH_EM;
   const isShort = height / (fontSizes.body * totalScale) < MIN_TALL_HEIGHT_EM;
 
@@ -75,7 +75,7 @@ export function ThemeProvider({
     () => ({
       isElder,
       isStacked,
-      hasIconColumn,
+      hasSideColumn,
       isShort,
       isNarrow,
       touchTarget: isElder ? 56 : 48,
@@ -91,7 +91,7 @@ export function ThemeProvider({
         };
       },
     }),
-    [fontSizes, hasIconColumn, isElder, isNarrow, isShort, isStacked, textScale],
+    [fontSizes, hasSideColumn, isElder, isNarrow, isShort, isStacked, textScale],
   );
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;

@@ -33,7 +33,7 @@ export function RescheduleRequest({ job }: { job: Job }): ReactElement | null {
   const [acceptReschedule, acceptance] = useAcceptRescheduleMutation();
   const [declineReschedule, refusal] = useDeclineRescheduleMutation();
   const { isOnline } = useConnection();
-  const { hasIconColumn } = useTheme();
+  const { hasSideColumn } = useTheme();
   const { reschedule } = job;
   if (reschedule?.status !== 'pending') {
     return null;
@@ -52,7 +52,7 @@ export function RescheduleRequest({ job }: { job: Job }): ReactElement | null {
   return (
     <Card>
       <Row>
-        {hasIconColumn && <IconTile icon="repeat" tone="warning" />}
+        {hasSideColumn && <IconTile icon="repeat" tone="warning" />}
         <View style={styles.heading}>
           <Text weight="semibold" role="heading">
             {t('carer.reschedule.title')}

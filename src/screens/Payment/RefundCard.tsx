@@ -15,14 +15,14 @@ interface RefundCardProps {
 
 export function RefundCard({ refund }: RefundCardProps): ReactElement {
   const { t } = useTranslation();
-  const { hasIconColumn } = useTheme();
+  const { hasSideColumn } = useTheme();
   const { formatDate } = useFormat();
   const { status, amount, transferReference, note, createdAt, settledAt } = refund;
 
   return (
     <Card>
       <Row>
-        {hasIconColumn && <IconTile {...REFUND_STATUS_STYLES[status]} />}
+        {hasSideColumn && <IconTile {...REFUND_STATUS_STYLES[status]} />}
         <Text variant="section" role="heading" style={styles.title}>
           {t(`codes.refundStatus.${status}`)}
         </Text>

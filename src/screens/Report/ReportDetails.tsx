@@ -73,7 +73,7 @@ function VisitCard({ report }: ReportDetailsProps): ReactElement {
 
 function HospitalCard({ report, followUp }: ReportDetailsProps): ReactElement | null {
   const { t } = useTranslation();
-  const { hasIconColumn } = useTheme();
+  const { hasSideColumn } = useTheme();
   const { formatFullDate } = useFormat();
   const { formatAppointmentDetails } = useReportText();
   const { doctorInstructions, nextAppointment } = report.content;
@@ -94,7 +94,7 @@ function HospitalCard({ report, followUp }: ReportDetailsProps): ReactElement | 
       {nextAppointment && (
         <Section title={t('report.nextAppointment')}>
           <Row>
-            {hasIconColumn && <IconTile icon="calendar" />}
+            {hasSideColumn && <IconTile icon="calendar" />}
             <View style={styles.fill}>
               <Text weight="semibold">{formatFullDate(nextAppointment.date)}</Text>
               {details ? (

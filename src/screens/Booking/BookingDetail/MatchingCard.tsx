@@ -15,10 +15,10 @@ interface MatchingCardProps {
 }
 
 function NextEvent({ icon, text }: { icon: IconName; text: string }): ReactElement {
-  const { hasIconColumn } = useTheme();
+  const { hasSideColumn } = useTheme();
   return (
     <Row style={styles.event}>
-      {hasIconColumn && <IconTile icon={icon} size={36} />}
+      {hasSideColumn && <IconTile icon={icon} size={36} />}
       <Text style={styles.text}>{text}</Text>
     </Row>
   );

@@ -61,14 +61,14 @@ function SectionTitle({ elderId, section }: SectionProps): ReactElement {
 function ProfileDetails({ elder }: { elder: Elder }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isNarrow, hasIconColumn } = useTheme();
+  const { isNarrow, hasSideColumn } = useTheme();
   const { today, formatDate } = useFormat();
   const elderId = elder.id;
 
   return (
     <>
       <Card>
-        {!hasIconColumn && <SectionTitle elderId={elderId} section="about" />}
+        {!hasSideColumn && <SectionTitle elderId={elderId} section="about" />}
         <Row>
           {!isNarrow && <Avatar name={elder.name} size={60} />}
           <View style={styles.fill}>
@@ -85,7 +85,7 @@ function ProfileDetails({ elder }: { elder: Elder }): ReactElement {
               {t('family.profile.born', { date: formatDate(elder.birthDate) })}
             </Text>
           </View>
-          {hasIconColumn && <EditButton elderId={elderId} section="about" />}
+          {hasSideColumn && <EditButton elderId={elderId} section="about" />}
         </Row>
       </Card>
       <Card>

@@ -16,14 +16,14 @@ interface MedicationCardProps {
 export function MedicationCard({ medication, onPress }: MedicationCardProps): ReactElement {
   const { t } = useTranslation();
   const { describeAmount, describeSchedule, describeDates } = useMedicationText();
-  const { hasIconColumn } = useTheme();
+  const { hasSideColumn } = useTheme();
   const { status, endDate, changeStartsAt } = medication;
   const isEnded = status === 'ended';
 
   return (
     <Card onPress={onPress}>
       <Row>
-        {hasIconColumn && <PackThumbnail fileId={medication.photoFileId} size={52} />}
+        {hasSideColumn && <PackThumbnail fileId={medication.photoFileId} size={52} />}
         <View style={styles.text}>
           <Text weight="semibold">{medication.name}</Text>
           <Text variant="caption" color="secondary">

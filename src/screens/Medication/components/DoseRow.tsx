@@ -39,7 +39,7 @@ export const DoseRow = memo(function DoseRow({ dose, listDate }: DoseRowProps): 
   const { t } = useTranslation();
   const { describeAmount, describeDoseTime, getAuthorName } = useMedicationText();
   const { log, status } = dose;
-  const { isNarrow, isStacked, hasIconColumn } = useTheme();
+  const { isNarrow, isStacked, hasSideColumn } = useTheme();
   // A stacked row moves the pill down by itself.
   const isPillBelow = isNarrow && !isStacked;
 
@@ -55,7 +55,7 @@ export const DoseRow = memo(function DoseRow({ dose, listDate }: DoseRowProps): 
       <ListRow
         {...STATUS_STYLES[status]}
         leading={
-          status === 'pending' && hasIconColumn ? (
+          status === 'pending' && hasSideColumn ? (
             <PackThumbnail fileId={dose.photoFileId} />
           ) : undefined
         }
@@ -72,7 +72,7 @@ export const DoseRow = memo(function DoseRow({ dose, listDate }: DoseRowProps): 
         </View>
       )}
       {log?.note ? (
-        <View style={[styles.detail, hasIconColumn && styles.indented]}>
+        <View style={[styles.detail, hasSideColumn && styles.indented]}>
           <DoseNote note={log.note} />
         </View>
       ) : null}

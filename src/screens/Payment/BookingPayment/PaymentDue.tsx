@@ -25,7 +25,7 @@ const INSTRUCTIONS = [
 
 export function PaymentDue({ details, payment, onDeadline }: PaymentDueProps): ReactElement {
   const { t } = useTranslation();
-  const { hasIconColumn } = useTheme();
+  const { hasSideColumn } = useTheme();
   const dialPhone = useDialPhone();
   const { rejectReason, rejectNote } = payment.slips[0] ?? {};
 
@@ -62,7 +62,7 @@ export function PaymentDue({ details, payment, onDeadline }: PaymentDueProps): R
       <Card title={t('payment.instructions.title')}>
         {INSTRUCTIONS.map(({ key, icon }, index) => (
           <Row key={key}>
-            {hasIconColumn ? (
+            {hasSideColumn ? (
               <IconTile icon={icon} size={40} />
             ) : (
               <Text weight="bold" color="primary" style={styles.number}>

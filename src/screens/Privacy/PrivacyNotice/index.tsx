@@ -18,13 +18,13 @@ const SECTIONS = [
 /** Also shown before sign-up, so it needs no session. */
 export function PrivacyNoticeScreen(): ReactElement {
   const { t } = useTranslation();
-  const { hasIconColumn } = useTheme();
+  const { hasSideColumn } = useTheme();
   return (
     <Screen title={t('privacy.notice.title')} subtitle={t('privacy.notice.version')}>
       {SECTIONS.map(({ key, icon }) => (
         <Card key={key}>
           <Row>
-            {hasIconColumn && <IconTile icon={icon} />}
+            {hasSideColumn && <IconTile icon={icon} />}
             <Text variant="section" role="heading" style={styles.title}>
               {t(`privacy.notice.sections.${key}.title`)}
             </Text>
