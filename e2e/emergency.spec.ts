@@ -17,7 +17,7 @@ test.describe('emergency', () => {
     test(`the ${role}'s card opens in one tap after a cold start offline`, async ({ openApp }) => {
       const { account, elder } = await createFamily(role);
       await addMedication(account, elder.id, { name: 'Warfarin 3 mg' });
-      const page = await openApp(account);
+      const page = await openApp(account, { path: '/settings' });
       await waitUntilStored(page, 'getHome', '42 Soi 9');
       await page.route(`${process.env.E2E_API_URL}/**`, route => route.abort());
       await page.goto('/');

@@ -101,6 +101,19 @@ describe('at launch', () => {
     expect(data).toEqual({ elderId });
   });
 
+  it('deletes an emergency card that a later list omits', async () => {
+    const { store, drainRequests } = await launchConnectedApp();
+    fakeApi.respond('GET /me/emergency-cards', { items: [{ elderId: 'elder-1' }] });
+
+    await emitSocketEvent('connect');
+    await drainRequests();
+
+    const { data } = api.endpoints.getEmergencyCard.select({ elderId: 'elder-2' })(
+      store.getState(),
+    );
+    expect(data).toBeUndefined();
+  });
+
   it('renews the reminders from the stored times while offline', async () => {
     const times = ['2027-01-11T05:00:00.000Z'];
     fakeApi.tables.doseReminders = [{ elderId: 'elder-1', elderName: 'Malee', times }];

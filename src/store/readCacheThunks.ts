@@ -11,7 +11,7 @@ export function refetchActiveReads(): AppThunk {
   };
 }
 
-/** Caches each card as the read that the card's screen makes. */
+/** Caches each card as the read that the card's screen makes, and deletes every other card. */
 export function cacheEmergencyCards(cards: EmergencyCard[]): AppThunk {
   return dispatch => {
     const entries = cards.map(card => ({
@@ -20,6 +20,13 @@ export function cacheEmergencyCards(cards: EmergencyCard[]): AppThunk {
       value: card,
     }));
     dispatch(api.util.upsertQueryEntries(entries));
+    dispatch(
+      dropReads(
+        ({ endpointName, data }) =>
+          endpointName === 'getEmergencyCard' &&
+          !cards.some(card => card.elderId === (data as EmergencyCard).elderId),
+      ),
+    );
   };
 }
 
