@@ -96,6 +96,7 @@ export const payment = {
     confirmed: 'Your booking is confirmed. You pay the remaining {{balance}} after the visit.',
     unmatched: 'Your deposit is kept while we find another carer.',
     balanceTitle: 'Paid in full',
+    noBalanceTitle: 'Nothing more to pay',
     closed: 'Thank you for trusting us with {{name}}’s care.',
   },
   cancelled: {

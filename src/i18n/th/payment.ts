@@ -98,6 +98,7 @@ export const payment: typeof en = {
     confirmed: 'ยืนยันการจองเรียบร้อย ชำระอีก {{balance}} หลังการดูแล',
     unmatched: 'เราเก็บเงินมัดจำไว้ให้ระหว่างหาผู้ดูแลคนใหม่',
     balanceTitle: 'ชำระครบแล้ว',
+    noBalanceTitle: 'ไม่มียอดที่ต้องชำระเพิ่ม',
     closed: 'ขอบคุณที่ไว้วางใจให้เราดูแลคุณ{{name}}',
   },
   cancelled: {

@@ -164,6 +164,12 @@ describe('other states', () => {
     expect(await screen.findByText('Nothing to pay yet')).toBeOnTheScreen();
   });
 
+  it('does not call a balance of 0 paid', async () => {
+    await renderPayment({ payments: [{ ...createApprovedPayment(), part: 'balance', amount: 0 }] });
+
+    expect(await screen.findByText('Nothing more to pay')).toBeOnTheScreen();
+  });
+
   it('leads from an approved deposit to its receipt', async () => {
     await renderPayment({ payments: [createApprovedPayment()] });
     await screen.findByText('Deposit received');

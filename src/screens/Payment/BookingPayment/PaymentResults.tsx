@@ -61,7 +61,10 @@ export function SlipUnderReview({
 export function PaymentApproved({ details, payment }: PaymentApprovedProps): ReactElement {
   const { t } = useTranslation();
   const { booking, balance } = details;
-  const title = t(`payment.paid.${payment.part}Title`);
+  const title =
+    payment.amount === 0
+      ? t('payment.paid.noBalanceTitle')
+      : t(`payment.paid.${payment.part}Title`);
   const depositMessage =
     booking.status === 'pending_match'
       ? t('payment.paid.unmatched')
