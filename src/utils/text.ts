@@ -34,7 +34,14 @@ export function formatPhone(phone: string): string {
   return phone.replace(/^\+66/, '0').replace(/^(\d{3})(\d{3})(\d{4})$/, '$1-$2-$3');
 }
 
+type OptionalText = string | false | null | undefined;
+
 /** Joins the non-empty `parts` into one line of details: "Carer · 9 years". */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+export function joinDetails(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Like `joinDetails`, but with one part on each line if `isMultiline`. */
+export function formatDetails(parts: OptionalText[], isMultiline: boolean): string {
+  return isMultiline ? parts.filter(Boolean).join('\n') : joinDetails(...parts);
 }

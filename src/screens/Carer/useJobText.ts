@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Job } from '../../api/generated';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme, type Tone } from '../../theme';
-import { joinDetails } from '../../utils/text';
+import { formatDetails, joinDetails } from '../../utils/text';
 import { STATUS_TONES, useBookingText } from '../Booking/useBookingText';
 
 type JobTime = Pick<Job, 'date' | 'startsAt' | 'endsAt'>;
@@ -32,7 +32,7 @@ export function useJobText(): JobText {
   return {
     formatJobTime({ date, startsAt, endsAt }) {
       const parts = [formatRelativeDay(date), formatTimeRange(startsAt, endsAt)];
-      return isStacked ? parts.join('\n') : joinDetails(...parts);
+      return formatDetails(parts, isStacked);
     },
     formatAppointment: ({ hospital, department, appointmentTime }) =>
       joinDetails(
@@ -42,7 +42,7 @@ export function useJobText(): JobText {
       ),
     formatServiceTime({ service, startsAt, endsAt }) {
       const parts = [t(`codes.service.${service}`), formatTimeRange(startsAt, endsAt)];
-      return isNarrow ? parts.join('\n') : joinDetails(...parts);
+      return formatDetails(parts, isNarrow);
     },
     getJobBadge(job) {
       if (job.isLate) {

@@ -6,15 +6,19 @@ import { useDialPhone } from '../../hooks/useDialPhone';
 
 const AMBULANCE_PHONE = '1669';
 
-/** `dangerTinted` is for a screen that is not about an emergency, so its label gives the context. */
-export function AmbulanceButton({ variant }: { variant: 'danger' | 'dangerTinted' }): ReactElement {
+interface AmbulanceButtonProps {
+  /** On any other screen the button is tinted, and its label says when to call. */
+  isEmergencyScreen?: boolean;
+}
+
+export function AmbulanceButton({ isEmergencyScreen = false }: AmbulanceButtonProps): ReactElement {
   const { t } = useTranslation();
   const dialPhone = useDialPhone();
   return (
     <Button
-      label={t(variant === 'danger' ? 'emergency.call' : 'emergency.callIfUrgent')}
+      label={t(isEmergencyScreen ? 'emergency.call' : 'emergency.callIfUrgent')}
       icon="phone-call"
-      variant={variant}
+      variant={isEmergencyScreen ? 'danger' : 'dangerTinted'}
       onPress={() => dialPhone(AMBULANCE_PHONE)}
     />
   );

@@ -49,7 +49,7 @@ export function InputBar({ draft, isSending, onChangeDraft, onSend }: InputBarPr
           <Text variant="caption" color="secondary" align="center">
             {t('assistant.offline')}
           </Text>
-          <AmbulanceButton variant="dangerTinted" />
+          <AmbulanceButton />
         </>
       )}
     </>

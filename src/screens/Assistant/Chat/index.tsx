@@ -93,9 +93,7 @@ export function ChatScreen(): ReactElement {
                     onEdit={() => editQuestion(question)}
                   />
                 ))}
-                {isOnline && pendingQuestions.some(({ error }) => error) && (
-                  <AmbulanceButton variant="dangerTinted" />
-                )}
+                {isOnline && pendingQuestions.some(({ error }) => error) && <AmbulanceButton />}
               </Stack>
             ) : null
           }

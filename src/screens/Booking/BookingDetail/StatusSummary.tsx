@@ -8,7 +8,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useConnection } from '../../../hooks/useConnection';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTheme } from '../../../theme';
-import { joinDetails } from '../../../utils/text';
+import { formatDetails } from '../../../utils/text';
 import { useBookingText } from '../useBookingText';
 
 /** The booking's current state in one line. A screen reader hears each change. */
@@ -78,7 +78,7 @@ export function StatusSummary({ booking }: { booking: Booking }): ReactElement {
           {headline}
         </Text>
         <Text variant="caption" color="inverse">
-          {isStacked ? details.filter(Boolean).join('\n') : joinDetails(...details)}
+          {formatDetails(details, isStacked)}
         </Text>
       </View>
     </HeroCard>

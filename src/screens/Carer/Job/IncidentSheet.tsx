@@ -61,7 +61,7 @@ export function IncidentSheet({ bookingId, onClose }: IncidentSheetProps): React
     >
       <Stack gap="sm">
         <Text color="secondary">{t('emergency.incident.callFirst')}</Text>
-        <AmbulanceButton variant="danger" />
+        <AmbulanceButton isEmergencyScreen />
       </Stack>
       <ChipGroup
         label={t('emergency.incident.kind')}

@@ -7,7 +7,7 @@ import type { AgendaDay, Job } from '../../../api/generated';
 import { Icon, Pill, Row, Stack, Text, Touchable } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors, radii, spacing, useTheme } from '../../../theme';
-import { joinDetails } from '../../../utils/text';
+import { formatDetails, joinDetails } from '../../../utils/text';
 import { SERVICE_ICONS } from '../../Booking/useBookingText';
 import { isCompleted } from '../useJobText';
 
@@ -30,9 +30,7 @@ function AgendaJob({ job }: { job: Job }): ReactElement {
         <Text weight="semibold" color="primary" maxScale={1.6}>
           {formatTimeRange(job.startsAt, job.endsAt)}
         </Text>
-        <Text variant="caption">
-          {isNarrow && detail ? `${service}\n${detail}` : joinDetails(service, detail)}
-        </Text>
+        <Text variant="caption">{formatDetails([service, detail], isNarrow)}</Text>
       </View>
     </Touchable>
   );

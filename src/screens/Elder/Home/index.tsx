@@ -127,7 +127,7 @@ export function ElderHomeScreen(): ReactElement {
       <QueryView query={query} skeleton={<Skeleton heroHeight={110} cardCount={3} />}>
         {({ selected }) => (selected ? <OwnDay {...selected} /> : <Onboarding />)}
       </QueryView>
-      {!query.currentData && Boolean(query.error) && <AmbulanceButton variant="dangerTinted" />}
+      {!query.currentData && Boolean(query.error) && <AmbulanceButton />}
     </Screen>
   );
 }

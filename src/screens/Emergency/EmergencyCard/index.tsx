@@ -45,7 +45,7 @@ function EmergencyCardView({ elderId, fallback }: EmergencyCardViewProps): React
       query={elderId ? query : undefined}
       footer={
         <>
-          <AmbulanceButton variant="danger" />
+          <AmbulanceButton isEmergencyScreen />
           <Text variant="caption" color="secondary" align="center">
             {t('emergency.callHint')}
           </Text>
