@@ -164,7 +164,7 @@ describe('reading a profile', () => {
       {
         viewerName: 'Kanya Srisuk',
         visitDate: '2027-11-11',
-        viewCount: 2,
+        viewCount: 3,
         lastViewedAt: '2027-11-09T02:00:00.000Z',
       },
     ]);

@@ -1,4 +1,4 @@
-import { and, countDistinct, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, count, desc, eq, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { auditLog } from '../audit/audit.tables.js';
 import { bookings } from '../bookings/bookings.tables.js';
@@ -26,7 +26,7 @@ export async function listProfileViews(
       viewerName: users.displayName,
       viewerRole: users.role,
       visitDate: bookings.date,
-      viewCount: countDistinct(viewDate),
+      viewCount: count(),
       lastViewedAt: sql`max(${auditLog.at})`.mapWith(auditLog.at),
     })
     .from(auditLog)
