@@ -42,12 +42,17 @@ export async function listFamilyUserIds(context: Context, elderId: string): Prom
   return rows.map(row => row.userId);
 }
 
+/** `familyUserIds` comes from `listFamilyUserIds` or `selectFamilyUserIds`. */
+export function hasFamilyAccess(user: CurrentUser, familyUserIds: string[]): boolean {
+  return familyUserIds.includes(user.id);
+}
+
 async function isFamilyMember(
   context: Context,
   user: CurrentUser,
   elderId: string,
 ): Promise<boolean> {
-  return (await listFamilyUserIds(context, elderId)).includes(user.id);
+  return hasFamilyAccess(user, await listFamilyUserIds(context, elderId));
 }
 
 function createForbiddenError(user: CurrentUser, resource: string): ApiError {

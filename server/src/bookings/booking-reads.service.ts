@@ -1,5 +1,9 @@
 import { and, asc, desc, eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
-import { assertFamilyAccess, buildFamilyCondition } from '../access/access.service.js';
+import {
+  assertFamilyAccess,
+  buildFamilyCondition,
+  hasFamilyAccess,
+} from '../access/access.service.js';
 import type { CurrentUser } from '../auth/sessions.service.js';
 import type { BookingStatus } from '../codes/booking.codes.js';
 import type { Context } from '../context.js';
@@ -63,7 +67,7 @@ export async function getBooking(
 ): Promise<Booking> {
   const [record] = await readCurrentRecords(context, async () => {
     const storedRecord = await findBookingRecord(context.database, bookingId);
-    return storedRecord?.familyUserIds.includes(user.id) ? [storedRecord] : [];
+    return storedRecord && hasFamilyAccess(user, storedRecord.familyUserIds) ? [storedRecord] : [];
   });
   if (!record) {
     throw new ApiError('forbidden', `User ${user.id} has no access to booking ${bookingId}`);
