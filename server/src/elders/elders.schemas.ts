@@ -85,7 +85,7 @@ export const profileViewSchema = z
     viewerRole: roleSchema,
     /** The date of the booking that gave access. Null for a read audited without one. */
     visitDate: dateSchema.nullable(),
-    /** The number of Thai dates with a read, so that automatic refetches do not count. */
+    /** The number of reads, automatic refetches included. */
     viewCount: z.int(),
     lastViewedAt: instantSchema,
   })
