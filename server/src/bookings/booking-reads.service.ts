@@ -20,13 +20,13 @@ import { bookings } from './bookings.tables.js';
 import { cancelExpiredBooking } from './cancellation.service.js';
 import { getExpiryReason } from './deadline-rules.js';
 
-const findBookingRecord = defineBatchedQuery(
-  database =>
-    selectBookingRecords(database)
-      .where(buildAnyCondition(bookings.id, 'keys'))
-      .prepare('list_booking_records'),
-  record => record.booking.id,
+const getRecordsQuery = definePreparedQuery(database =>
+  selectBookingRecords(database)
+    .where(buildAnyCondition(bookings.id, 'keys'))
+    .prepare('list_booking_records'),
 );
+
+const findBookingRecord = defineBatchedQuery(getRecordsQuery, record => record.booking.id);
 
 const getNextBookingQuery = definePreparedQuery(database => {
   const nextBookingId = database
@@ -87,16 +87,14 @@ export async function findNextBooking(
 }
 
 /** Returns the records of those of `bookingIds` that exist, in the same order. */
-export function loadBookingRecords(
+export async function loadBookingRecords(
   context: Context,
   bookingIds: string[],
 ): Promise<BookingRecord[]> {
-  return readCurrentRecords(context, async () => {
-    const records = await Promise.all(
-      bookingIds.map(bookingId => findBookingRecord(context.database, bookingId)),
-    );
-    return records.filter(record => record !== undefined);
-  });
+  const records = await readCurrentRecords(context, () =>
+    getRecordsQuery(context.database).execute({ keys: bookingIds }),
+  );
+  return bookingIds.flatMap(id => records.find(record => record.booking.id === id) ?? []);
 }
 
 /** Returns a page of the bookings that match `condition`, ordered by start. */

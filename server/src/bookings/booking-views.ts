@@ -93,7 +93,6 @@ export function buildBookingSummary(context: Context, record: BookingRecord): Bo
   const isUnstarted = UNSTARTED_STATUSES.includes(booking.status);
   const openPayment = summarizePayments(context, record).find(isOpen) ?? null;
   return {
-    ...buildBookingCore(context, record),
     elder: { id: booking.elderId, name: record.elderName },
     carerKind: booking.carerKind,
     carer: buildCarer(record),
@@ -106,6 +105,8 @@ export function buildBookingSummary(context: Context, record: BookingRecord): Bo
       canPay: !isUnmatched && openPayment !== null && isUnpaid(openPayment),
       canReview: COMPLETED_STATUSES.includes(booking.status) && record.review === null,
     },
+    // On Node 20, an object with many properties after a spread is ten times slower to build.
+    ...buildBookingCore(context, record),
   };
 }
 
@@ -113,7 +114,6 @@ export function buildBooking(context: Context, record: BookingRecord): Booking {
   const { booking, deposit, refund, review } = record;
   const summary = buildBookingSummary(context, record);
   return {
-    ...summary,
     traits: booking.traits,
     languages: booking.languages,
     deposit: booking.deposit,
@@ -128,5 +128,6 @@ export function buildBooking(context: Context, record: BookingRecord): Booking {
     bookedByName: record.bookedByName,
     cancelledByName: record.cancelledByName,
     createdAt: booking.createdAt,
+    ...summary,
   };
 }

@@ -2,6 +2,9 @@ import DataLoader from 'dataloader';
 import type { Queryable } from './connection.js';
 import { definePreparedQuery } from './prepared-query.js';
 
+/** Small batches run on several connections at once, while Node answers the earlier ones. */
+const MAX_BATCH_SIZE = 8;
+
 interface QueryByKeys<Row> {
   execute(values: { keys: readonly string[] }): Promise<Row[]>;
 }
@@ -23,7 +26,7 @@ export function defineBatchedQuery<Row>(
     }
     return new DataLoader(findRows, {
       cache: false,
-      maxBatchSize: 100,
+      maxBatchSize: MAX_BATCH_SIZE,
       batchScheduleFn: setImmediate,
     });
   });
