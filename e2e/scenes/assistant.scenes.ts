@@ -2,12 +2,11 @@ import type { TFunction } from 'i18next';
 
 import {
   createAccount,
+  createFamily,
   expect,
   failRequests,
   holdRequests,
   setOffline,
-  signIn,
-  TEST_PHONES,
   type Account,
   type OpenApp,
 } from '../support';
@@ -23,7 +22,6 @@ async function openChat(
   account: Account,
   questions: string[] = [],
 ) {
-  await account.api.delete('/assistant/messages');
   for (const text of questions) {
     await account.api.post('/assistant/messages', { id: crypto.randomUUID(), text });
   }
@@ -37,14 +35,15 @@ async function openChat(
 
 defineScenes('assistant', {
   empty: async ({ openApp, t }) => openChat(openApp, t, await createAccount('relative')),
-  'empty-elder': async ({ openApp, t }) => openChat(openApp, t, await signIn(TEST_PHONES.elder)),
+  'empty-elder': async ({ openApp, t }) =>
+    openChat(openApp, t, (await createFamily('elder')).account),
   ...createStateScenes('history', MESSAGES_PATTERN, async tools =>
     openAs(tools, await createAccount('relative'), '/assistant'),
   ),
   help: async ({ openApp, t }) =>
     openChat(openApp, t, await createAccount('relative'), [t('assistant.starters.cancel')]),
   elder: async ({ openApp, t }) =>
-    openChat(openApp, t, await signIn(TEST_PHONES.elder), [t('assistant.starters.nextJob')]),
+    openChat(openApp, t, (await createFamily('elder')).account, [t('assistant.starters.nextJob')]),
   emergency: async ({ openApp, t }) =>
     openChat(openApp, t, await createAccount('relative'), ['แม่กินยาเกินขนาด']),
   'long-text': async ({ openApp, t }) =>
