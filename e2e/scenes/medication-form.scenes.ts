@@ -47,6 +47,20 @@ async function openEditForm(tools: Tools, phone = RELATIVE): Promise<Page> {
   );
 }
 
+async function openConflict(tools: Tools): Promise<Page> {
+  const { t } = tools;
+  const { account, elder, medicationId } = await createOpenDose('relative');
+  const page = await openAs(tools, account, `/elders/${elder.id}/medicine/${medicationId}`);
+  await pressButton(page, t('medication.form.twoTablets'));
+  const path = `/elders/${elder.id}/medications`;
+  const [{ name, dose, mealTiming, times, weekdays, startDate, endDate, version }] = (
+    await account.api.get(path)
+  ).items;
+  const fields = { name, dose, mealTiming, times, weekdays, startDate, endDate, version };
+  await account.api.put(`${path}/${medicationId}`, { ...fields, notes: 'Do not crush' });
+  return pressUntilText(page, t('medication.form.save'), t('medication.form.loadLatest'));
+}
+
 async function fillAllergicMedicine(tools: Tools) {
   const { t } = tools;
   const page = await openNewForm(tools);
@@ -124,19 +138,13 @@ defineScenes('medication', {
     await page.getByLabel(t('medication.form.name')).fill('Aspirin');
     return pressUntilText(page, t('common.back'), t('common.unsavedChanges.title'));
   },
-  async 'form-conflict'(tools) {
-    const { t } = tools;
-    const { account, elder, medicationId } = await createOpenDose('relative');
-    const page = await openAs(tools, account, `/elders/${elder.id}/medicine/${medicationId}`);
-    await pressButton(page, t('medication.form.twoTablets'));
-    const path = `/elders/${elder.id}/medications`;
-    const [{ name, dose, mealTiming, times, weekdays, startDate, endDate, version }] = (
-      await account.api.get(path)
-    ).items;
-    const fields = { name, dose, mealTiming, times, weekdays, startDate, endDate, version };
-    await account.api.put(`${path}/${medicationId}`, { ...fields, notes: 'Do not crush' });
-    return pressUntilText(page, t('medication.form.save'), t('medication.form.loadLatest'));
-  },
+  'form-conflict': openConflict,
+  'form-conflict-loaded': async tools =>
+    pressUntilText(
+      await openConflict(tools),
+      tools.t('medication.form.loadLatest'),
+      tools.t('family.form.conflict.savedValues'),
+    ),
   async 'form-offline'(tools) {
     const page = await openEditForm(tools);
     await setOffline(page, true);

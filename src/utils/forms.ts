@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { FieldValues, Resolver } from 'react-hook-form';
+import type { FieldValues, Resolver, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
 /** Maps a zod issue to the field error code that the server uses for the same fault. */
@@ -24,4 +24,24 @@ export function createResolver<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
 ): Resolver<Input, unknown, Output> {
   return zodResolver(schema, { error: getIssueCode });
+}
+
+export function isEqual(left: unknown, right: unknown): boolean {
+  return JSON.stringify(left) === JSON.stringify(right);
+}
+
+/** Resets `form` to `latestValues`, except for the fields that differ from `baseValues`. */
+export function rebaseForm<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  baseValues: Values,
+  latestValues: Values,
+): void {
+  const editedEntries = Object.entries(form.getValues()).filter(
+    ([name, value]) => !isEqual(value, baseValues[name]),
+  );
+  form.reset(latestValues);
+  form.reset(
+    { ...latestValues, ...Object.fromEntries(editedEntries) },
+    { keepDefaultValues: true },
+  );
 }

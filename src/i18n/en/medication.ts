@@ -137,7 +137,7 @@ export const medication = {
     checkFields: 'Please check the marked fields.',
     saved: 'Medicine saved',
     savedForTomorrow: 'Saved. The change starts tomorrow.',
-    loadLatest: 'Discard my edits and show theirs',
+    loadLatest: 'Load their changes and keep mine',
     openProfile: 'Open the profile',
     goneTitle: 'This medicine was deleted',
     goneMessage: 'Its past doses are still in the calendar.',

@@ -138,7 +138,7 @@ export const medication: typeof en = {
     checkFields: 'กรุณาตรวจสอบช่องที่มีคำเตือน',
     saved: 'บันทึกยาแล้ว',
     savedForTomorrow: 'บันทึกแล้ว จะเริ่มใช้พรุ่งนี้',
-    loadLatest: 'ทิ้งการแก้ไขของฉัน และดูข้อมูลล่าสุด',
+    loadLatest: 'รวมข้อมูลล่าสุดกับที่ฉันแก้ไข',
     openProfile: 'เปิดโปรไฟล์',
     goneTitle: 'ยานี้ถูกลบไปแล้ว',
     goneMessage: 'บันทึกการกินยาที่ผ่านมายังอยู่ในปฏิทิน',

@@ -1,8 +1,5 @@
+import { isEqual } from '../../../utils/forms';
 import type { ElderFormValues, FieldName } from '../ElderForm/formValues';
-
-function isEqual(left: unknown, right: unknown): boolean {
-  return JSON.stringify(left) === JSON.stringify(right);
-}
 
 function mergeField(base: unknown, local: unknown, remote: unknown): unknown {
   if (Array.isArray(base) && Array.isArray(local) && Array.isArray(remote)) {

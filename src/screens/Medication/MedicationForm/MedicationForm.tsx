@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { setFieldErrors } from '../../../api/errors';
 import {
@@ -12,8 +13,9 @@ import {
 import { Button, Notice, Screen, Text, useToast } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
-import { createResolver } from '../../../utils/forms';
+import { createResolver, rebaseForm } from '../../../utils/forms';
 import { useElderName } from '../components/useElderName';
+import { ConflictNotice } from './ConflictNotice';
 import { DaysSection } from './DaysSection';
 import { DeleteMedicationButton } from './DeleteMedicationButton';
 import { ExtrasSection } from './ExtrasSection';
@@ -34,11 +36,18 @@ interface MedicationFormProps {
   elderId: string;
   /** The medicine as it was when editing began. Absent for a new one. */
   original?: Medication;
-  /** Restarts the form from the server's latest version. */
+  /** The server's current version. Absent for a new or a deleted medicine. */
+  latest?: Medication;
+  /** Replaces `original` with `latest`. */
   onReload?: () => void;
 }
 
-export function MedicationForm({ elderId, original, onReload }: MedicationFormProps): ReactElement {
+export function MedicationForm({
+  elderId,
+  original,
+  latest,
+  onReload,
+}: MedicationFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
@@ -49,10 +58,12 @@ export function MedicationForm({ elderId, original, onReload }: MedicationFormPr
   });
   const { control, formState } = form;
   const { dialog, allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
-  const { medicationId, saveMedication } = useSaveMedication(elderId, original);
+  const { medicationId, setBaseVersion, saveMedication } = useSaveMedication(elderId, original);
   const [checkMedication] = useCheckMedicationMutation();
   const [warnings, setWarnings] = useState<MedicationWarnings | null>(null);
   const [failure, setFailure] = useState<SaveFailure | null>(null);
+  const [isRebased, setIsRebased] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
 
   function closeForm(message: string): void {
     toast.showSuccess(message);
@@ -62,6 +73,17 @@ export function MedicationForm({ elderId, original, onReload }: MedicationFormPr
 
   function showFailure(nextFailure: SaveFailure): void {
     setFailure(setFieldErrors(nextFailure.error, form) ? null : nextFailure);
+  }
+
+  function loadLatest(): void {
+    if (original && latest) {
+      rebaseForm(form, toFormValues(original), toFormValues(latest));
+      setBaseVersion(latest.version);
+      setFailure(null);
+      setIsRebased(true);
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+    onReload?.();
   }
 
   async function saveValues(
@@ -101,9 +123,16 @@ export function MedicationForm({ elderId, original, onReload }: MedicationFormPr
     <Screen
       title={t(original ? 'medication.form.editTitle' : 'medication.add')}
       subtitle={useElderName(elderId)}
+      scrollRef={scrollRef}
       footer={
         <>
-          {failure && <SaveFailureNotice elderId={elderId} failure={failure} onReload={onReload} />}
+          {failure && (
+            <SaveFailureNotice
+              elderId={elderId}
+              failure={failure}
+              onReload={latest?.version === original?.version ? undefined : loadLatest}
+            />
+          )}
           {Object.keys(formState.errors).length > 0 && (
             <Text variant="caption" color="danger" align="center">
               {t('medication.form.checkFields')}
@@ -118,10 +147,12 @@ export function MedicationForm({ elderId, original, onReload }: MedicationFormPr
         </>
       }
     >
+      {original && isRebased && <ConflictNotice medication={original} />}
       {original && <Notice message={t('medication.form.editNote')} />}
       <MedicineSection control={control} elderId={elderId} medicationId={medicationId} />
       <TimesSection control={control} />
-      <DaysSection control={control} />
+      {/* The key resets the frequency state, which is initialized from `weekdays`. */}
+      <DaysSection key={original?.version} control={control} />
       <ExtrasSection control={control} />
       {original && (
         <>

@@ -25,10 +25,10 @@ function MedicationEditor({ elderId, medicationId }: MedicationEditorProps): Rea
 
   return original ? (
     <MedicationForm
-      key={original.version}
       elderId={elderId}
       original={original}
-      onReload={latest?.version === original.version ? undefined : () => setOriginal(latest)}
+      latest={latest}
+      onReload={() => setOriginal(latest)}
     />
   ) : (
     <Screen title={t('medication.form.editTitle')} query={query}>

@@ -19,6 +19,8 @@ type SaveResult = { status: 'saved'; medication: Medication } | SaveFailure;
 
 interface MedicationSaver {
   medicationId: string;
+  /** Sets the `version` that the next update sends. */
+  setBaseVersion: (baseVersion: number) => void;
   saveMedication: (values: MedicationFormValues, allowRepeatedDose: boolean) => Promise<SaveResult>;
 }
 
@@ -67,6 +69,9 @@ export function useSaveMedication(elderId: string, original?: Medication): Medic
 
   return {
     medicationId,
+    setBaseVersion(baseVersion) {
+      version.current = baseVersion;
+    },
     async saveMedication({ photo, ...fields }, allowRepeatedDose) {
       try {
         const medication = await saveFields(fields, allowRepeatedDose);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
+import { rebaseForm } from '../../../utils/forms';
 import type { Fact } from './DetailPane';
 
 interface EditBaseOptions<Base, Values> {
@@ -20,10 +21,6 @@ interface EditBase<Base> {
   loadLatest: LoadLatest;
 }
 
-function isEqual(left: unknown, right: unknown): boolean {
-  return JSON.stringify(left) === JSON.stringify(right);
-}
-
 /** Tracks the record that the edit in `form` is based on, whose `version` the server checks. */
 export function useEditBase<Base, Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
@@ -36,16 +33,7 @@ export function useEditBase<Base, Values extends FieldValues, Output>(
     if (error || !latest) {
       return { error };
     }
-    const baseValues = getFormValues(base);
-    const latestValues = getFormValues(latest);
-    const editedEntries = Object.entries(form.getValues()).filter(
-      ([name, value]) => !isEqual(value, baseValues[name]),
-    );
-    form.reset(latestValues);
-    form.reset(
-      { ...latestValues, ...Object.fromEntries(editedEntries) },
-      { keepDefaultValues: true },
-    );
+    rebaseForm(form, getFormValues(base), getFormValues(latest));
     setBase(latest);
 
     const baseFacts = new Map(base && listFacts(base));
