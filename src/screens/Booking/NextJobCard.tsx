@@ -50,11 +50,16 @@ function ElderSummary({ booking, title }: NextJobCardProps & { title: string }):
 
 function RelativeSummary({ booking, title }: NextJobCardProps & { title: string }): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useTheme();
   const { formatTime, formatTimeRange } = useFormat();
   const { getHospitalName, getStatusBadge } = useBookingText();
   const { service, slot, hospital, appointmentTime, currentStepAt } = booking;
   const isLive = booking.status === 'in_progress';
   const statusLabel = isLive && !booking.isLate ? t('booking.live') : getStatusBadge(booking).label;
+  // A narrow pill omits the service, which the caption's hospital or slot implies.
+  const pillLabel = isNarrow
+    ? statusLabel
+    : joinDetails(statusLabel, t(`codes.service.${service}`));
   const plannedTime = appointmentTime
     ? t('booking.appointmentAt', { time: formatTime(appointmentTime) })
     : formatTimeRange(booking.startsAt, booking.endsAt);
@@ -62,7 +67,7 @@ function RelativeSummary({ booking, title }: NextJobCardProps & { title: string 
   return (
     <>
       <Row style={styles.pillRow}>
-        <HeroPill isLive={isLive} label={joinDetails(statusLabel, t(`codes.service.${service}`))} />
+        <HeroPill isLive={isLive} label={pillLabel} />
         <Icon name="chevron-right" size={22} color={colors.inverse} />
       </Row>
       <View>

@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
+import { createBooking } from '../../../../dev/fake-api/handlers/booking';
 import { createElder } from '../../../../dev/fake-api/handlers/family';
 import { createDayDoses, createDose } from '../../../../dev/fake-api/handlers/medication';
 import { fakeApi, renderScreen } from '../../../../dev/testing';
@@ -66,4 +68,22 @@ it('shows the first elder from the cache when switching back without a server', 
 
   await screen.findByText(/We couldn’t refresh this/);
   expect(screen.getByText('Book care for Malee')).toBeOnTheScreen();
+});
+
+it.each([
+  [390, 'Live · Home care'],
+  [320, 'Live'],
+])('labels a visit in progress at width %i as "%s"', async (width, expectedLabel) => {
+  const initialWindow = Dimensions.get('window');
+  Dimensions.set({ window: { ...initialWindow, width, fontScale: 1 } });
+  const elder = createElder();
+  fakeApi.tables.elders = [elder];
+  fakeApi.tables.homeByElderId[elder.id] = {
+    nextBooking: createBooking({ status: 'in_progress' }),
+  };
+
+  await renderScreen('Home');
+
+  expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  act(() => Dimensions.set({ window: initialWindow }));
 });
