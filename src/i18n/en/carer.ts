@@ -138,7 +138,7 @@ export const carer = {
   profile: {
     title: 'My profile',
     area: 'Service area',
-    radius: '{{province}}, within {{radiusKm}} km',
+    radius: '{{province}}, within {{radiusKm}}\u00a0km',
     licenseExpiry: 'Licence valid until',
     changeHint: 'To change any of this, ask our staff.',
     months: 'Completed jobs',

@@ -99,7 +99,7 @@ export const medication = {
     editTitle: 'Edit medicine',
     medicineSection: 'Medicine',
     name: 'Name and strength',
-    namePlaceholder: 'e.g. Metformin 500 mg',
+    namePlaceholder: 'e.g. Aspirin 81 mg',
     dose: 'How much each time',
     halfTablet: '½ tablet',
     oneTablet: '1 tablet',

@@ -138,7 +138,7 @@ export const carer: typeof en = {
   profile: {
     title: 'โปรไฟล์ของฉัน',
     area: 'พื้นที่ให้บริการ',
-    radius: '{{province}} รัศมี {{radiusKm}} กม.',
+    radius: '{{province}} รัศมี {{radiusKm}}\u00a0กม.',
     licenseExpiry: 'ใบอนุญาตใช้ได้ถึง',
     changeHint: 'หากต้องการแก้ไขข้อมูล กรุณาแจ้งเจ้าหน้าที่',
     months: 'งานที่ทำเสร็จแล้ว',

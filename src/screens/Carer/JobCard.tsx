@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Job } from '../../api/generated';
 import { Card, IconTile, Pill, Row, Text } from '../../components';
 import { useTheme } from '../../theme';
-import { formatBaht, joinDetails } from '../../utils/text';
+import { formatBaht } from '../../utils/text';
 import { SERVICE_ICONS } from '../Booking/useBookingText';
 import { useJobText } from './useJobText';
 
 export const JobCard = memo(function JobCard({ job }: { job: Job }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { isNarrow } = useTheme();
-  const { formatJobTime, getJobBadge } = useJobText();
+  const { formatJobTime, getJobBadge, formatServiceElder } = useJobText();
 
   return (
     <Card onPress={() => navigation.navigate('Job', { bookingId: job.id })}>
@@ -23,7 +21,7 @@ export const JobCard = memo(function JobCard({ job }: { job: Job }): ReactElemen
         <View style={styles.text}>
           <Text weight="semibold">{formatJobTime(job)}</Text>
           <Text variant="caption" color="secondary">
-            {joinDetails(t(`codes.service.${job.service}`), job.elder?.name)}
+            {formatServiceElder(job)}
           </Text>
         </View>
       </Row>

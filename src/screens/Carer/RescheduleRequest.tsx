@@ -21,13 +21,12 @@ import {
 import { useConnection } from '../../hooks/useConnection';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useTheme } from '../../theme';
-import { joinDetails } from '../../utils/text';
 import { useJobText } from './useJobText';
 
 /** Renders nothing unless the family is waiting for the carer's answer. */
 export function RescheduleRequest({ job }: { job: Job }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatJobTime } = useJobText();
+  const { formatJobTime, formatServiceElder } = useJobText();
   const { showSuccess, showError } = useToast();
   const getErrorMessage = useErrorMessage();
   const [acceptReschedule, acceptance] = useAcceptRescheduleMutation();
@@ -58,7 +57,7 @@ export function RescheduleRequest({ job }: { job: Job }): ReactElement | null {
             {t('carer.reschedule.title')}
           </Text>
           <Text variant="caption" color="secondary">
-            {joinDetails(t(`codes.service.${job.service}`), job.elder?.name)}
+            {formatServiceElder(job)}
           </Text>
         </View>
       </Row>

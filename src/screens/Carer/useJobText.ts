@@ -16,6 +16,8 @@ interface JobText {
   formatAppointment: (job: Appointment) => string;
   /** "Home care · 08:00–12:00", on two lines in a narrow window. */
   formatServiceTime: (job: Job) => string;
+  /** "Home care · Malee Wongsa", on two lines at large text so that the name stays whole. */
+  formatServiceElder: (job: Job) => string;
   getJobBadge: (job: Job) => { label: string; tone: Tone };
 }
 
@@ -44,6 +46,8 @@ export function useJobText(): JobText {
       const parts = [t(`codes.service.${service}`), formatTimeRange(startsAt, endsAt)];
       return formatDetails(parts, isNarrow);
     },
+    formatServiceElder: ({ service, elder }) =>
+      formatDetails([t(`codes.service.${service}`), elder?.name], isStacked),
     getJobBadge(job) {
       if (job.isLate) {
         return { label: t('carer.job.late'), tone: 'danger' };

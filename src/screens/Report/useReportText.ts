@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { NextAppointment, Readings, ReportSummary } from '../../api/generated';
 import { useFormat } from '../../hooks/useFormat';
-import { joinDetails } from '../../utils/text';
+import { useTheme } from '../../theme';
+import { formatDetails, joinDetails } from '../../utils/text';
 import { formatValues, type Measure } from './measures';
 
 interface ReportText {
-  /** "Yesterday · By Kanya S." */
+  /** "Yesterday · By Kanya S.", on two lines at large text so that the name stays whole. */
   formatByline: (report: ReportSummary) => string;
   /** "128/82 mmHg" */
   formatMeasure: (measure: Measure, readings: Readings) => string;
@@ -17,12 +18,16 @@ interface ReportText {
 export function useReportText(): ReportText {
   const { t } = useTranslation();
   const { formatRelativeDay, formatTime } = useFormat();
+  const { isStacked } = useTheme();
 
   return {
     formatByline: ({ submittedAt, carerName }) =>
-      joinDetails(
-        formatRelativeDay(submittedAt),
-        t('report.by', { name: carerName || t('report.formerCarer') }),
+      formatDetails(
+        [
+          formatRelativeDay(submittedAt),
+          t('report.by', { name: carerName || t('report.formerCarer') }),
+        ],
+        isStacked,
       ),
     formatMeasure: (measure, readings) =>
       `${formatValues(measure, readings)} ${t(`report.units.${measure.name}`)}`,
