@@ -132,6 +132,7 @@ export const payment = {
   },
   history: {
     title: 'Payment history',
+    visitDate: 'Visit on {{date}}',
     emptyTitle: 'No payments yet',
     emptyMessage: 'Deposits, balances and receipts appear here after you book care.',
     book: 'Book care',

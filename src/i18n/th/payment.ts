@@ -134,6 +134,7 @@ export const payment: typeof en = {
   },
   history: {
     title: 'ประวัติการชำระเงิน',
+    visitDate: 'วันดูแล {{date}}',
     emptyTitle: 'ยังไม่มีการชำระเงิน',
     emptyMessage: 'ยอดชำระและใบเสร็จจะแสดงที่นี่หลังจองผู้ดูแล',
     book: 'จองผู้ดูแล',

@@ -45,7 +45,7 @@ export function PaymentCard({ payment, onPress }: PaymentCardProps): ReactElemen
         <Text variant="caption" color="secondary">
           {joinDetails(
             !isElder && getShortName(booking.elderName, []),
-            formatDay(booking.startsAt),
+            t('payment.history.visitDate', { date: formatDay(booking.startsAt) }),
           )}
         </Text>
         <Row isWrapping gap="xs" style={[styles.line, styles.status]}>
