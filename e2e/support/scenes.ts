@@ -93,6 +93,13 @@ async function waitForLayout(page: Page): Promise<void> {
   });
 }
 
+async function extendViewport(page: Page): Promise<void> {
+  const { width, height } = page.viewportSize()!;
+  const fullHeight = height + (await measureHiddenHeight(page));
+  await page.setViewportSize({ width, height: Math.min(fullHeight, MAX_CAPTURE_HEIGHT) });
+  await waitForLayout(page);
+}
+
 async function captureScreen(page: Page, pathPrefix: string): Promise<void> {
   // A lazy image on a screen below the top one never loads.
   await expect
@@ -104,13 +111,10 @@ async function captureScreen(page: Page, pathPrefix: string): Promise<void> {
     .toBe(true);
   await page.screenshot({ path: `${pathPrefix}.png`, animations: 'disabled' });
 
-  const { width, height } = page.viewportSize()!;
-  const hiddenHeight = await measureHiddenHeight(page);
-  if (hiddenHeight > 1) {
-    await page.setViewportSize({
-      width,
-      height: Math.min(height + hiddenHeight, MAX_CAPTURE_HEIGHT),
-    });
+  if ((await measureHiddenHeight(page)) > 1) {
+    // A taller window can select a taller layout, so it is extended twice.
+    await extendViewport(page);
+    await extendViewport(page);
     await page.screenshot({ path: `${pathPrefix}.full.png`, animations: 'disabled' });
   }
 }
