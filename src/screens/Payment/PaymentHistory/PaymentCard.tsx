@@ -6,7 +6,7 @@ import type { PaymentHistoryItem } from '../../../api/generated';
 import { Card, IconTile, Pill, Row, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { spacing, useTheme } from '../../../theme';
-import { formatBaht, joinDetails } from '../../../utils/text';
+import { formatBaht, formatDetails } from '../../../utils/text';
 import { getShortName } from '../../../utils/shortName';
 import { PAYMENT_STATUS_STYLES, REFUND_STATUS_STYLES } from '../statusStyles';
 
@@ -18,14 +18,14 @@ interface PaymentCardProps {
 export function PaymentCard({ payment, onPress }: PaymentCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
-  const { isElder, isNarrow } = useTheme();
+  const { isStacked, isElder, isNarrow } = useTheme();
   const { part, amount, status, isOverdue, booking, refund } = payment;
 
   let state = { ...PAYMENT_STATUS_STYLES[status], label: t(`codes.paymentStatus.${status}`) };
   if (refund) {
     state = {
       ...REFUND_STATUS_STYLES[refund.status],
-      label: joinDetails(
+      label: formatDetails(
         t(`codes.refundStatus.${refund.status}`),
         refund.amount ? formatBaht(refund.amount) : null,
       ),
@@ -43,9 +43,12 @@ export function PaymentCard({ payment, onPress }: PaymentCardProps): ReactElemen
           <Text weight="bold">{formatBaht(amount)}</Text>
         </Row>
         <Text variant="caption" color="secondary">
-          {joinDetails(
-            !isElder && getShortName(booking.elderName, []),
-            t('payment.history.visitDate', { date: formatDay(booking.startsAt) }),
+          {formatDetails(
+            [
+              !isElder && getShortName(booking.elderName, []),
+              t('payment.history.visitDate', { date: formatDay(booking.startsAt) }),
+            ],
+            isStacked,
           )}
         </Text>
         <Row isWrapping gap="xs" style={[styles.line, styles.status]}>
