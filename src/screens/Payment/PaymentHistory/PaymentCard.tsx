@@ -6,7 +6,7 @@ import type { PaymentHistoryItem } from '../../../api/generated';
 import { Card, IconTile, Pill, Row, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { spacing, useTheme } from '../../../theme';
-import { formatBaht, formatDetails } from '../../../utils/text';
+import { formatBaht, formatDetails, joinDetails } from '../../../utils/text';
 import { getShortName } from '../../../utils/shortName';
 import { PAYMENT_STATUS_STYLES, REFUND_STATUS_STYLES } from '../statusStyles';
 
@@ -25,7 +25,7 @@ export function PaymentCard({ payment, onPress }: PaymentCardProps): ReactElemen
   if (refund) {
     state = {
       ...REFUND_STATUS_STYLES[refund.status],
-      label: formatDetails(
+      label: joinDetails(
         t(`codes.refundStatus.${refund.status}`),
         refund.amount ? formatBaht(refund.amount) : null,
       ),
