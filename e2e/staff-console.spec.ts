@@ -17,7 +17,7 @@ import {
   createAcceptedJob,
 } from './support';
 import { listSeriousViolations } from './support/accessibility';
-import { getButton, openConsole, submitReason } from './support/console';
+import { getButton, openConsole, scrollListTo, submitReason } from './support/console';
 
 test.describe('every page', () => {
   for (const [path, title, record] of [
@@ -187,7 +187,9 @@ test.describe('attention and bookings', () => {
     await advanceClock({ days: 3 });
     const page = await openConsole(openApp, '/attention');
 
-    await getButton(page, new RegExp(`Balance overdue.*${job.booking.reference}`)).click();
+    const row = getButton(page, new RegExp(`Balance overdue.*${job.booking.reference}`));
+    await scrollListTo(page, row);
+    await row.click();
     await getButton(page, 'Write off the balance').click();
     await submitReason(page, 'No answer', 'Write off the balance');
 

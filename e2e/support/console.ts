@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { i18n } from '../../src/i18n';
 import { signIn, TEST_PHONES } from './api';
@@ -13,6 +13,18 @@ export async function openConsole(openApp: OpenApp, path: string): Promise<Page>
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
+}
+
+/** Scrolls the list at the window's centre until it renders `row`. Lists are virtualised and paged. */
+export async function scrollListTo(page: Page, row: Locator) {
+  const { width, height } = page.viewportSize()!;
+  await page.mouse.move(width / 2, height / 2);
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, height / 2);
+      return row.count();
+    })
+    .toBe(1);
 }
 
 export async function submitReason(page: Page, reason: string, buttonName: string) {
