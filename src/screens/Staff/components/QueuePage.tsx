@@ -3,6 +3,7 @@ import { StyleSheet, View, type FlatList } from 'react-native';
 
 import { PagedList, QueryError, Skeleton, Stack } from '../../../components';
 import { colors, radii, shadows, spacing } from '../../../theme';
+import { getListKey } from './listKey';
 import { PageHeader, type PageHeaderProps } from './ConsolePage';
 import { DetailPane } from './DetailPane';
 import { RecordCard, type RecordSummary } from './RecordCard';
@@ -66,6 +67,7 @@ export function QueuePage<Item>({
         </Stack>
         {!isBlank && (
           <PagedList
+            key={getListKey(query)}
             ref={listRef}
             query={query}
             getKey={getKey}

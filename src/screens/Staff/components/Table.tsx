@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, PagedList, Text, Touchable } from '../../../components';
 import { colors, radii, shadows, spacing } from '../../../theme';
+import { getListKey } from './listKey';
 
 const CHEVRON_SIZE = 20;
 
@@ -69,6 +70,7 @@ export function Table<Item>({ columns, getAction, ...listProps }: TableProps<Ite
         ))}
       </View>
       <PagedList
+        key={getListKey(listProps.query)}
         {...listProps}
         renderItem={renderRow}
         contentStyle={items.length > 0 ? styles.rows : blankStyle}
