@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, it } from 'vitest';
-import { dropDatabase } from '../dev/database-admin.js';
+import { connectToUrl, dropDatabase } from '../dev/database-admin.js';
 import { GatewayReceiver } from '../dev/gateway-receiver.js';
 import { createProductionProcess } from '../dev/server-process.js';
 import { createTestDatabase } from '../testing/test-server.js';
@@ -71,6 +71,28 @@ it('sends the sign-in code to SMS_GATEWAY_URL', async () => {
     phone: '+66812345678',
     text: expect.stringMatching(/\d{6}/),
   });
+});
+
+it("keeps running when the connection drops while a job's result is written", async () => {
+  const { $client: pool } = await connectToUrl(databaseUrl);
+  await pool.query(`
+    CREATE SEQUENCE drop_count;
+    CREATE FUNCTION drop_connection() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
+      PERFORM nextval('drop_count'), pg_terminate_backend(pg_backend_pid());
+      RETURN OLD;
+    END $$;
+    CREATE TRIGGER drop_connection BEFORE DELETE ON graphile_worker._private_jobs
+      FOR EACH ROW EXECUTE FUNCTION drop_connection()`);
+
+  await pool.query(`SELECT graphile_worker.add_job('sendPush',
+    json_build_object('notificationId', gen_random_uuid()))`);
+  await expect
+    .poll(async () => (await pool.query('SELECT is_called FROM drop_count')).rows)
+    .toEqual([{ is_called: true }]);
+  await pool.query('DROP FUNCTION drop_connection CASCADE');
+  await pool.end();
+
+  expect(await server.stop('SIGTERM')).toBe(0);
 });
 
 it('answers a request in progress before it exits on SIGTERM', async () => {

@@ -11,7 +11,7 @@ import { migrateDatabase } from './database/migrate.js';
 import { HttpPushGateway, HttpSmsGateway } from './gateways/http-gateways.js';
 import { createMetricsHandler } from './http/metrics.js';
 import { createConsoleRouter } from './http/staff-console.js';
-import { startBackgroundJobs } from './jobs/background-jobs.js';
+import { handleQueueRejection, startBackgroundJobs } from './jobs/background-jobs.js';
 import { systemClock } from './time/clock.js';
 
 const CONSOLE_DIRECTORY = fileURLToPath(new URL('console', import.meta.url));
@@ -41,6 +41,7 @@ await runCommand(async () => {
     pages: [operatorRouter],
   });
   const { logger } = app.context;
+  process.on('unhandledRejection', error => handleQueueRejection(app.context, error));
   const stopBackgroundJobs = await startBackgroundJobs(app.context, database.$client);
   const shutdownSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   logger.info({ port: await app.listen(settings.host) }, 'Listening');

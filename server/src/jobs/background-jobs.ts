@@ -8,6 +8,7 @@ import { periodicTasks } from './periodic-tasks.js';
 
 const TICK_INTERVAL_MS = 15_000;
 const WORKER_CONCURRENCY = 4;
+const RESULT_WRITE_FRAME = /\bbatch(Complete|Fail)Jobs\b/;
 
 /**
  * Starts the job queue's worker and the periodic tasks. Returns a function that stops both. The
@@ -28,6 +29,17 @@ export async function startBackgroundJobs(
     stopController.abort();
     await Promise.all([periodicLoop, runner.stop()]);
   };
+}
+
+/**
+ * An `unhandledRejection` listener. graphile-worker does not await the write of a job's result, so a
+ * dropped connection would end the process. `releaseAbandonedJobs` requeues that job. Any other
+ * `error` is thrown, as Node does by default.
+ */
+export function handleQueueRejection({ logger }: Context, error: unknown): void {
+  const isResultWrite = error instanceof Error && RESULT_WRITE_FRAME.test(error.stack ?? '');
+  if (!isResultWrite) throw error;
+  logger.error({ err: error }, "Writing a job's result failed");
 }
 
 /** Runs the periodic tasks and the queued jobs once, and throws if a periodic task fails. */
